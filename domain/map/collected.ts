@@ -1,0 +1,53 @@
+import type { CollectibleType, MapData, MapPoint, SlugColour } from "@/domain/game/types";
+import { deleteRow, putRow, type RowWrite } from "@/domain/world/rowChanges";
+import type { WorldData } from "@/domain/world/worldData";
+
+export const COLLECTIBLE_TYPES: readonly CollectibleType[] = ["slug", "somersloop", "sphere", "crashSite"];
+
+export type CollectiblePoint = MapPoint & { type: CollectibleType };
+
+export interface CollectedCount {
+  collected: number;
+  total: number;
+}
+
+/** The count of each collectible type, and of the slugs of each colour. */
+export type CollectedCounts = Record<CollectibleType | SlugColour, CollectedCount>;
+
+export function isCollectible(point: MapPoint): point is CollectiblePoint {
+  return (COLLECTIBLE_TYPES as readonly string[]).includes(point.type);
+}
+
+/** Iterates over the bundled points, so a row with an unknown or non-collectible id is never counted. */
+export function countCollected(mapData: MapData, collected: WorldData["collected"]): CollectedCounts {
+  const createCount = (): CollectedCount => ({ collected: 0, total: 0 });
+  const counts: CollectedCounts = {
+    slug: createCount(),
+    somersloop: createCount(),
+    sphere: createCount(),
+    crashSite: createCount(),
+    blue: createCount(),
+    yellow: createCount(),
+    purple: createCount(),
+  };
+  const addPoint = (count: CollectedCount, pointId: string): void => {
+    count.total += 1;
+    if (collected.has(pointId)) count.collected += 1;
+  };
+  for (const point of mapData.points) {
+    if (isCollectible(point)) addPoint(counts[point.type], point.id);
+    if (point.slugColour) addPoint(counts[point.slugColour], point.id);
+  }
+  return counts;
+}
+
+/** Returns no writes if `point` is not a collectible or is already collected. */
+export function getCollectWrites(data: WorldData, point: MapPoint, collectedAt: string): RowWrite[] {
+  if (!isCollectible(point) || data.collected.has(point.id)) return [];
+  return [putRow("collected", { pointId: point.id, collectedAt, source: "manual" })];
+}
+
+export function getToggleCollectedWrites(data: WorldData, point: MapPoint, collectedAt: string): RowWrite[] {
+  const row = data.collected.get(point.id);
+  return row ? [deleteRow("collected", row)] : getCollectWrites(data, point, collectedAt);
+}
