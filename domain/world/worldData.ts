@@ -1,4 +1,4 @@
-import type { RowByTable, TableName } from "./rows";
+import type { RowByTable, TableName, World } from "./rows";
 
 /** The primary key of each table within a world. A table without key columns holds at most one row. */
 export const KEY_COLUMNS: { readonly [Table in TableName]: readonly (keyof RowByTable[Table] & string)[] } = {
@@ -26,6 +26,11 @@ export type SingleRowTable = "marker" | "worldSettings" | "collectingRun" | "sav
 export type WorldData = { readonly [Table in TableName]: ReadonlyMap<string, RowByTable[Table]> };
 
 export type RowLists = { readonly [Table in TableName]: readonly RowByTable[Table][] };
+
+export interface WorldContent {
+  world: World;
+  rows: Partial<RowLists>;
+}
 
 /** Joins key values in `KEY_COLUMNS` order. The key of a single-column table is that column's value. */
 export function joinKey(...keyValues: readonly unknown[]): string {
