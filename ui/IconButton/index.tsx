@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { getButtonAppearance, type ButtonVariant } from "@/ui/Button/appearance";
+import { Icon, type IconSource } from "@/ui/Icon";
+import { Pressable } from "@/ui/Pressable";
+import { radii, sizes, useTheme, type Foreground } from "@/ui/theme";
+
+interface IconButtonProps {
+  icon: IconSource;
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  color?: Foreground;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function IconButton({
+  icon,
+  variant = "tonal",
+  color,
+  disabled = false,
+  style,
+  ...pressableProps
+}: IconButtonProps): ReactElement {
+  const theme = useTheme();
+  const { fill, pressedFill, foreground, borderColor } = getButtonAppearance(theme, variant, disabled);
+  const defaultColor = variant === "primary" || variant === "destructive" ? foreground : "muted";
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      pressedScale={0.9}
+      style={[styles.button, { backgroundColor: fill, borderColor: borderColor ?? "transparent" }, style]}
+      pressedStyle={{ backgroundColor: pressedFill }}
+      {...pressableProps}
+    >
+      <Icon icon={icon} color={color ?? defaultColor} tint={disabled ? theme.colors.track : undefined} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    borderWidth: 1,
+  },
+});

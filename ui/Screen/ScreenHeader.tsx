@@ -1,0 +1,49 @@
+import backIcon from "@iconify-icons/material-symbols/arrow-back-rounded";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/ui/IconButton";
+import { Text } from "@/ui/Text";
+import { sizes, spacing } from "@/ui/theme";
+
+export interface ScreenHeaderProps {
+  title: string;
+  eyebrow?: string;
+  /** Shows the compact header with a back button in place of the large title. */
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, eyebrow, onBack, actions }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.header, !onBack && styles.largeHeader]}>
+      {onBack && <IconButton icon={backIcon} label={t("back")} onPress={onBack} />}
+      <View style={onBack ? styles.compactTitles : styles.largeTitles}>
+        {eyebrow !== undefined && (
+          <Text variant="eyebrow" numberOfLines={1}>
+            {eyebrow}
+          </Text>
+        )}
+        <Text role="heading" variant={onBack ? "figure" : "display"} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+      </View>
+      {actions !== undefined && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: spacing.sm,
+  },
+  largeHeader: { flexWrap: "wrap", paddingTop: spacing.md },
+  compactTitles: { flex: 1 },
+  largeTitles: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: "row", alignItems: "center", gap: 8 },
+});

@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
+import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+
+export { ScreenHeader };
+
+/** The bottom padding that lets a list scroll clear of `floatingAction`. */
+export const FLOATING_ACTION_CLEARANCE = 95;
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Wraps `children` in a scroll view with gutters and gaps. Otherwise they fill the screen without padding. */
+  scroll?: boolean;
+  /** Lifts the limit on the content width, for panes side by side. */
+  fullWidth?: boolean;
+  /** Leaves the bottom safe area to `children`, for a bar that is drawn under the home indicator. */
+  extendsToBottom?: boolean;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  floatingAction?: ReactNode;
+  children: ReactNode;
+  testID?: string;
+}
+
+export function Screen({
+  scroll = false,
+  fullWidth = false,
+  extendsToBottom = false,
+  footer,
+  floatingAction,
+  children,
+  testID,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: extendsToBottom ? 0 : insets.bottom,
+  };
+  return (
+    // Android draws edge to edge and does not resize the window, so both platforms need the padding.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
+      <View style={[styles.fill, safeAreaPadding]}>
+        <View style={[styles.column, !fullWidth && styles.limitedWidth]}>
+          <ScreenHeader {...headerProps} />
+          <View style={styles.fill}>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.scrollContent, Boolean(floatingAction) && styles.floatingClearance]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {Boolean(floatingAction) && <View style={styles.floatingAction}>{floatingAction}</View>}
+          </View>
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  column: { flex: 1, width: "100%", alignSelf: "center" },
+  limitedWidth: { maxWidth: sizes.maxContentWidth + 2 * sizes.gutter },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+  floatingClearance: { paddingBottom: FLOATING_ACTION_CLEARANCE },
+  floatingAction: {
+    position: "absolute",
+    right: sizes.gutter,
+    bottom: spacing.lg,
+    borderRadius: radii.pill,
+    ...floatingShadow,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,6 @@
+export { createTheme, type SemanticTone, type Theme, type Tone, type ToneName } from "./createTheme";
+export { getForegroundColor, type Foreground } from "./foreground";
+export { DEFAULT_HUE, getColorScale, HUES, type ColorScheme, type Hue } from "./hues";
+export { createThemedStyles, ThemeProvider, useIsWide, useTheme } from "./ThemeProvider";
+export { floatingShadow, radii, sizes, spacing, springs } from "./tokens";
+export { fontFamilies, fontSources, textRoles, type TextVariant } from "./typography";
