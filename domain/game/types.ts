@@ -19,7 +19,7 @@ export interface Item {
 }
 
 export interface Gated {
-  /** Unlockable ids, of which any one suffices. */
+  /** Unlockable ids, of which any one suffices. Empty for starting content. */
   unlockedBy: readonly string[];
 }
 
@@ -40,6 +40,16 @@ export interface Recipe extends Gated {
   isAlternate: boolean;
   /** Replaces the machine's `powerMW`. */
   variablePowerMW?: PowerRange;
+}
+
+/** Crafted by hand at the Equipment Workshop, and therefore never part of a plan. */
+export interface WorkshopRecipe extends Gated {
+  id: string;
+  name: string;
+  inputs: readonly ItemAmount[];
+  output: ItemAmount;
+  /** Bought in the AWESOME Shop, which the app does not track; `unlockedBy` is then empty. */
+  isShopPurchase: boolean;
 }
 
 export interface Machine extends Gated {
@@ -79,6 +89,9 @@ export interface Transport extends Gated {
   capacityPerMin: number;
 }
 
+/** Unlockable ids. Every entry is required; within an entry, any one id suffices. */
+export type UnlockRequirements = readonly (readonly string[])[];
+
 export interface Unlockable {
   id: string;
   kind: "milestone" | "research" | "alternate" | "elevatorPhase";
@@ -91,8 +104,7 @@ export interface Unlockable {
   /** Elevator phases only. */
   phase?: number;
   unlocksTiers?: readonly number[];
-  /** Every entry is required; within an entry, any one id suffices. */
-  requires: readonly (readonly string[])[];
+  requires: UnlockRequirements;
   inventorySlots?: number;
 }
 
@@ -106,6 +118,7 @@ export interface GameData {
   version: string;
   items: ReadonlyMap<string, Item>;
   recipes: ReadonlyMap<string, Recipe>;
+  workshopRecipes: readonly WorkshopRecipe[];
   machines: ReadonlyMap<string, Machine>;
   generatorFuels: readonly GeneratorFuel[];
   belts: readonly Transport[];
@@ -115,6 +128,18 @@ export interface GameData {
   features: { overclocking: Gated; somersloopAmplification: Gated };
   /** Total rate of each resource over the default map with the best extractors at 100% clock. */
   mapSupplyPerMin: ReadonlyMap<string, number>;
+}
+
+/** The schema of assets/game/game.json. */
+export interface GameTables extends Omit<
+  GameData,
+  "items" | "recipes" | "machines" | "unlockables" | "mapSupplyPerMin"
+> {
+  items: readonly Item[];
+  recipes: readonly Recipe[];
+  machines: readonly Machine[];
+  unlockables: readonly Unlockable[];
+  mapSupplyPerMin: readonly ItemAmount[];
 }
 
 export interface WorldSettings {
