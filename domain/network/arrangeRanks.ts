@@ -1,0 +1,124 @@
+import { Graph, layout, type EdgeLabel, type GraphLabel, type NodeLabel } from "@dagrejs/dagre";
+import type { GraphLink, GraphNode, NetworkGraph } from "./networkGraph";
+import { separateSlots, type Slot } from "./separateSlots";
+
+export interface ArrangedNode extends Slot {
+  node: GraphNode;
+  rank: number;
+  /** The links whose labels sit in front of this node. */
+  inputs: Connection[];
+  outputs: Connection[];
+}
+
+export interface Connection {
+  link: GraphLink;
+  upstream: ArrangedNode;
+  downstream: ArrangedNode;
+  /** One lane for each rank that the link passes through, shared with its bundle. */
+  lanes: Slot[];
+  /** The cross-axis positions of the line's ends, set by `assignPorts`. */
+  upstreamPort: number;
+  downstreamPort: number;
+}
+
+export interface Arrangement {
+  ranks: ArrangedNode[][];
+  connections: Connection[];
+}
+
+/** Dagre's time grows with its edge count; this many take about 50 ms without a JIT. */
+const DAGRE_EDGE_BUDGET = 100;
+const LANE_SIZE = 14;
+const LANE_WEIGHT = 0.01;
+const SURPLUS_WEIGHT = 0.1;
+
+export function isSelfLoop({ upstream, downstream }: Connection): boolean {
+  return upstream === downstream;
+}
+
+/** Places each node directly before its earliest consumer, and a surplus directly after its producer. */
+function assignRanks(nodes: readonly ArrangedNode[]): ArrangedNode[][] {
+  for (const entry of nodes.toReversed()) {
+    for (const { downstream } of entry.outputs) {
+      if (downstream.node.kind !== "surplus") entry.rank = Math.min(entry.rank, downstream.rank - 1);
+    }
+  }
+  const firstRank = Math.min(...nodes.map(({ rank }) => rank));
+  const ranks: ArrangedNode[][] = [];
+  for (const entry of nodes) {
+    const producer = entry.node.kind === "surplus" ? entry.inputs[0]?.upstream : undefined;
+    entry.rank = producer ? producer.rank + 1 : entry.rank - firstRank;
+    (ranks[entry.rank] ??= []).push(entry);
+  }
+  return ranks;
+}
+
+/**
+ * Dagre adds two hidden nodes for every rank that an edge spans, which makes a full plan take five times as long.
+ * It therefore orders and positions the nodes from edges between adjacent ranks only, at least one per node.
+ */
+function positionNodes(nodes: readonly ArrangedNode[]): void {
+  const graph = new Graph<GraphLabel, NodeLabel, EdgeLabel>();
+  graph.setGraph({ ranker: "longest-path", nodesep: 0, edgesep: 0 });
+  const placedNodes = nodes.filter(({ node }) => node.kind !== "surplus");
+  const adjacentConnections = placedNodes.map(({ outputs, rank }) =>
+    outputs.filter(({ downstream }) => downstream.rank === rank + 1 && downstream.node.kind !== "surplus"),
+  );
+  const required = adjacentConnections.flatMap((connections) => connections.slice(0, 1));
+  const optional = adjacentConnections.flatMap((connections) => connections.slice(1));
+
+  for (const { node, size } of placedNodes) graph.setNode(node.id, { width: size, height: 1 });
+  for (const { link } of [...required, ...optional.slice(0, Math.max(0, DAGRE_EDGE_BUDGET - required.length))]) {
+    graph.setEdge(link.upstreamId, link.downstreamId, {});
+  }
+  layout(graph);
+  for (const entry of placedNodes) entry.centre = graph.node(entry.node.id).x ?? 0;
+}
+
+function getMeanCentre(connections: readonly Connection[]): number {
+  return connections.reduce((sum, { downstream }) => sum + downstream.centre, 0) / connections.length;
+}
+
+/** Opens a lane between the nodes of each rank for every bundle that passes through it. */
+function insertLanes({ ranks, connections }: Arrangement): void {
+  ranks.forEach((rankNodes, rank) => {
+    const bundles = new Map<string, Connection[]>();
+    for (const connection of connections) {
+      const { upstream, downstream, link } = connection;
+      if (downstream.rank === rank && downstream.node.kind === "surplus") downstream.centre = upstream.centre + 1;
+      if (upstream.rank >= rank || downstream.rank <= rank) continue;
+      bundles.set(link.bundleId, [...(bundles.get(link.bundleId) ?? []), connection]);
+    }
+    const lanes = [...bundles.values()].map((bundle) => {
+      const centre = bundle[0]?.lanes.at(-1)?.centre ?? getMeanCentre(bundle);
+      const lane = { centre, size: LANE_SIZE, weight: LANE_WEIGHT };
+      for (const connection of bundle) connection.lanes.push(lane);
+      return lane;
+    });
+    separateSlots([...rankNodes, ...lanes]);
+  });
+}
+
+/** Assigns every node a rank along the flow and a centre across it. `getCrossSize` includes the clearance. */
+export function arrangeRanks(graph: NetworkGraph, getCrossSize: (entry: ArrangedNode) => number): Arrangement {
+  const nodes = graph.nodes.map((node): ArrangedNode => {
+    const weight = node.kind === "surplus" ? SURPLUS_WEIGHT : 1;
+    return { node, rank: 0, centre: 0, size: 0, weight, inputs: [], outputs: [] };
+  });
+  const nodesById = new Map(nodes.map((entry) => [entry.node.id, entry]));
+  const connections = graph.links.map((link): Connection => {
+    const upstream = nodesById.get(link.upstreamId);
+    const downstream = nodesById.get(link.downstreamId);
+    if (!upstream || !downstream) throw new Error(`Link "${link.id}" refers to a node that is not in the graph.`);
+    const connection = { link, upstream, downstream, lanes: [], upstreamPort: 0, downstreamPort: 0 };
+    downstream.inputs.push(connection);
+    if (!isSelfLoop(connection)) upstream.outputs.push(connection);
+    return connection;
+  });
+  for (const entry of nodes) entry.size = getCrossSize(entry);
+
+  const arrangement = { ranks: assignRanks(nodes), connections };
+  positionNodes(nodes);
+  insertLanes(arrangement);
+  return arrangement;
+}
