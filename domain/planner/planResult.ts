@@ -1,4 +1,4 @@
-import type { ItemAmount, Purity } from "@/domain/game/types";
+import type { ItemAmount, Purity, UnlockRequirements } from "@/domain/game/types";
 
 import type { ExtractorSetting, PlanMode } from "./planDefinition";
 
@@ -31,7 +31,7 @@ export interface StepBatch {
 
 interface MachineStepBase extends StepBase {
   machineId: string;
-  /** Fractional. In Batch mode it is the count that the player set, and 1 for an extraction step. */
+  /** Fractional. In Batch mode the player sets it, and extraction keeps pace with the slowest step. */
   machineCount: number;
   wholeMachineCount: number;
   clockPct: number;
@@ -137,8 +137,8 @@ export interface Blocker {
   targetItemId: string;
   /** The item in the target's chain, or the target itself, that has no unlocked recipe or extractor. */
   itemId: string;
-  /** The unlockables that together give it one. Empty when no machine makes the item. */
-  unlockableIds: readonly string[];
+  /** What gives it one. Empty when no machine makes the item. */
+  missingUnlocks: UnlockRequirements;
 }
 
 export interface BatchDetails {
@@ -189,7 +189,7 @@ export interface SolvedPlan {
 export type PlanFailure =
   | { status: "empty" }
   | ({ status: "noUnlockedRecipe" } & Blocker)
-  | { status: "lockedGenerator"; generatorId: string; unlockableIds: readonly string[] }
+  | { status: "lockedGenerator"; generatorId: string; missingUnlocks: UnlockRequirements }
   /** `recipeIds` are the step ids of the loop, and `itemIds` the items that circulate in it. */
   | { status: "unbalancedLoop"; recipeIds: readonly string[]; itemIds: readonly string[] }
   /** The plan needs more of an item than is supplied, and nothing unlocked makes the rest. */
