@@ -34,6 +34,8 @@ export interface ThemeColors {
   accent: string;
   accentPressed: string;
   onAccent: string;
+  /** The knob of a slider or switch. */
+  thumb: string;
   backdrop: string;
 }
 
@@ -88,6 +90,7 @@ export function createTheme(hue: Hue, colorScheme: ColorScheme): Theme {
     accent: darkAccentScale[9],
     accentPressed: darkAccentScale[10],
     onAccent: darkAccentScale[2],
+    thumb: scale[colorScheme === "dark" ? 12 : 1],
     backdrop: colorScheme === "dark" ? "rgba(0, 0, 0, 0.6)" : "rgba(0, 0, 0, 0.3)",
   };
   return { colorScheme, hue, colors, getTone };

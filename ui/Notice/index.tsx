@@ -1,0 +1,82 @@
+import successIcon from "@iconify-icons/material-symbols/check-circle-outline-rounded";
+import errorIcon from "@iconify-icons/material-symbols/error-outline-rounded";
+import infoIcon from "@iconify-icons/material-symbols/info-outline-rounded";
+import hintIcon from "@iconify-icons/material-symbols/lightbulb-outline-rounded";
+import warningIcon from "@iconify-icons/material-symbols/warning-outline-rounded";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Button, type ButtonProps } from "@/ui/Button";
+import { Icon, type IconSource } from "@/ui/Icon";
+import { Text } from "@/ui/Text";
+import { radii, spacing, useTheme } from "@/ui/theme";
+
+const ICON_BY_TONE = {
+  neutral: infoIcon,
+  accent: hintIcon,
+  success: successIcon,
+  warning: warningIcon,
+  error: errorIcon,
+};
+
+interface NoticeProps {
+  tone?: keyof typeof ICON_BY_TONE;
+  icon?: IconSource;
+  title?: string;
+  message?: string;
+  action?: Pick<ButtonProps, "label" | "onPress" | "busy" | "accessibilityLabel">;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  /** Further lines under the message. */
+  children?: ReactNode;
+}
+
+export function Notice({
+  tone = "neutral",
+  icon = ICON_BY_TONE[tone],
+  title,
+  message,
+  action,
+  style,
+  testID,
+  children,
+}: NoticeProps): ReactElement {
+  const { colors, getTone } = useTheme();
+  const { surface, border } = getTone(tone);
+  return (
+    <View
+      role={tone === "error" ? "alert" : undefined}
+      testID={testID}
+      style={[styles.notice, { backgroundColor: surface, borderColor: tone === "neutral" ? surface : border }, style]}
+    >
+      <View style={styles.body}>
+        <Icon icon={icon} size={22} color={tone} />
+        <View style={styles.lines}>
+          {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
+          {message !== undefined && <Text variant="detail">{message}</Text>}
+          {children}
+        </View>
+      </View>
+      {action && (
+        <Button {...action} style={[styles.action, { backgroundColor: colors.background, borderColor: border }]} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+  // The action moves to its own line when it would leave the text less than this basis.
+  body: { flexDirection: "row", flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: spacing.sm },
+  lines: { flex: 1, justifyContent: "center", gap: spacing.xxs },
+  action: { maxWidth: "100%" },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { createStore, type StoreApi } from "zustand";
+
+export interface OverlayEntry {
+  id: number;
+  content: ReactNode;
+  /** True while the exit animation runs. */
+  isClosing: boolean;
+  onRequestClose: () => void;
+  onClosed?: () => void;
+}
+
+interface OverlayState {
+  /** From the bottom layer to the top one. */
+  entries: readonly OverlayEntry[];
+  putEntry: (entry: OverlayEntry) => void;
+  closeEntry: (id: number) => void;
+  removeEntry: (id: number) => void;
+}
+
+export type OverlayStore = StoreApi<OverlayState>;
+
+export function createOverlayStore(): OverlayStore {
+  return createStore<OverlayState>((set) => ({
+    entries: [],
+    putEntry: (entry) =>
+      set(({ entries }) => ({
+        entries: entries.some(({ id }) => id === entry.id)
+          ? entries.map((current) => (current.id === entry.id ? entry : current))
+          : [...entries, entry],
+      })),
+    closeEntry: (id) =>
+      set(({ entries }) => ({
+        entries: entries.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
+      })),
+    removeEntry: (id) => set(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) })),
+  }));
+}

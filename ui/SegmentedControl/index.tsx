@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import { Pressable } from "@/ui/Pressable";
+import { Text } from "@/ui/Text";
+import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+  disabled?: boolean;
+}
+
+export interface ChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly ChoiceOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            disabled={option.disabled}
+            haptic="selection"
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant={isSelected ? "bodyStrong" : "body"}
+                color={isSelected ? "default" : "muted"}
+                align="center"
+                maxFontSizeMultiplier={1.5}
+                style={option.disabled && styles.disabledLabel}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { flexDirection: "row", borderRadius: radii.sheet, backgroundColor: colors.control },
+  target: { flex: 1, minHeight: sizes.touchTarget, padding: 4 },
+  segment: { flexGrow: 1, justifyContent: "center", paddingHorizontal: spacing.xxs, borderRadius: radii.card },
+  selected: { backgroundColor: colors.selected },
+  disabledLabel: { textDecorationLine: "line-through" },
+}));

@@ -1,0 +1,79 @@
+import BottomSheet from "@gorhom/bottom-sheet";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { EXIT_DURATION_MS, useIsOverlayClosing } from "@/ui/Overlay";
+import { sizes, spacing, springs } from "@/ui/theme";
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetChromeContext,
+  SheetFooter,
+  SheetHeader,
+  type SheetChromeProps,
+} from "./SheetChrome";
+
+const OPENING_TIMEOUT_MS = 700;
+// The sheet yields horizontal drags to sliders and chip rows.
+const PAN_THRESHOLDS: [number, number] = [-10, 10];
+
+export function useMaxSheetHeight(): number {
+  return useWindowDimensions().height - useSafeAreaInsets().top - spacing.lg;
+}
+
+interface SheetFrameProps extends SheetChromeProps {
+  hasCloseButton?: boolean;
+  onHeaderHeightChange?: (height: number) => void;
+  children: ReactNode;
+}
+
+export function SheetFrame({ hasCloseButton = false, children, ...chrome }: SheetFrameProps): ReactElement {
+  const sheetRef = useRef<BottomSheet>(null);
+  const [hasOpened, setHasOpened] = useState(false);
+  const isClosing = useIsOverlayClosing();
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useMaxSheetHeight();
+
+  useEffect(() => {
+    if (isClosing) sheetRef.current?.forceClose({ duration: EXIT_DURATION_MS });
+  }, [isClosing]);
+
+  // On Android a sheet that mounts while the JS thread is busy can stay off-screen (gorhom/bottom-sheet#2721).
+  useEffect(() => {
+    if (hasOpened || isClosing) return;
+    const timer = setTimeout(() => sheetRef.current?.snapToIndex(0), OPENING_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [hasOpened, isClosing]);
+
+  return (
+    <SheetChromeContext value={{ ...chrome, hasCloseButton }}>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        // Dynamic sizing without over-drag keeps the content mask intact on Android (gorhom/bottom-sheet#2702).
+        maxDynamicContentSize={maxHeight}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        enablePanDownToClose
+        activeOffsetY={PAN_THRESHOLDS}
+        failOffsetX={PAN_THRESHOLDS}
+        animationConfigs={springs.control}
+        topInset={insets.top}
+        keyboardBlurBehavior="restore"
+        enableBlurKeyboardOnGesture
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHeader}
+        footerComponent={chrome.footer ? SheetFooter : undefined}
+        style={{ marginHorizontal: Math.max(0, (width - sizes.maxSheetWidth) / 2) }}
+        onChange={() => setHasOpened(true)}
+        onClose={isClosing ? undefined : chrome.onClose}
+      >
+        {children}
+      </BottomSheet>
+    </SheetChromeContext>
+  );
+}

@@ -1,0 +1,99 @@
+import errorIcon from "@iconify-icons/material-symbols/error-outline-rounded";
+import successIcon from "@iconify-icons/material-symbols/check-circle-outline-rounded";
+import infoIcon from "@iconify-icons/material-symbols/info-outline-rounded";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { toast, Toaster } from "sonner-native";
+import { Button } from "@/ui/Button";
+import { Icon } from "@/ui/Icon";
+import { Text } from "@/ui/Text";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
+
+// One id, so that a new toast replaces the visible one.
+const TOAST_ID = "toast";
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 6000;
+// Clears the tab bar and a floating action button.
+const BOTTOM_OFFSET = 150;
+
+const ICON_BY_TONE = { success: successIcon, error: errorIcon, neutral: infoIcon };
+
+export interface ToastOptions {
+  tone?: keyof typeof ICON_BY_TONE;
+  onUndo?: () => unknown;
+  /** A button other than Undo. */
+  action?: { label: string; onPress: () => unknown };
+}
+
+function ToastCard({ message, tone = "success", onUndo, action }: ToastOptions & { message: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const button = onUndo ? { label: t("undo"), onPress: onUndo } : action;
+  return (
+    <View style={styles.frame}>
+      <View role="alert" style={styles.card}>
+        <Icon icon={ICON_BY_TONE[tone]} color={tone} />
+        <Text variant="bodyStrong" style={styles.message}>
+          {message}
+        </Text>
+        {button && (
+          <Button
+            label={button.label}
+            variant="raised"
+            onPress={() => {
+              dismissToast();
+              button.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  const duration = (options.onUndo ?? options.action) ? DURATION_WITH_ACTION_MS : DURATION_MS;
+  toast.custom(<ToastCard message={message} {...options} />, { id: TOAST_ID, duration });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function dismissToast(): void {
+  toast.dismiss(TOAST_ID);
+}
+
+export const ToastHost = memo(function ToastHost({ position }: { position: "top" | "bottom" }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toaster
+      position={`${position}-center`}
+      offset={position === "top" ? insets.top + spacing.sm : insets.bottom + BOTTOM_OFFSET}
+      swipeToDismissDirection="left"
+      // Sheets and dialogs are ordinary views, and the iOS window overlay would hide the app from VoiceOver.
+      fullWindowOverlay={false}
+      positionerStyle={POSITIONER_STYLE}
+    />
+  );
+});
+
+const POSITIONER_STYLE = { maxWidth: 440, alignSelf: "center" } as const;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { paddingHorizontal: sizes.gutter },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: 58,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.sheet + spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.selected,
+    backgroundColor: colors.control,
+    ...floatingShadow,
+  },
+  message: { flex: 1 },
+}));
