@@ -106,6 +106,8 @@ export interface Unlockable {
   unlocksTiers?: readonly number[];
   requires: UnlockRequirements;
   inventorySlots?: number;
+  /** Everything that it adds to the build menu, machines included. */
+  buildingNames?: readonly string[];
 }
 
 export interface ResearchTree {

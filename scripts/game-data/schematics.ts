@@ -98,6 +98,15 @@ function convertRequirements(schematic: DocsClass, findUnlockers: FindUnlockers)
     .filter((unlockableIds) => unlockableIds.length > 0);
 }
 
+function listBuildingNames(docs: Docs, schematic: DocsClass): string[] | undefined {
+  const names = listProvidedIds(docs, schematic)
+    .flatMap((id) => docs.get(id) ?? [])
+    .filter((provided) => provided.nativeClass === "FGRecipe" && getText(provided, "mProducedIn").includes("BuildGun"))
+    .map(getDisplayName)
+    .filter((name) => name !== "");
+  return names.length > 0 ? [...new Set(names)] : undefined;
+}
+
 export function convertUnlockables(docs: Docs, findUnlockers: FindUnlockers): Unlockable[] {
   return listVisibleSchematics(docs).map(({ schematic, kind }) => {
     const inventorySlots = getEntries(schematic, "mUnlocks").find((unlock) => unlock.mNumInventorySlotsToUnlock);
@@ -110,6 +119,7 @@ export function convertUnlockables(docs: Docs, findUnlockers: FindUnlockers): Un
       costs: parseItemAmounts(docs, getText(schematic, "mCost")),
       requires: convertRequirements(schematic, findUnlockers),
       inventorySlots: inventorySlots && Number(inventorySlots.mNumInventorySlotsToUnlock),
+      buildingNames: listBuildingNames(docs, schematic),
     };
   });
 }

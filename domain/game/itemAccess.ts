@@ -1,0 +1,84 @@
+import type { Availability } from "./availability";
+import { getMachine } from "./lookups";
+import type { GameData, Item, Machine } from "./types";
+
+export interface ItemEntry {
+  item: Item;
+  /** The machine of the item's standard recipe, or the generator that leaves it as waste. */
+  machine: Machine | undefined;
+  isLocked: boolean;
+}
+
+interface Conversion {
+  inputIds: readonly string[];
+  outputIds: readonly string[];
+}
+
+function listUsableConversions(game: GameData, availability: Availability): Conversion[] {
+  const listIds = (amounts: readonly { itemId: string }[]): string[] => amounts.map(({ itemId }) => itemId);
+  return [
+    ...[...game.recipes.values()]
+      .filter(availability.isRecipeUsable)
+      .map(({ inputs, outputs }) => ({ inputIds: listIds(inputs), outputIds: listIds(outputs) })),
+    // The parts of equipment can be crafted by hand too, before their machines are unlocked.
+    ...game.workshopRecipes
+      .filter(availability.isUnlocked)
+      .map(({ output }) => ({ inputIds: [], outputIds: [output.itemId] })),
+    ...game.generatorFuels.flatMap(({ generatorId, fuelItemId, wasteItemId }) =>
+      wasteItemId && availability.isUnlocked(getMachine(game, generatorId))
+        ? { inputIds: [fuelItemId], outputIds: [wasteItemId] }
+        : [],
+    ),
+  ];
+}
+
+/** The items whose whole chain is unlocked, from extraction or gathering on. */
+export function findObtainableItemIds(game: GameData, availability: Availability): Set<string> {
+  const obtainableIds = new Set<string>();
+  for (const { id, isRaw, isHandGathered } of game.items.values()) {
+    if (isHandGathered || (isRaw && availability.isResourceAvailable(id))) obtainableIds.add(id);
+  }
+
+  let pending = listUsableConversions(game, availability);
+  for (;;) {
+    const blocked: Conversion[] = [];
+    for (const conversion of pending) {
+      if (!conversion.inputIds.every((id) => obtainableIds.has(id))) blocked.push(conversion);
+      else for (const id of conversion.outputIds) obtainableIds.add(id);
+    }
+    if (blocked.length === pending.length) return obtainableIds;
+    pending = blocked;
+  }
+}
+
+function indexUsualMachineIds(game: GameData): Map<string, string> {
+  const recipes = [...game.recipes.values()].reverse();
+  // A later entry replaces an earlier one, so these run from the least to the most typical source.
+  return new Map([
+    ...game.generatorFuels.flatMap((fuel) => (fuel.wasteItemId ? [[fuel.wasteItemId, fuel.generatorId] as const] : [])),
+    ...recipes.flatMap(({ outputs, machineId }) => outputs.map(({ itemId }) => [itemId, machineId] as const)),
+    ...recipes
+      .filter(({ name, outputs }) => name === game.items.get(outputs[0].itemId)?.name)
+      .map(({ outputs, machineId }) => [outputs[0].itemId, machineId] as const),
+  ]);
+}
+
+function getRank({ item, isLocked }: ItemEntry): number {
+  if (isLocked) return 3;
+  if (item.isHandGathered || item.isHandCrafted) return 2;
+  return item.isRaw ? 1 : 0;
+}
+
+/** Every item by name, within these groups: machine-made, raw, obtained by hand, locked. */
+export function listItemEntries(game: GameData, availability: Availability): ItemEntry[] {
+  const obtainableIds = findObtainableItemIds(game, availability);
+  const machineIdsByItemId = indexUsualMachineIds(game);
+  return Array.from(game.items.values(), (item) => {
+    const machineId = machineIdsByItemId.get(item.id);
+    return {
+      item,
+      machine: machineId ? getMachine(game, machineId) : undefined,
+      isLocked: !obtainableIds.has(item.id),
+    };
+  }).sort((a, b) => getRank(a) - getRank(b));
+}
