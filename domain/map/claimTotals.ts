@@ -1,0 +1,46 @@
+import type { MapPoint } from "@/domain/game/types";
+import type { ClaimRow } from "@/domain/world/rows";
+import type { WorldData } from "@/domain/world/worldData";
+import { getClaimablePoint, getClaimOutput, type ClaimContext, type ClaimOutput } from "./claims";
+
+export interface ClaimedPoint {
+  point: MapPoint;
+  claim: ClaimRow;
+  output: ClaimOutput;
+}
+
+export interface ClaimTotals {
+  /** The most recent claim first. */
+  claimedPoints: readonly ClaimedPoint[];
+  /** The claimed supply of each resource, largest first. */
+  ratePerMinByResourceId: ReadonlyMap<string, number>;
+  /** The sum over all resources. */
+  ratePerMin: number;
+  /** The average output of the claimed geysers. */
+  generatedMW: number;
+}
+
+/** Ignores a row whose `pointId` is not a claimable point of the map. */
+export function getClaimTotals(context: ClaimContext, claims: WorldData["claims"]): ClaimTotals {
+  const claimedPoints: ClaimedPoint[] = [];
+  const rates = new Map<string, number>();
+  let ratePerMin = 0;
+  let generatedMW = 0;
+  for (const claim of claims.values()) {
+    const point = context.mapData.pointsById.get(claim.pointId);
+    if (!point || getClaimablePoint(context.mapData, point) !== point) continue;
+    const output = getClaimOutput(context, point, claim);
+    claimedPoints.push({ point, claim, output });
+    if (point.resourceId) rates.set(point.resourceId, (rates.get(point.resourceId) ?? 0) + output.ratePerMin);
+    ratePerMin += output.ratePerMin;
+    generatedMW += output.generatedMW;
+  }
+  // The id breaks ties, so that the order survives an undo and a restart.
+  const getSortKey = ({ claim }: ClaimedPoint): string => claim.claimedAt + claim.pointId;
+  return {
+    claimedPoints: claimedPoints.sort((a, b) => (getSortKey(a) < getSortKey(b) ? 1 : -1)),
+    ratePerMinByResourceId: new Map([...rates].sort(([, rateA], [, rateB]) => rateB - rateA)),
+    ratePerMin,
+    generatedMW,
+  };
+}
