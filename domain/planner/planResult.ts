@@ -29,7 +29,7 @@ export interface StepBatch {
   durationMin: number;
 }
 
-interface MachineStepBase extends StepBase {
+export interface MachineStepBase extends StepBase {
   machineId: string;
   /** Fractional. In Batch mode the player sets it, and extraction keeps pace with the slowest step. */
   machineCount: number;

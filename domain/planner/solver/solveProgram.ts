@@ -1,0 +1,59 @@
+import { solve, type Constraint } from "yalps";
+
+import { postsolve, presolve, type Column, type LinearProgram, type Row } from "./presolve";
+
+/** yalps has one absolute tolerance and rounds its results to it, so demands are scaled to a fixed magnitude. */
+const PRECISION = 1e-9;
+const SCALED_DEMAND = 1e3;
+const NOISE_THRESHOLD = 1e-7;
+const COST_KEY = "cost";
+
+/** The columns that can contribute to a demand, and the rows that constrain them. */
+function collectColumns(rows: readonly Row[]): { neededRows: Set<Row>; columns: Set<Column> } {
+  const neededRows = new Set(rows.filter((row) => row.demand > 0 || row.isExact));
+  const columns = new Set<Column>();
+  for (const row of neededRows) {
+    for (const column of row.producers) {
+      if (column.isRemoved) continue;
+      columns.add(column);
+      column.inputs.forEach((_, input) => neededRows.add(input));
+    }
+  }
+  return { neededRows, columns };
+}
+
+/** Sets the `value` of the columns that produce `rows`. Returns false if no values meet the demands. */
+function runSimplex(rows: readonly Row[]): boolean {
+  const demands = rows.map((row) => row.demand).filter((demand) => demand > 0);
+  if (demands.length === 0) return true;
+  const demandScale = SCALED_DEMAND / Math.sqrt(Math.min(...demands) * Math.max(...demands));
+
+  const { neededRows, columns } = collectColumns(rows);
+  const constraints = Array.from(neededRows, (row): [Row | string, Constraint] => [
+    row,
+    row.isExact ? { equal: row.demand * demandScale } : { min: row.demand * demandScale },
+  ]);
+  const variables = Array.from(columns, (column) => {
+    const unit = Math.max(...column.outputs.values());
+    const coefficients: [Row | string, number][] = [[COST_KEY, column.cost / unit]];
+    column.outputs.forEach((amount, row) => coefficients.push([row, amount / unit]));
+    column.inputs.forEach((amount, row) => coefficients.push([row, -amount / unit]));
+    return [{ column, unit }, coefficients] as const;
+  });
+
+  const solution = solve(
+    { direction: "minimize", objective: COST_KEY, constraints, variables },
+    { precision: PRECISION },
+  );
+  if (solution.status !== "optimal") return false;
+  for (const [{ column, unit }, value] of solution.variables) {
+    if (value > NOISE_THRESHOLD) column.value = value / unit / demandScale;
+  }
+  return true;
+}
+
+/** Returns the optimal value of each column of `program`, or null if it is infeasible. */
+export function solveProgram(program: LinearProgram): number[] | null {
+  const presolved = presolve(program);
+  return presolved && runSimplex(presolved.rows) ? postsolve(presolved) : null;
+}

@@ -1,0 +1,32 @@
+import { hasItem } from "@/domain/planner/amounts";
+import type { PlanFailure } from "@/domain/planner/planResult";
+
+import { balanceFlows } from "./balanceFlows";
+import { diagnoseFailure } from "./diagnose";
+import type { PlanRequest } from "./request";
+import { selectRecipes } from "./selectRecipes";
+import type { Flows } from "./solveFlows";
+import { cacheStage, getBalanceKey, getSelectionKey } from "./stageCache";
+
+export interface BalancedFlows extends Flows {
+  selection: Flows;
+}
+
+/** A kept recipe with an input that is locked now is released, so that its product gets a substitute. */
+function selectWithSubstitutes(request: PlanRequest): Flows | PlanFailure {
+  const result = selectRecipes(request) ?? diagnoseFailure(request);
+  if (result.status !== "noUnlockedRecipe" || request.keptRecipes.size === 0) return result;
+  const unaffected = [...request.keptRecipes].filter(({ inputs }) => !hasItem(inputs, result.itemId));
+  const keptRecipes = new Set(unaffected.length < request.keptRecipes.size ? unaffected : []);
+  return selectWithSubstitutes({ ...request, keptRecipes });
+}
+
+const getSelection = cacheStage(getSelectionKey, selectWithSubstitutes);
+
+/** Runs the first two stages, each only if its inputs differ from those of a recent call. */
+export const solveRequest = cacheStage(getBalanceKey, (request): BalancedFlows | PlanFailure => {
+  const selection = getSelection(request);
+  if (selection.status !== "solved") return selection;
+  const flows = balanceFlows(request, selection) ?? diagnoseFailure(request);
+  return flows.status === "solved" ? { ...flows, selection } : flows;
+});
