@@ -1,6 +1,7 @@
 import type { BinaryReader } from "./binaryReader";
 import { SaveFormatError } from "./errors";
-import { readActorRecords, readObjectHeaders, type Actor } from "./objects";
+import { readObjectHeaders, type Actor } from "./objectHeaders";
+import { readActorRecords } from "./objectRecords";
 import type { PropertyList } from "./properties";
 import type { Task } from "./types";
 import { SAVE_VERSION, skipVersionData } from "./versions";
@@ -89,18 +90,17 @@ function* readLevelObjects({ reader, visitor }: BodyContext, blobs: LevelBlobs, 
   const resumeOffset = reader.offset;
 
   reader.offset = headersStart;
-  const actors = yield* readObjectHeaders(reader, {
-    objectCount,
-    levelVersion,
-    stopsAtComponents,
-    endOffset: headersEnd,
-  });
+  const headerOptions = { objectCount, levelVersion, stopsAtComponents, endOffset: headersEnd };
+  const { actors, objectIndexesByName } = yield* readObjectHeaders(reader, headerOptions);
   if (reader.offset < headersEnd) yield* options.readDestroyedCopy();
   reader.assertOffset(headersEnd, "Table of contents");
 
   reader.offset = recordsStart;
-  yield* readActorRecords(reader, visitor.selectActors(actors), recordsEnd, (actor, properties) =>
-    visitor.visitActor(actor, properties),
+  const end = { objectIndex: objectCount, offset: recordsEnd };
+  yield* readActorRecords(
+    { reader, levelVersion, objectIndexesByName, end },
+    visitor.selectActors(actors),
+    visitor.visitActor.bind(visitor),
   );
   reader.offset = resumeOffset;
 }

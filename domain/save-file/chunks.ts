@@ -9,8 +9,8 @@ export const ZLIB_ALGORITHM = 3;
 const MAX_CHUNK_COUNT = 2 ** 32 / CHUNK_SIZE;
 const ZLIB_HEADER_SIZE = 2;
 const WINDOW_BITS = 15;
-/** A level stores its version after its contents, so the reader returns to the last few chunks. */
-const CACHED_CHUNK_COUNT = 4;
+/** Reading ahead to a level's version and searching for a record both return to recent chunks. */
+const CACHED_CHUNK_COUNT = 8;
 
 export interface Chunk {
   zlibStream: Uint8Array;

@@ -9,7 +9,7 @@ import {
   readWorldSettings,
 } from "./actorProperties";
 import type { BodyVisitor } from "./body";
-import type { Actor } from "./objects";
+import type { Actor } from "./objectHeaders";
 import type { PropertyList } from "./properties";
 import type { SaveContents } from "./types";
 

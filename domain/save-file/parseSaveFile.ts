@@ -48,10 +48,14 @@ async function parseOrThrow(bytes: Uint8Array, options: ParseOptions): Promise<P
   }
 
   const verificationShare = isUnedited ? 0 : VERIFICATION_SHARE;
-  const reportProgress = (): void =>
+  let furthestOffset = 0;
+  function reportProgress(): void {
+    furthestOffset = Math.max(furthestOffset, reader.offset);
+    const verifiedFraction = verifiedCount / chunks.length;
     options.onProgress?.(
-      (verificationShare * verifiedCount) / chunks.length + ((1 - verificationShare) * reader.offset) / reader.size,
+      verificationShare * verifiedFraction + (1 - verificationShare) * (furthestOffset / reader.size),
     );
+  }
   try {
     const outcome = await runTask(verifyAndRead(), { signal: options.signal, onSuspend: reportProgress });
     if (outcome === "cancelled") return { status: "cancelled" };

@@ -1,7 +1,7 @@
 import type { Task } from "./types";
 
 /** With the chunk that is in progress when it expires, a slice stays below 50 ms without a JIT. */
-const TIME_SLICE_MS = 16;
+const TIME_SLICE_MS = 12;
 
 interface RunOptions {
   signal?: AbortSignal;

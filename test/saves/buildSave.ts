@@ -43,9 +43,11 @@ export interface SaveSpec extends Omit<LevelSpec, "levelVersion"> {
   hasEditorTrailer?: boolean;
 }
 
+const getInstanceName = (object: SaveObject, objectIndex: number) =>
+  object.instanceName ?? `Persistent_Level:PersistentLevel.Object_${objectIndex}`;
+
 function encodeObjectHeader(object: SaveObject, objectIndex: number, levelVersion: number) {
   const { x, y, z } = object.position ?? { x: 0, y: 0, z: 0 };
-  const instanceName = object.instanceName ?? `Persistent_Level:PersistentLevel.Object_${2147000000 + objectIndex}`;
   const transform = concat(
     encodeInt32(1),
     encodeFloat32(0, 0, 0, 1, x * 100, y * 100, z * 100, 1, 1, 1),
@@ -54,18 +56,18 @@ function encodeObjectHeader(object: SaveObject, objectIndex: number, levelVersio
   return concat(
     encodeInt32(object.isComponent ? 0 : 1),
     encodeString(object.classPath),
-    encodeReference(instanceName),
+    encodeReference(getInstanceName(object, objectIndex)),
     zeroFill(levelVersion >= 49 ? 4 : 0),
     object.isComponent ? encodeString("Persistent_Level:PersistentLevel.Owner") : transform,
   );
 }
 
-function encodeObjectRecord(object: SaveObject, levelVersion: number) {
-  const { objectVersion = levelVersion, properties = [] } = object;
+function encodeObjectRecord(object: SaveObject, objectIndex: number, levelVersion: number) {
+  const { objectVersion = levelVersion, properties = [], hasComponent = true } = object;
   const hasVersionFields = objectVersion >= 53;
   const payload = concat(
     encodeReference(""),
-    encodeList([encodeReference("Persistent_Level:PersistentLevel.Owner.Component")]),
+    encodeList(hasComponent ? [encodeReference(`${getInstanceName(object, objectIndex)}.Input0`)] : []),
     zeroFill(hasVersionFields ? 1 : 0),
     encodeProperties(properties, objectVersion),
     zeroFill(4),
@@ -81,7 +83,7 @@ function encodeObjectRecord(object: SaveObject, levelVersion: number) {
 
 function encodeLevelBlobs(objects: SaveObject[], levelVersion: number, destroyedCopy: Buffer) {
   const headers = encodeList(objects.map((object, index) => encodeObjectHeader(object, index, levelVersion)));
-  const records = encodeList(objects.map((object) => encodeObjectRecord(object, levelVersion)));
+  const records = encodeList(objects.map((object, index) => encodeObjectRecord(object, index, levelVersion)));
   return concat(encodeBlob(concat(headers, destroyedCopy)), encodeBlob(records));
 }
 

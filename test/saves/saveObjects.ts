@@ -16,6 +16,8 @@ export interface SaveObject {
   classPath: string;
   instanceName?: string;
   isComponent?: boolean;
+  /** Defaults to true. */
+  hasComponent?: boolean;
   /** Metres. */
   position?: Position;
   /** Defaults to the version of the level. */

@@ -2,13 +2,13 @@ import type { Position } from "@/domain/game/types";
 import { ACTOR_KINDS_BY_CLASS_PATH, getClassName, type ActorKind } from "./actorClasses";
 import { MAX_LIST_LENGTH, type BinaryReader } from "./binaryReader";
 import { SaveFormatError } from "./errors";
-import type { PropertyList } from "./properties";
 import type { Task } from "./types";
-import { SAVE_VERSION, skipVersionData } from "./versions";
+import { SAVE_VERSION } from "./versions";
 
 const TRANSFORM_SIZE = 48;
 const TRANSFORM_POSITION_OFFSET = 20;
 const CENTIMETRES_PER_METRE = 100;
+const NAME_SAMPLING_INTERVAL = 8;
 
 /** Stored lengths, terminator included. */
 const CLASS_PATH_LENGTHS = new Set([...ACTOR_KINDS_BY_CLASS_PATH.keys()].map((classPath) => classPath.length + 1));
@@ -20,6 +20,13 @@ export interface Actor {
   className: string;
   instanceName: string;
   position: Position;
+}
+
+export interface ObjectHeaders {
+  /** The actors of known classes, in object order. */
+  actors: Actor[];
+  /** A sample of the other actors, by which `searchRecords` recognises where it is. */
+  objectIndexesByName: Map<string, number>;
 }
 
 /** Decodes the class path only if it has the length of a known one, and otherwise returns an empty string. */
@@ -40,17 +47,22 @@ function readPosition(reader: BinaryReader): Position {
   return position;
 }
 
-function readActorHeader(reader: BinaryReader, objectIndex: number, flagsSize: number): Actor | null {
+function readActorHeader(reader: BinaryReader, objectIndex: number, flagsSize: number, headers: ObjectHeaders): void {
   const classPath = readCandidateClassPath(reader);
   const kind = ACTOR_KINDS_BY_CLASS_PATH.get(classPath);
   if (!kind) {
-    reader.skipReference();
+    const { objectIndexesByName } = headers;
+    const isSampled = objectIndex % NAME_SAMPLING_INTERVAL === 0 && objectIndexesByName.size < MAX_LIST_LENGTH;
+    if (isSampled) objectIndexesByName.set(reader.readReference(), objectIndex);
+    else reader.skipReference();
     reader.skip(flagsSize + TRANSFORM_SIZE);
-    return null;
+    return;
   }
+  if (headers.actors.length === MAX_LIST_LENGTH) throw new SaveFormatError(`Actor count exceeds ${MAX_LIST_LENGTH}.`);
   const instanceName = reader.readReference();
   reader.skip(flagsSize);
-  return { objectIndex, kind, className: getClassName(classPath), instanceName, position: readPosition(reader) };
+  const position = readPosition(reader);
+  headers.actors.push({ objectIndex, kind, className: getClassName(classPath), instanceName, position });
 }
 
 function skipComponentHeader(reader: BinaryReader, flagsSize: number): void {
@@ -68,15 +80,13 @@ interface ObjectHeaderOptions {
   stopsAtComponents: boolean;
 }
 
-/** Returns the actors of known classes in a level's table of contents. */
-export function* readObjectHeaders(reader: BinaryReader, options: ObjectHeaderOptions): Task<Actor[]> {
+/** Reads a level's table of contents. */
+export function* readObjectHeaders(reader: BinaryReader, options: ObjectHeaderOptions): Task<ObjectHeaders> {
   const flagsSize = options.levelVersion >= SAVE_VERSION.objectFlags ? 4 : 0;
-  const actors: Actor[] = [];
+  const headers: ObjectHeaders = { actors: [], objectIndexesByName: new Map() };
   for (let objectIndex = 0; objectIndex < options.objectCount; objectIndex++) {
     if (reader.readBoolean()) {
-      const actor = readActorHeader(reader, objectIndex, flagsSize);
-      if (actor) actors.push(actor);
-      if (actors.length > MAX_LIST_LENGTH) throw new SaveFormatError(`Known actor count exceeds ${MAX_LIST_LENGTH}.`);
+      readActorHeader(reader, objectIndex, flagsSize, headers);
     } else if (options.stopsAtComponents) {
       reader.offset = options.endOffset;
       break;
@@ -86,37 +96,5 @@ export function* readObjectHeaders(reader: BinaryReader, options: ObjectHeaderOp
     reader.assertWithin(options.endOffset, "Table of contents");
     yield;
   }
-  return actors;
-}
-
-function skipToProperties(reader: BinaryReader, objectVersion: number): void {
-  reader.skipReference(); // owner
-  for (let componentCount = reader.readCount(); componentCount > 0; componentCount--) reader.skipReference();
-  if (objectVersion >= SAVE_VERSION.typeTreeTags) reader.skip(1);
-}
-
-/** Follows the record sizes up to the last of `actors`, and passes the property list of each to `visitActor`. */
-export function* readActorRecords(
-  reader: BinaryReader,
-  actors: readonly Actor[],
-  endOffset: number,
-  visitActor: (actor: Actor, properties: PropertyList) => void,
-): Task {
-  let objectIndex = 0;
-  for (const actor of actors) {
-    for (; objectIndex <= actor.objectIndex; objectIndex++) {
-      const objectVersion = reader.readInt32();
-      reader.skip(4);
-      const payloadSize = reader.readCount();
-      const payloadEnd = reader.offset + payloadSize;
-      if (objectIndex === actor.objectIndex) {
-        skipToProperties(reader, objectVersion);
-        visitActor(actor, { reader, objectVersion, endOffset: payloadEnd });
-      }
-      reader.offset = payloadEnd;
-      if (objectVersion >= SAVE_VERSION.versionData && reader.readBoolean()) skipVersionData(reader);
-      reader.assertWithin(endOffset, "Object record");
-      yield;
-    }
-  }
+  return headers;
 }
