@@ -1,5 +1,6 @@
-import { getItem, getMachine, getUnlockable } from "@/domain/game/lookups";
-import type { GameData } from "@/domain/game/types";
+import { getRequirementsLabel } from "@/components/game/gameWording";
+import { getItem, getMachine } from "@/domain/game/lookups";
+import type { GameData, UnlockRequirements } from "@/domain/game/types";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import type { Blocker, PlanFailure } from "@/domain/planner/planResult";
 import { i18n } from "@/locales/i18n";
@@ -18,14 +19,13 @@ export function joinItemNames(game: GameData, itemIds: readonly string[]): strin
   return joinNames(itemIds.map((itemId) => getItem(game, itemId).name));
 }
 
-function getUnlockMessage(game: GameData, unlockableIds: readonly string[]): string {
-  if (unlockableIds.length === 0) return i18n.t("editor:failure.noMachine");
-  const unlocks = joinNames(unlockableIds.map((id) => getUnlockable(game, id).name));
-  return i18n.t("editor:failure.unlockedBy", { unlocks });
+function getUnlockMessage(game: GameData, missingUnlocks: UnlockRequirements): string {
+  if (missingUnlocks.length === 0) return i18n.t("editor:failure.noMachine");
+  return i18n.t("editor:failure.unlockedBy", { unlocks: getRequirementsLabel(game, missingUnlocks) });
 }
 
-export function getBlockerWording(game: GameData, { itemId, targetItemId, unlockableIds }: Blocker): FailureWording {
-  const unlockMessage = getUnlockMessage(game, unlockableIds);
+export function getBlockerWording(game: GameData, { itemId, targetItemId, missingUnlocks }: Blocker): FailureWording {
+  const unlockMessage = getUnlockMessage(game, missingUnlocks);
   const target = getItem(game, targetItemId).name;
   return {
     title: i18n.t("editor:failure.noUnlockedRecipe", { item: getItem(game, itemId).name }),
@@ -40,7 +40,7 @@ export function getFailureWording(game: GameData, failure: PlanFailure): Failure
     case "lockedGenerator":
       return {
         title: i18n.t("editor:failure.lockedGenerator", { generator: getMachine(game, failure.generatorId).name }),
-        message: getUnlockMessage(game, failure.unlockableIds),
+        message: getUnlockMessage(game, failure.missingUnlocks),
       };
     case "insufficientSupply":
       return {
