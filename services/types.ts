@@ -44,6 +44,13 @@ export interface GameFileService {
   readMapPoints: () => unknown;
 }
 
+export interface DisplayService {
+  /** Applies to system surfaces: the keyboard, pickers and the navigation bar. */
+  setColorScheme: (colorScheme: "light" | "dark" | "system") => void;
+  /** Returns the function that lets the screen sleep again. */
+  keepAwake: () => () => void;
+}
+
 export interface Services {
   openDatabase: () => Promise<SqlDriver>;
   files: FileService;
@@ -51,6 +58,6 @@ export interface Services {
   hashing: HashingService;
   preferences: PreferenceService;
   gameFiles: GameFileService;
+  display: DisplayService;
   createId: () => string;
-  setKeepAwake: (isEnabled: boolean) => Promise<void>;
 }

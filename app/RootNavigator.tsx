@@ -1,0 +1,90 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from "@react-navigation/native";
+import { createStackNavigator, TransitionPresets } from "@react-navigation/stack";
+import { useEffect, useMemo, type ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { LoadedWorld } from "@/components/layout/LoadedWorld";
+import type { RootStackParamList } from "@/context/navigation";
+import { useWorldStore } from "@/context/world";
+import { useTheme } from "@/ui/theme";
+import { ClaimedNodesScreen } from "./map/ClaimedNodesScreen";
+import { CollectingRunScreen } from "./map/CollectingRunScreen";
+import { MapScreen } from "./map/MapScreen";
+import { BuildViewScreen } from "./planner/BuildViewScreen";
+import { FindSiteScreen } from "./planner/FindSiteScreen";
+import { ItemLookupScreen } from "./planner/ItemLookupScreen";
+import { PlanEditorScreen } from "./planner/PlanEditorScreen";
+import { HardDriveAdviserScreen } from "./progress/HardDriveAdviserScreen";
+import { ImportSaveScreen } from "./progress/ImportSaveScreen";
+import { ProgressScreen } from "./progress/ProgressScreen";
+import { AboutScreen } from "./settings/AboutScreen";
+import { AppearanceScreen } from "./settings/AppearanceScreen";
+import { WorldSettingsScreen } from "./settings/WorldSettingsScreen";
+import { WorldsScreen } from "./settings/WorldsScreen";
+import { TabsScreen } from "./TabsScreen";
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+/** Every other route shows a plan or selection of one world, and closes when the active world changes. */
+const WORLD_INDEPENDENT_ROUTES: readonly string[] = ["Tabs", "Progress", "ImportSave", "Worlds"];
+
+function useNavigationTheme(): Theme {
+  const { colorScheme, colors } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === "dark",
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colorScheme, colors],
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const navigation = useNavigationContainerRef<RootStackParamList>();
+  const worldStore = useWorldStore();
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(
+    () =>
+      worldStore.subscribe(({ activeWorldId }, previous) => {
+        if (activeWorldId === previous.activeWorldId) return;
+        const state = navigation.getRootState();
+        const routes = state?.routes.filter(({ name }) => WORLD_INDEPENDENT_ROUTES.includes(name)) ?? [];
+        if (state && routes.length < state.routes.length)
+          navigation.reset({ ...state, routes, index: routes.length - 1 });
+      }),
+    [navigation, worldStore],
+  );
+
+  // getComponent defers loading each screen's modules until it first opens.
+  return (
+    <NavigationContainer ref={navigation} theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          ...TransitionPresets.SlideFromRightIOS,
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          ...(isMotionReduced && { animation: "none" }),
+        }}
+      >
+        <Stack.Screen name="Tabs" component={TabsScreen} />
+        <Stack.Group screenLayout={({ children }) => <LoadedWorld>{children}</LoadedWorld>}>
+          <Stack.Screen name="PlanEditor" getComponent={() => PlanEditorScreen} />
+          <Stack.Screen name="BuildView" getComponent={() => BuildViewScreen} />
+          <Stack.Screen name="FindSite" getComponent={() => FindSiteScreen} />
+          <Stack.Screen name="ItemLookup" getComponent={() => ItemLookupScreen} />
+          <Stack.Screen name="Map" getComponent={() => MapScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="ClaimedNodes" getComponent={() => ClaimedNodesScreen} />
+          <Stack.Screen name="CollectingRun" getComponent={() => CollectingRunScreen} />
+          <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
+          <Stack.Screen name="HardDriveAdviser" getComponent={() => HardDriveAdviserScreen} />
+          <Stack.Screen name="ImportSave" getComponent={() => ImportSaveScreen} />
+          <Stack.Screen name="Appearance" getComponent={() => AppearanceScreen} />
+          <Stack.Screen name="Worlds" getComponent={() => WorldsScreen} />
+          <Stack.Screen name="WorldSettings" getComponent={() => WorldSettingsScreen} />
+          <Stack.Screen name="About" getComponent={() => AboutScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,116 @@
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { formatNumberInput } from "@/domain/numbers/formatNumber";
+import { parseNumberInput, type NumberInputResult, type NumberRules } from "@/domain/numbers/parseNumberInput";
+import { TextField, type TextFieldProps } from "@/ui/TextField";
+import { spacing } from "@/ui/theme";
+import { NumberInputError } from "./NumberInputError";
+
+interface NumberFieldProps
+  extends
+    NumberRules,
+    Pick<TextFieldProps, "label" | "variant" | "suffix" | "hint" | "autoFocus" | "placeholder" | "testID"> {
+  value: number | null;
+  /** Receives each valid value as it is typed. Invalid text restores the value from before the edit. */
+  onChange: (value: number) => void;
+  onValidityChange?: (isValid: boolean) => void;
+  onSubmit?: () => void;
+  /** Shares one row with a compact field; the error spans the row. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+interface TypedInput {
+  text: string;
+  result: NumberInputResult;
+  /** The `value` prop that this text produced. Any other value comes from outside and replaces the text. */
+  expectedValue: number | null;
+}
+
+const MAX_TEXT_LENGTH = 18;
+const MIN_COMPACT_CHARACTERS = 2;
+const MAX_COMPACT_CHARACTERS = 9;
+const COMPACT_WIDTHS = { padding: 34, digit: 11, suffixCharacter: 8.5 };
+
+function hasDecimalCommaLocale(): boolean {
+  return (0.5).toLocaleString().includes(",");
+}
+
+function getCompactWidth(text: string, suffix: string, fontScale: number): number {
+  const characterCount = Math.min(Math.max(text.length, MIN_COMPACT_CHARACTERS), MAX_COMPACT_CHARACTERS);
+  const textWidth = characterCount * COMPACT_WIDTHS.digit + suffix.length * COMPACT_WIDTHS.suffixCharacter;
+  return COMPACT_WIDTHS.padding + textWidth * fontScale;
+}
+
+export function NumberField({
+  value,
+  onChange,
+  onValidityChange,
+  onSubmit,
+  min,
+  max,
+  isInteger,
+  leading,
+  trailing,
+  ...fieldProps
+}: NumberFieldProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [typedInput, setTypedInput] = useState<TypedInput | null>(null);
+  const [previousValue, setPreviousValue] = useState(value);
+  const valueBeforeEdit = useRef(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    if (value !== typedInput?.expectedValue) setTypedInput(null);
+  }
+  const rules = { min, max, isInteger };
+  const text = typedInput?.text ?? (value === null ? "" : formatNumberInput(value));
+
+  function handleChangeText(nextText: string): void {
+    if (!typedInput) valueBeforeEdit.current = value;
+    const result = parseNumberInput(nextText, rules, hasDecimalCommaLocale());
+    // "1,2" is valid on the way to the ambiguous "1,200", and must not remain as the value.
+    const expectedValue = result.status === "valid" ? result.value : (valueBeforeEdit.current ?? value);
+    setTypedInput({ text: nextText, result, expectedValue });
+    onValidityChange?.(result.status === "valid");
+    if (expectedValue !== null && expectedValue !== value) onChange(expectedValue);
+  }
+
+  function handleChooseValue(chosenValue: number): void {
+    setTypedInput(null);
+    onValidityChange?.(true);
+    onChange(chosenValue);
+  }
+
+  const isInvalid = typedInput !== null && typedInput.result.status !== "valid";
+  const isCompact = fieldProps.variant === "compact";
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        {leading}
+        <TextField
+          {...fieldProps}
+          value={text}
+          onChangeText={handleChangeText}
+          onBlur={() => {
+            if (!isInvalid) setTypedInput(null);
+          }}
+          onSubmitEditing={isInvalid ? undefined : onSubmit}
+          isInvalid={isInvalid}
+          inputMode={isInteger ? "numeric" : "decimal"}
+          returnKeyType="done"
+          maxLength={MAX_TEXT_LENGTH}
+          selectTextOnFocus
+          style={isCompact ? { width: getCompactWidth(text, fieldProps.suffix ?? "", fontScale) } : styles.fill}
+        />
+        {trailing}
+      </View>
+      {typedInput && <NumberInputError result={typedInput.result} rules={rules} onChooseValue={handleChooseValue} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  fill: { flex: 1 },
+});

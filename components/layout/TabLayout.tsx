@@ -1,0 +1,50 @@
+import { useMemo, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles, radii, spacing, useIsWide } from "@/ui/theme";
+import { Sidebar } from "./Sidebar";
+import { TabBar } from "./TabBar";
+import type { TabNavigationProps } from "./tabs";
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** `children` keep their position in the tree across the breakpoint, so that rotating a tablet loses no state. */
+export function TabLayout({
+  children,
+  ...navigationProps
+}: TabNavigationProps & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  // The content pads only the insets that this layout has not consumed.
+  const contentInsets = useMemo(() => (isWide ? NO_INSETS : { ...insets, bottom: 0 }), [insets, isWide]);
+  const widePadding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+  return (
+    <View style={[styles.layout, isWide && [styles.wideLayout, widePadding]]}>
+      {isWide && <Sidebar {...navigationProps} />}
+      <View style={[styles.content, isWide && styles.panel]}>
+        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      </View>
+      {!isWide && <TabBar {...navigationProps} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layout: { flex: 1, backgroundColor: colors.surface },
+  wideLayout: { flexDirection: "row" },
+  content: { flex: 1, backgroundColor: colors.background },
+  panel: {
+    margin: spacing.sm,
+    marginLeft: 0,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.border,
+    overflow: "hidden",
+  },
+}));
