@@ -1,0 +1,35 @@
+import { registerRootComponent } from "expo";
+import { App } from "@/app/App";
+import { preferences } from "@/services/expo/preferences";
+import { gameFiles } from "@/services/gameFiles";
+import type { Services, SqlDriver } from "@/services/types";
+import { openWorldRepository } from "@/storage/worldRepository";
+import { createSampleWorlds, isSampleName } from "./sampleWorlds";
+import { openBrowserDatabase } from "./standIns/browserDatabase";
+import { browserFiles, browserSharing } from "./standIns/browserFiles";
+import { browserHashing } from "./standIns/browserHashing";
+
+/** `?world=<sample name>` replaces the stored data. The parameter is then removed, so that a reload keeps edits. */
+async function openPreviewDatabase(): Promise<SqlDriver> {
+  const driver = await openBrowserDatabase();
+  const sampleName = new URLSearchParams(location.search).get("world");
+  if (isSampleName(sampleName)) {
+    const repository = await openWorldRepository(driver);
+    await repository.replaceWorlds(createSampleWorlds(sampleName));
+    history.replaceState(null, "", location.pathname);
+  }
+  return driver;
+}
+
+const previewServices: Services = {
+  openDatabase: openPreviewDatabase,
+  files: browserFiles,
+  sharing: browserSharing,
+  hashing: browserHashing,
+  preferences,
+  gameFiles,
+  createId: () => crypto.randomUUID(),
+  display: { setColorScheme: () => undefined, keepAwake: () => () => undefined },
+};
+
+registerRootComponent(() => <App services={previewServices} />);

@@ -1,0 +1,58 @@
+import { test as baseTest, expect, type Page } from "@playwright/test";
+import type { TabName } from "@/context/navigation";
+import type { SampleName } from "@/dev/sampleWorlds";
+
+export { expect };
+
+export interface PreviewOptions {
+  textScale: number;
+}
+
+/** Every test fails on an uncaught error, and on any request beyond the app's own files. */
+export const test = baseTest.extend<PreviewOptions & { guardPage: undefined }>({
+  textScale: [1, { option: true }],
+  guardPage: [
+    async ({ page, baseURL }, runTest) => {
+      const violations: string[] = [];
+      page.on("pageerror", (error) => violations.push(error.stack ?? error.message));
+      await page.route(
+        (url) => url.origin !== baseURL,
+        (route) => {
+          violations.push(`Request to ${route.request().url()}`);
+          return route.abort();
+        },
+      );
+      await runTest(undefined);
+      expect(violations).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+const TAB_LABELS: Record<TabName, string> = {
+  planner: "Planner",
+  map: "Map",
+  progress: "Progress",
+  settings: "Settings",
+};
+
+export async function tapControl(page: Page, name: string | RegExp, role: Parameters<Page["getByRole"]>[0] = "button") {
+  await page.getByRole(role, { name, exact: true }).tap();
+}
+
+export async function openTab(page: Page, tab: TabName) {
+  await tapControl(page, TAB_LABELS[tab], "tab");
+}
+
+export async function openPreview(page: Page, world: SampleName = "fresh", tab: TabName = "planner") {
+  await page.goto(`/?world=${world}`, { timeout: 0 });
+  await page.getByRole("tab", { name: TAB_LABELS.planner }).waitFor();
+  if (tab !== "planner") await openTab(page, tab);
+}
+
+/** Taps the button that opens the system file picker, and picks the file. */
+export async function pickFile(page: Page, buttonName: string | RegExp, name: string, content: Uint8Array | string) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await tapControl(page, buttonName);
+  await (await fileChooser).setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+}

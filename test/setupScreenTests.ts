@@ -1,0 +1,35 @@
+import { configure } from "@testing-library/react-native";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual<{ default: object }>("react-native-safe-area-context/jest/mock").default,
+);
+
+// Loads the same source that Metro bundles.
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual<object>("@gorhom/bottom-sheet/src"));
+
+// Jest has no layout engine. A tall viewport makes FlashList render the rows that a player would scroll to.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 3000 };
+  return {
+    ...jest.requireActual<object>("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 100 }),
+  };
+});
+
+const EXPECTED_LIBRARY_WARNINGS = [
+  "InteractionManager has been deprecated",
+  "Couldn't find the scrollable node handle id",
+  "Some of the callbacks in the gesture are worklets",
+];
+
+const printWarning = console.warn;
+console.warn = (...messages: unknown[]) => {
+  if (!EXPECTED_LIBRARY_WARNINGS.some((warning) => String(messages[0]).includes(warning))) printWarning(...messages);
+};
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => void jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "performance"] }));
