@@ -8,3 +8,8 @@ export interface PlanContext {
   /** The output of the claimed nodes by resource id. Read only by a plan that is maximised over claims. */
   claimedSupplyPerMin?: ReadonlyMap<string, number>;
 }
+
+export interface EditContext extends PlanContext {
+  /** A plan that has been saved keeps its recipes through edits; a new one selects afresh. */
+  isSaved: boolean;
+}

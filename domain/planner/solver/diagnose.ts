@@ -89,7 +89,7 @@ function listCandidates(request: PlanRequest): Process[] {
   return collectCandidates(request, closeProducts(request));
 }
 
-function isFeasible(request: PlanRequest): boolean {
+export function isFeasible(request: PlanRequest): boolean {
   const candidates = listCandidates(request);
   const makeableIds = findMakeableItems(candidates);
   return request.demands.every(({ itemId }) => makeableIds.has(itemId)) || solveFlows(request, candidates) !== null;
