@@ -14,5 +14,6 @@ export type GlyphTable = Readonly<Partial<Record<string, GlyphDefinition>>>;
 
 /** The body of a Game Icons module is one element: `<path fill="currentColor" d="…"/>`. */
 export function getIconPath({ body }: IconSource): string {
-  return body.slice(body.indexOf(' d="') + ' d="'.length, body.lastIndexOf('"'));
+  const startIndex = body.indexOf(' d="') + ' d="'.length;
+  return body.slice(startIndex, body.indexOf('"', startIndex));
 }
