@@ -14,9 +14,8 @@ export interface WorldRepository {
   readStartupRows: (worldId: string) => Promise<Partial<RowLists>>;
   readRows: (worldId: string) => Promise<RowLists>;
   readSaveLink: (worldId: string) => Promise<SaveLinkRow | null>;
-  writeChanges: (worldId: string, changes: readonly RowChange[]) => Promise<void>;
+  updateWorld: (world: World, changes: readonly RowChange[]) => Promise<void>;
   insertWorld: (world: World, changes: readonly RowChange[]) => Promise<void>;
-  updateWorld: (world: World) => Promise<void>;
   deleteWorld: (worldId: string) => Promise<void>;
   replaceWorlds: (contents: readonly WorldContent[]) => Promise<void>;
 }
@@ -43,16 +42,16 @@ export async function openWorldRepository(driver: SqlDriver): Promise<WorldRepos
     }),
     readRows: async (worldId) => (await readTables(worldId, TABLE_NAMES)) as RowLists,
     readSaveLink: async (worldId) => (await selectRows(driver, "saveLink", worldId))[0] ?? null,
-    writeChanges: (worldId, changes) => driver.runTransaction(() => writeChanges(driver, worldId, changes)),
     insertWorld: (world, changes) =>
       driver.runTransaction(async () => {
         await insertWorldRow(world);
         await writeChanges(driver, world.id, changes);
       }),
-    updateWorld: ({ id, name, openedAt }) =>
-      driver.runTransaction(() =>
-        driver.execute("UPDATE worlds SET name = ?, openedAt = ? WHERE id = ?", [name, openedAt, id]),
-      ),
+    updateWorld: ({ id, name, openedAt }, changes) =>
+      driver.runTransaction(async () => {
+        await driver.execute("UPDATE worlds SET name = ?, openedAt = ? WHERE id = ?", [name, openedAt, id]);
+        await writeChanges(driver, id, changes);
+      }),
     deleteWorld: (worldId) => driver.runTransaction(() => driver.execute("DELETE FROM worlds WHERE id = ?", [worldId])),
     replaceWorlds: (contents) =>
       driver.runTransaction(async () => {

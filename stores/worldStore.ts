@@ -8,8 +8,15 @@ import type { WorldRepository } from "@/storage/worldRepository";
 export type CommitResult =
   { status: "committed"; changes: readonly RowChange[]; undo: () => Promise<CommitResult> } | { status: "failed" };
 
-/** `createWrites` receives the data as it stands after every earlier commit. */
-export type Commit = (createWrites: (data: WorldData) => readonly RowWrite[]) => Promise<CommitResult>;
+/** Receives the data as it stands after every earlier commit. */
+type WriteFactory = (data: WorldData) => readonly RowWrite[];
+
+export type Commit = (createWrites: WriteFactory) => Promise<CommitResult>;
+
+interface WorldUpdate {
+  name?: string | null;
+  activate?: boolean;
+}
 
 interface WorldSnapshot {
   worlds: readonly World[];
@@ -23,6 +30,8 @@ interface WorldSnapshot {
 export interface WorldState extends WorldSnapshot {
   completeLoad: () => Promise<void>;
   commit: Commit;
+  /** Applies `update` in the same transaction. The `undo` of the result reverts only the rows. */
+  commitToWorld: (worldId: string, createWrites: WriteFactory, update?: WorldUpdate) => Promise<CommitResult>;
   /** Creates a world from `writes` and activates it. */
   createWorld: (name: string | null, writes: readonly RowWrite[]) => Promise<boolean>;
   switchWorld: (worldId: string) => Promise<boolean>;
@@ -89,14 +98,33 @@ export async function openWorldStore(options: WorldStoreOptions): Promise<WorldS
       return createWorldData(await repository.readRows(worldId));
     }
 
-    async function commitToWorld(worldId: string, createWrites: Parameters<Commit>[0]): Promise<CommitResult> {
+    async function writeWorld(worldId: string, createWrites: WriteFactory, update: WorldUpdate): Promise<RowChange[]> {
+      const { worlds } = get();
+      const world = worlds.find(({ id }) => id === worldId);
+      if (!world) throw new Error(`No world has worldId "${worldId}".`);
+      const { name = world.name, activate = false } = update;
+      const openedAt = activate ? getNextOpenedAt(worlds) : world.openedAt;
+      const isWorldChanged = activate || name !== world.name;
+      const data = await readData(worldId);
+      const changes = diffWrites(data, createWrites(data));
+      if (changes.length === 0 && !isWorldChanged) return changes;
+
+      const nextWorld = { ...world, name, openedAt };
+      await repository.updateWorld(nextWorld, changes);
+      const nextWorlds = isWorldChanged ? worlds.map((other) => (other === world ? nextWorld : other)) : worlds;
+      const isActive = getActiveWorld(nextWorlds).id === worldId;
+      set(isActive ? createSnapshot(nextWorlds, applyChanges(data, changes)) : { worlds: nextWorlds });
+      return changes;
+    }
+
+    async function commitToWorld(
+      worldId: string,
+      createWrites: WriteFactory,
+      update: WorldUpdate = {},
+    ): Promise<CommitResult> {
       let changes: readonly RowChange[] = [];
       const isCommitted = await enqueueWrite(async () => {
-        const data = await readData(worldId);
-        changes = diffWrites(data, createWrites(data));
-        if (changes.length === 0) return;
-        await repository.writeChanges(worldId, changes);
-        if (worldId === get().activeWorldId) set({ data: applyChanges(data, changes), loadStatus: "complete" });
+        changes = await writeWorld(worldId, createWrites, update);
       });
       if (!isCommitted) return { status: "failed" };
       return {
@@ -106,18 +134,17 @@ export async function openWorldStore(options: WorldStoreOptions): Promise<WorldS
       };
     }
 
-    /** Reads the next active world before `write`, so that a failed read cannot follow a committed write. */
-    async function setWorlds(worlds: readonly World[], write: () => Promise<void>): Promise<void> {
-      const data = await readData(getActiveWorld(worlds).id);
-      await write();
-      set(createSnapshot(worlds, data));
+    async function updateWorld(worldId: string, update: WorldUpdate): Promise<boolean> {
+      return (await commitToWorld(worldId, () => [], update)).status === "committed";
     }
 
-    async function updateWorld(worldId: string, fields: Partial<World>): Promise<void> {
-      const worlds = get().worlds.map((world) => (world.id === worldId ? { ...world, ...fields } : world));
-      const updatedWorld = worlds.find(({ id }) => id === worldId);
-      if (!updatedWorld) throw new Error(`No world has worldId "${worldId}".`);
-      await setWorlds(worlds, () => repository.updateWorld(updatedWorld));
+    async function deleteWorld(worldId: string): Promise<void> {
+      const worlds = get().worlds.filter(({ id }) => id !== worldId);
+      if (worlds.length === 0) return replaceWorlds([]);
+      // Reading first means that a failed read cannot follow a committed delete.
+      const data = await readData(getActiveWorld(worlds).id);
+      await repository.deleteWorld(worldId);
+      set(createSnapshot(worlds, data));
     }
 
     async function replaceWorlds(contents: readonly WorldContent[]): Promise<void> {
@@ -142,13 +169,10 @@ export async function openWorldStore(options: WorldStoreOptions): Promise<WorldS
           await repository.insertWorld(world, changes);
           set(createSnapshot([...get().worlds, world], applyChanges(createWorldData(), changes)));
         }),
-      switchWorld: (worldId) => enqueueWrite(() => updateWorld(worldId, { openedAt: getNextOpenedAt(get().worlds) })),
-      renameWorld: (worldId, name) => enqueueWrite(() => updateWorld(worldId, { name })),
-      deleteWorld: (worldId) =>
-        enqueueWrite(() => {
-          const worlds = get().worlds.filter(({ id }) => id !== worldId);
-          return worlds.length === 0 ? replaceWorlds([]) : setWorlds(worlds, () => repository.deleteWorld(worldId));
-        }),
+      commitToWorld,
+      switchWorld: (worldId) => updateWorld(worldId, { activate: true }),
+      renameWorld: (worldId, name) => updateWorld(worldId, { name }),
+      deleteWorld: (worldId) => enqueueWrite(() => deleteWorld(worldId)),
       replaceWorlds: (contents) => enqueueWrite(() => replaceWorlds(contents)),
       readWorldData: (worldId) => enqueue(() => readData(worldId)),
       readSaveLinks: () =>

@@ -1,6 +1,7 @@
 import type { World } from "./rows";
 
 export const MAX_WORLD_NAME_LENGTH = 60;
+export const MULTIPLIER_RANGE = { min: 0.01, max: 1000 } as const;
 
 export function getActiveWorld(worlds: readonly World[]): World {
   return worlds.reduce((latest, world) => (world.openedAt > latest.openedAt ? world : latest));
