@@ -22,6 +22,10 @@ export function sumBy<T>(records: readonly T[], getValue: (record: T) => number)
   return records.reduce((sum, record) => sum + getValue(record), 0);
 }
 
+export function getAmount(amounts: readonly ItemAmount[], itemId: string): number {
+  return amounts.find((entry) => entry.itemId === itemId)?.amount ?? 0;
+}
+
 export function hasItem(amounts: readonly ItemAmount[], itemId: string): boolean {
   return amounts.some((entry) => entry.itemId === itemId);
 }

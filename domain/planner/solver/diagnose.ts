@@ -50,8 +50,14 @@ function findBlockingItem(request: PlanRequest, candidates: readonly Process[], 
   const visitedIds = new Set([targetItemId]);
   for (let itemId = targetItemId; ;) {
     const rank = (process: Process): number => (process.kind === "recipe" ? rankRecipe(process.recipe, itemId) : 0);
+    const hasLockedRecipe = getMissingItemUnlocks(request.context, itemId).length > 0;
     const [producer] = candidates
-      .filter((process) => process.itemId === itemId || process.id === request.pinsByItemId.get(itemId)?.id)
+      .filter((process) => hasItem(process.outputs, itemId))
+      // A by-product leads the search on only if there is no recipe to unlock for the item itself.
+      .filter(
+        ({ id, itemId: productId }) =>
+          productId === itemId || !hasLockedRecipe || id === request.pinsByItemId.get(itemId)?.id,
+      )
       .sort((first, second) => rank(first) - rank(second));
     const input = producer?.inputs.find((entry) => !makeableIds.has(entry.itemId) && !visitedIds.has(entry.itemId));
     if (!input) return itemId;

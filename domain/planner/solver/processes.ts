@@ -7,7 +7,7 @@ import {
 } from "@/domain/game/formulas";
 import { getMachine } from "@/domain/game/lookups";
 import type { GameData, GeneratorFuel, ItemAmount, Recipe } from "@/domain/game/types";
-import { scaleAmounts } from "@/domain/planner/amounts";
+import { getAmount, scaleAmounts } from "@/domain/planner/amounts";
 import { getPoweredMachine } from "@/domain/planner/extractors";
 import type { ExtractorSetting } from "@/domain/planner/planDefinition";
 import type { SourceStep } from "@/domain/planner/planResult";
@@ -97,4 +97,9 @@ export function createExtractionProcess(game: GameData, setting: ExtractorSettin
 /** True if the process brings an item into the plan, as opposed to converting items. */
 export function isSource({ kind }: { kind: Process["kind"] }): boolean {
   return kind !== "recipe" && kind !== "fuelBurning" && kind !== "generator";
+}
+
+/** What one craft outputs of an item, less what it consumes of it. */
+export function getNetOutput({ inputs, outputs }: Process, itemId: string): number {
+  return getAmount(outputs, itemId) - getAmount(inputs, itemId);
 }

@@ -1,63 +1,20 @@
-import { addAmount, sumBy } from "@/domain/planner/amounts";
-import { appendValue, findComponents } from "@/domain/planner/collections";
+import type { ItemAmount } from "@/domain/game/types";
+import { addAmount, mergeAmounts, sumBy } from "@/domain/planner/amounts";
 
 import { getObjectiveCost } from "./objectives";
-import { isSource, type Process, type ProcessRun } from "./processes";
+import { getNetOutput, isSource, type Process, type ProcessRun } from "./processes";
+import { chooseRepairProcesses, type RepairProcesses } from "./repairProcesses";
 import type { PlanRequest } from "./request";
+import { solveRuns } from "./solveRuns";
 
 export type RoundingResult =
-  | { status: "solved"; runs: ProcessRun[] }
+  | { status: "solved"; runs: ProcessRun[]; balances: ReadonlyMap<string, number> }
   /** No selected process can make up the deficit of the item. */
   | { status: "short"; itemId: string };
 
 /** In crafts and in item units. */
 const ROUNDING_TOLERANCE = 1e-7;
 const MAX_SWEEP_COUNT = 500;
-const LOOP_PRICE_ITERATION_COUNT = 32;
-
-function getNetOutput({ inputs, outputs }: Process, itemId: string): number {
-  const getAmount = (entry: { itemId: string; amount: number }): number => (entry.itemId === itemId ? entry.amount : 0);
-  return sumBy(outputs, getAmount) - sumBy(inputs, getAmount);
-}
-
-/**
- * For each item, the process that makes up a deficit: the cheapest one, by-products aside. Prices are iterated round
- * a loop, where that of a loop that consumes more than it yields grows without bound, so repairs do not enter it.
- */
-function chooseRepairProcesses(request: PlanRequest, processes: readonly Process[]): Map<string, Process | undefined> {
-  const producersByItemId = new Map<string, Process[]>();
-  for (const process of processes) {
-    for (const { itemId } of process.outputs) {
-      const isAllowed = (request.pinsByItemId.get(itemId)?.id ?? process.id) === process.id;
-      if (isAllowed && process.limit === Infinity && getNetOutput(process, itemId) > 0) {
-        appendValue(producersByItemId, itemId, process);
-      }
-    }
-  }
-  const listInputIds = (itemId: string): string[] =>
-    (producersByItemId.get(itemId) ?? []).flatMap(({ inputs }) => inputs.map((input) => input.itemId));
-
-  const prices = new Map<string, number>();
-  const choices = new Map<string, Process | undefined>();
-  function chooseProcess(itemId: string): void {
-    const producers = producersByItemId.get(itemId) ?? [];
-    const unitCosts = producers.map((process) => {
-      const inputCost = sumBy(process.inputs, (input) => input.amount * (prices.get(input.itemId) ?? 0));
-      return (getObjectiveCost(request, process) + inputCost) / getNetOutput(process, itemId);
-    });
-    const price = Math.min(...unitCosts);
-    choices.set(itemId, producers[unitCosts.indexOf(price)]);
-    if (producers.length > 0) prices.set(itemId, price);
-  }
-
-  const demandIds = request.demands.map(({ itemId }) => itemId);
-  const inputIds = processes.flatMap(({ inputs }) => inputs.map(({ itemId }) => itemId));
-  for (const itemIds of findComponents([...demandIds, ...inputIds], listInputIds)) {
-    const iterationCount = itemIds.length > 1 ? LOOP_PRICE_ITERATION_COUNT : 1;
-    for (let iteration = 0; iteration < iterationCount; iteration++) itemIds.forEach(chooseProcess);
-  }
-  return new Map([...choices].reverse());
-}
 
 /** Whole crafts of the processes that convert items, and what they leave of each item. */
 class CraftLedger {
@@ -83,10 +40,7 @@ class CraftLedger {
 }
 
 /** Adds crafts, from the products to the ore, until nothing is short. Returns an item that stays short, if any. */
-function repairDeficits(
-  ledger: CraftLedger,
-  repairProcesses: ReadonlyMap<string, Process | undefined>,
-): string | undefined {
+function repairDeficits(ledger: CraftLedger, repairProcesses: RepairProcesses): string | undefined {
   let shortItemId: string | undefined;
   for (let sweep = 0; sweep < MAX_SWEEP_COUNT; sweep++) {
     shortItemId = undefined;
@@ -120,10 +74,10 @@ function removeSpareCrafts(ledger: CraftLedger): void {
   } while (hasChanged);
 }
 
-/** Turns fractional `runs` into whole crafts of `processes` that leave no deficit and of which none is removable. */
-export function roundCrafts(
+function roundRuns(
   request: PlanRequest,
   processes: readonly Process[],
+  repairProcesses: RepairProcesses,
   runs: readonly ProcessRun[],
 ): RoundingResult {
   const sources = processes.filter(isSource);
@@ -133,7 +87,7 @@ export function roundCrafts(
     ledger.addCrafts(process, Math.floor((fractionalCounts.get(process.id) ?? 0) + ROUNDING_TOLERANCE));
   }
 
-  const shortItemId = repairDeficits(ledger, chooseRepairProcesses(request, processes));
+  const shortItemId = repairDeficits(ledger, repairProcesses);
   if (shortItemId !== undefined) return { status: "short", itemId: shortItemId };
   removeSpareCrafts(ledger);
 
@@ -143,5 +97,38 @@ export function roundCrafts(
     if (deficit > ROUNDING_TOLERANCE) ledger.addCrafts(source, Math.min(deficit, source.limit));
   }
   const wholeRuns = Array.from(ledger.craftCounts, ([process, craftCount]) => ({ process, craftCount }));
-  return { status: "solved", runs: wholeRuns.filter(({ craftCount }) => craftCount > 0) };
+  return { status: "solved", runs: wholeRuns.filter(({ craftCount }) => craftCount > 0), balances: ledger.balances };
+}
+
+/** The leftovers that come from rounding: less than one craft of a main product. */
+function listRoundingLeftovers(runs: readonly ProcessRun[], balances: ReadonlyMap<string, number>): ItemAmount[] {
+  const leftovers = new Map<string, number>();
+  for (const { process } of runs) {
+    const amount = balances.get(process.itemId) ?? 0;
+    if (amount > 0 && amount < getNetOutput(process, process.itemId)) leftovers.set(process.itemId, amount);
+  }
+  return Array.from(leftovers, ([itemId, amount]) => ({ itemId, amount }));
+}
+
+/**
+ * Turns fractional `runs` into whole crafts of `processes` that leave no deficit and of which none is removable.
+ * Rounding up a product changes the best mix of recipes above it, so the model is solved once more with the
+ * leftovers as demands, and the cheaper of the two roundings is returned.
+ */
+export function roundCrafts(
+  request: PlanRequest,
+  processes: readonly Process[],
+  runs: readonly ProcessRun[],
+): RoundingResult {
+  const repairProcesses = chooseRepairProcesses(request, processes);
+  const first = roundRuns(request, processes, repairProcesses, runs);
+  if (first.status !== "solved") return first;
+
+  const getCost = (process: Process): number => getObjectiveCost(request, process);
+  const demands = mergeAmounts([...request.demands, ...listRoundingLeftovers(first.runs, first.balances)]);
+  const adjustedRuns = solveRuns({ request: { ...request, demands }, processes, getCost });
+  const second = adjustedRuns && roundRuns(request, processes, repairProcesses, adjustedRuns);
+  const getTotalCost = (wholeRuns: readonly ProcessRun[]): number =>
+    sumBy(wholeRuns, ({ process, craftCount }) => getCost(process) * craftCount);
+  return second?.status === "solved" && getTotalCost(second.runs) < getTotalCost(first.runs) ? second : first;
 }

@@ -5,7 +5,8 @@ import { postsolve, presolve, type Column, type LinearProgram, type Row } from "
 /** yalps has one absolute tolerance and rounds its results to it, so demands are scaled to a fixed magnitude. */
 const PRECISION = 1e-9;
 const SCALED_DEMAND = 1e3;
-const NOISE_THRESHOLD = 1e-7;
+const ABSOLUTE_NOISE = 1e-7;
+const RELATIVE_NOISE = 1e-13;
 const COST_KEY = "cost";
 
 /** The columns that can contribute to a demand, and the rows that constrain them. */
@@ -46,8 +47,10 @@ function runSimplex(rows: readonly Row[]): boolean {
     { precision: PRECISION },
   );
   if (solution.status !== "optimal") return false;
+  const largestValue = Math.max(...solution.variables.map(([, value]) => value));
+  const noiseLevel = Math.max(ABSOLUTE_NOISE, largestValue * RELATIVE_NOISE);
   for (const [{ column, unit }, value] of solution.variables) {
-    if (value > NOISE_THRESHOLD) column.value = value / unit / demandScale;
+    if (value > noiseLevel) column.value = value / unit / demandScale;
   }
   return true;
 }

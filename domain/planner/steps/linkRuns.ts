@@ -33,6 +33,8 @@ interface Need {
   openAmount: number;
 }
 
+const MIN_SURPLUS = 1e-6;
+
 /** Lower is served first: a by-product returns to its own step, then to the steps that feed that step. */
 function rankNeed(supplier: StepNode, { node }: Need): number {
   if (node === supplier) return 0;
@@ -56,7 +58,7 @@ function distributeSupply(supply: Supply, needs: readonly Need[], tolerance: num
     const link = { itemId: output.itemId, amount, from, to: need.node, isByproduct: isRecycled };
     (need.node?.incomingLinks ?? targetLinks).push(link);
   }
-  if (output.surplusAmount <= tolerance * output.amount) output.surplusAmount = 0;
+  if (output.surplusAmount <= Math.max(MIN_SURPLUS, tolerance * output.amount)) output.surplusAmount = 0;
 }
 
 /**

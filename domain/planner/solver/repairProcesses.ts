@@ -1,0 +1,50 @@
+import { sumBy } from "@/domain/planner/amounts";
+import { appendValue, findComponents } from "@/domain/planner/collections";
+
+import { getObjectiveCost } from "./objectives";
+import { getNetOutput, type Process } from "./processes";
+import type { PlanRequest } from "./request";
+
+/** By item id, from the products to the ore. Undefined for an item that only a limited supply provides. */
+export type RepairProcesses = ReadonlyMap<string, Process | undefined>;
+
+const LOOP_PRICE_ITERATION_COUNT = 32;
+
+/**
+ * For each item, the process that makes up a deficit: the cheapest one, by-products aside. Prices are iterated round
+ * a loop, where that of a loop that consumes more than it yields grows without bound, so repairs do not enter it.
+ */
+export function chooseRepairProcesses(request: PlanRequest, processes: readonly Process[]): RepairProcesses {
+  const producersByItemId = new Map<string, Process[]>();
+  for (const process of processes) {
+    for (const { itemId } of process.outputs) {
+      const isAllowed = (request.pinsByItemId.get(itemId)?.id ?? process.id) === process.id;
+      if (isAllowed && process.limit === Infinity && getNetOutput(process, itemId) > 0) {
+        appendValue(producersByItemId, itemId, process);
+      }
+    }
+  }
+  const listInputIds = (itemId: string): string[] =>
+    (producersByItemId.get(itemId) ?? []).flatMap(({ inputs }) => inputs.map((input) => input.itemId));
+
+  const prices = new Map<string, number>();
+  const choices = new Map<string, Process | undefined>();
+  function chooseProcess(itemId: string): void {
+    const producers = producersByItemId.get(itemId) ?? [];
+    const unitCosts = producers.map((process) => {
+      const inputCost = sumBy(process.inputs, (input) => input.amount * (prices.get(input.itemId) ?? 0));
+      return (getObjectiveCost(request, process) + inputCost) / getNetOutput(process, itemId);
+    });
+    const price = Math.min(...unitCosts);
+    choices.set(itemId, producers[unitCosts.indexOf(price)]);
+    if (producers.length > 0) prices.set(itemId, price);
+  }
+
+  const demandIds = request.demands.map(({ itemId }) => itemId);
+  const inputIds = processes.flatMap(({ inputs }) => inputs.map(({ itemId }) => itemId));
+  for (const itemIds of findComponents([...demandIds, ...inputIds], listInputIds)) {
+    const iterationCount = itemIds.length > 1 ? LOOP_PRICE_ITERATION_COUNT : 1;
+    for (let iteration = 0; iteration < iterationCount; iteration++) itemIds.forEach(chooseProcess);
+  }
+  return new Map([...choices].reverse());
+}
