@@ -1,6 +1,64 @@
-import type { ReactNode } from "react";
+import importIcon from "@iconify-icons/material-symbols/upload-file-outline-rounded";
+import { useState, type ComponentType, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { ScreenProps } from "@/app/screenProps";
+import { AlternateChecklist } from "@/components/progress/AlternateChecklist";
+import { CrashSiteChecklist } from "@/components/progress/CrashSiteChecklist";
+import { ElevatorChecklist } from "@/components/progress/ElevatorChecklist";
+import { MilestoneChecklist } from "@/components/progress/MilestoneChecklist";
+import { ResearchChecklist } from "@/components/progress/ResearchChecklist";
+import { SegmentList } from "@/components/progress/SegmentList";
+import { SEGMENT_BY_KIND, SEGMENTS, type SegmentProps } from "@/components/progress/segments";
+import type { ProgressSegment } from "@/context/navigation";
+import { useAppNavigation } from "@/context/useAppNavigation";
+import { useGame } from "@/context/world";
+import { Button } from "@/ui/Button";
+import { Screen } from "@/ui/Screen";
+import { ChipTabs } from "@/ui/Tabs";
 
-export function ProgressScreen(_props: Partial<ScreenProps<"Progress">>): ReactNode {
-  return null;
+// The window width at which the app's sidebar, the segment list and a checklist fit side by side.
+const TWO_PANE_MIN_WIDTH = 1000;
+
+const CHECKLIST_BY_SEGMENT: Record<ProgressSegment, ComponentType<SegmentProps>> = {
+  milestones: MilestoneChecklist,
+  research: ResearchChecklist,
+  alternates: AlternateChecklist,
+  elevator: ElevatorChecklist,
+  crashSites: CrashSiteChecklist,
+};
+
+export function ProgressScreen({ route }: Partial<ScreenProps<"Progress">>): ReactElement {
+  const { t } = useTranslation("progress");
+  const navigation = useAppNavigation();
+  const hasTwoPanes = useWindowDimensions().width >= TWO_PANE_MIN_WIDTH;
+  const revealed = useGame().unlockables.get(route?.params.unlockableId ?? "");
+  const revealedSegment = revealed && SEGMENT_BY_KIND[revealed.kind];
+  const [segment, setSegment] = useState(revealedSegment ?? route?.params.segment ?? "milestones");
+  const SegmentChecklist = CHECKLIST_BY_SEGMENT[segment];
+
+  return (
+    <Screen
+      title={t("title")}
+      onBack={route && navigation.goBack}
+      actions={<Button label={t("importSave")} icon={importIcon} onPress={() => navigation.push("ImportSave")} />}
+      fullWidth={hasTwoPanes}
+    >
+      <View style={[styles.fill, hasTwoPanes && styles.panes]}>
+        {hasTwoPanes ? (
+          <SegmentList value={segment} onChange={setSegment} />
+        ) : (
+          <ChipTabs
+            label={t("segments.label")}
+            options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+            value={segment}
+            onChange={setSegment}
+          />
+        )}
+        <SegmentChecklist revealed={segment === revealedSegment ? revealed : undefined} />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, panes: { flexDirection: "row" } });

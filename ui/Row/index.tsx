@@ -8,7 +8,7 @@ import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, spacing, type Foreground } from "@/ui/theme";
 
 export interface RowProps extends Partial<
-  Pick<PressableProps, "role" | "label" | "haptic" | "aria-checked" | "testID">
+  Pick<PressableProps, "role" | "label" | "haptic" | "aria-checked" | "aria-selected" | "testID">
 > {
   title: string;
   detail?: string;

@@ -5,6 +5,8 @@ import type { ChoiceProps } from "@/ui/SegmentedControl";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, sizes } from "@/ui/theme";
 
+export { ChipTabs } from "./ChipTabs";
+
 export function Tabs<Value extends string>({
   label,
   options,

@@ -1,0 +1,119 @@
+import noMatchIcon from "@iconify-icons/material-symbols/search-off-rounded";
+import searchIcon from "@iconify-icons/material-symbols/search-rounded";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { ProgressSegment } from "@/context/navigation";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { EmptyState } from "@/ui/EmptyState";
+import { IconButton } from "@/ui/IconButton";
+import { SearchField } from "@/ui/TextField";
+import { sizes, spacing } from "@/ui/theme";
+
+// The default keeps the first visible row in position, which would scroll the list when a filter changes.
+const MAINTAIN_POSITION = { disabled: true };
+
+interface ChecklistProps<Item> {
+  segment: ProgressSegment;
+  summary: ReactNode;
+  /** Between the summary and the rows; hidden while searching. */
+  actions?: ReactNode;
+  filters?: ReactNode;
+  query: string;
+  onQueryChange: (query: string) => void;
+  onResetFilters?: () => void;
+  items: readonly Item[];
+  renderItem: ListRenderItem<Item>;
+  keyExtractor: (item: Item) => string;
+  getItemType?: (item: Item) => string;
+}
+
+/** The list of one segment. Its search field replaces the summary, so that results stay above the keyboard. */
+export function Checklist<Item>({
+  segment,
+  summary,
+  actions,
+  filters,
+  query,
+  onQueryChange,
+  onResetFilters,
+  items,
+  ...listProps
+}: ChecklistProps<Item>): ReactElement {
+  const { t } = useTranslation(["progress", "common"]);
+  const [wasSearchOpened, setWasSearchOpened] = useState(false);
+  const isSearching = wasSearchOpened || query !== "";
+  const searchLabel = t(`search.${segment}`);
+
+  function closeSearch(): void {
+    setWasSearchOpened(false);
+    onQueryChange("");
+  }
+
+  function showEverything(): void {
+    closeSearch();
+    onResetFilters?.();
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {!isSearching && (
+        <>
+          <Card style={styles.row}>
+            {summary}
+            <IconButton icon={searchIcon} label={searchLabel} onPress={() => setWasSearchOpened(true)} />
+          </Card>
+          {actions}
+        </>
+      )}
+      {filters}
+    </View>
+  );
+
+  return (
+    <View style={styles.fill}>
+      {isSearching && (
+        <View style={[styles.row, styles.searchBar]}>
+          <SearchField
+            label={searchLabel}
+            value={query}
+            autoFocus={wasSearchOpened}
+            onFocus={() => setWasSearchOpened(true)}
+            onChangeText={onQueryChange}
+            style={styles.fill}
+          />
+          <Button
+            label={t("common:done")}
+            accessibilityLabel={t("search.close")}
+            variant="text"
+            onPress={closeSearch}
+          />
+        </View>
+      )}
+      <FlashList
+        data={items}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState icon={noMatchIcon} title={t("empty.title")} message={t("empty.message")}>
+            <Button label={t("empty.showAll")} onPress={showEverything} />
+          </EmptyState>
+        }
+        maintainVisibleContentPosition={MAINTAIN_POSITION}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center" },
+  searchBar: { gap: spacing.xxs, paddingLeft: sizes.gutter, paddingRight: spacing.xs, paddingTop: spacing.sm },
+  header: { gap: 8, paddingTop: spacing.sm, paddingBottom: 8 },
+  content: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
+});

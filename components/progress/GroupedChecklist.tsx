@@ -1,0 +1,61 @@
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import type { Unlockable } from "@/domain/game/types";
+import { Checklist } from "./Checklist";
+import { ChecklistCard } from "./ChecklistRow";
+import { UnlockGroupSection, type UnlockGroup } from "./UnlockGroupSection";
+import { UnlockRow } from "./UnlockRow";
+import { useUnlockSearch } from "./useUnlockSearch";
+
+interface GroupedChecklistProps {
+  segment: "milestones" | "research";
+  groups: readonly UnlockGroup[];
+  /** Expanded at first. */
+  initialGroupId?: string;
+  revealed?: Unlockable;
+  summary: ReactNode;
+  actions?: ReactNode;
+}
+
+type Entry = UnlockGroup | Unlockable;
+
+function isGroup(entry: Entry): entry is UnlockGroup {
+  return "unlockables" in entry;
+}
+
+/** Collapsible groups, or the matching rows of all groups while the player searches. */
+export function GroupedChecklist({
+  groups,
+  initialGroupId,
+  revealed,
+  ...checklistProps
+}: GroupedChecklistProps): ReactElement {
+  const unlockables = useMemo(() => groups.flatMap((group) => group.unlockables), [groups]);
+  const { query, setQuery, results } = useUnlockSearch(unlockables, revealed);
+  const findGroup = (unlockable?: Unlockable): UnlockGroup | undefined =>
+    unlockable && groups.find((group) => group.unlockables.includes(unlockable));
+  const [expandedIds, setExpandedIds] = useState([findGroup(revealed)?.id ?? initialGroupId]);
+  const toggleGroup = useCallback((groupId: string) => {
+    setExpandedIds((ids) => (ids.includes(groupId) ? ids.filter((id) => id !== groupId) : [...ids, groupId]));
+  }, []);
+
+  return (
+    <Checklist<Entry>
+      {...checklistProps}
+      query={query}
+      onQueryChange={setQuery}
+      items={results ?? groups}
+      keyExtractor={({ id }) => id}
+      // A group has animation state of its own, so its cell must not be recycled for another group.
+      getItemType={(entry) => (isGroup(entry) ? entry.id : "row")}
+      renderItem={({ item: entry }) =>
+        isGroup(entry) ? (
+          <UnlockGroupSection group={entry} isExpanded={expandedIds.includes(entry.id)} onToggle={toggleGroup} />
+        ) : (
+          <ChecklistCard>
+            <UnlockRow unlockable={entry} groupName={findGroup(entry)?.name} />
+          </ChecklistCard>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useGame, useWorldData, useWorldStore } from "@/context/world";
+import { getWorkingTier, listTiers, type Tier } from "@/domain/progress/tiers";
+import { GroupedChecklist } from "./GroupedChecklist";
+import { useUnlockables } from "./progressHooks";
+import { UnlockSummary } from "./ProgressSummary";
+import type { SegmentProps } from "./segments";
+import { TierPicker } from "./TierPicker";
+
+function MilestoneSummary({ tiers }: { tiers: readonly Tier[] }): ReactElement {
+  const { t } = useTranslation("progress");
+  const tier = useWorldData(({ unlocks }) => getWorkingTier(tiers, unlocks)?.tier);
+  const caption = tier === undefined ? t("summary.milestones") : t("summary.workingOnTier", { tier });
+  return <UnlockSummary unlockables={useUnlockables("milestone")} caption={caption} />;
+}
+
+export function MilestoneChecklist({ revealed }: SegmentProps): ReactElement {
+  const { t } = useTranslation("progress");
+  const game = useGame();
+  const worldStore = useWorldStore();
+  const tiers = useMemo(() => listTiers(game), [game]);
+  const groups = useMemo(
+    () =>
+      tiers.map(({ tier, milestones }) => ({ id: String(tier), name: t("tier", { tier }), unlockables: milestones })),
+    [t, tiers],
+  );
+  return (
+    <GroupedChecklist
+      segment="milestones"
+      groups={groups}
+      initialGroupId={getWorkingTier(tiers, worldStore.getState().data.unlocks)?.tier.toString()}
+      revealed={revealed}
+      summary={<MilestoneSummary tiers={tiers} />}
+      actions={<TierPicker />}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import editIcon from "@iconify-icons/material-symbols/edit-outline-rounded";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ItemGlyph } from "@/components/game/Glyph";
+import { useGame, useWorldData } from "@/context/world";
+import { getItem } from "@/domain/game/lookups";
+import type { ItemAmount, Unlockable } from "@/domain/game/types";
+import { formatNumber } from "@/domain/numbers/formatNumber";
+import { getDeliveredAmount } from "@/domain/progress/deliveries";
+import { Icon } from "@/ui/Icon";
+import { Pressable } from "@/ui/Pressable";
+import { ProgressBar } from "@/ui/ProgressBar";
+import { Text } from "@/ui/Text";
+import { createThemedStyles, radii, spacing } from "@/ui/theme";
+import { DeliveryDialog } from "./DeliveryDialog";
+
+export function PhasePartRow({ phase, cost }: { phase: Unlockable; cost: ItemAmount }): ReactElement {
+  const { t } = useTranslation("progress");
+  const styles = useStyles();
+  const { name } = getItem(useGame(), cost.itemId);
+  const deliveredAmount = useWorldData((data) => getDeliveredAmount(data, phase.id, cost));
+  const [isEditing, setIsEditing] = useState(false);
+  const delivered = formatNumber(deliveredAmount);
+  const amount = formatNumber(cost.amount);
+  return (
+    <>
+      <Pressable
+        role="button"
+        label={t("elevator.part", { name, delivered, amount })}
+        pressedScale={0.98}
+        onPress={() => setIsEditing(true)}
+        style={styles.row}
+        pressedStyle={styles.pressed}
+      >
+        <ItemGlyph itemId={cost.itemId} size={38} />
+        <View style={styles.lines}>
+          <View style={styles.titleLine}>
+            <Text variant="chip">{name}</Text>
+            <Text variant="detail" color="muted">
+              <Text variant="detailStrong">{delivered}</Text>
+              {`/${amount}`}
+            </Text>
+          </View>
+          <ProgressBar
+            fraction={deliveredAmount / cost.amount}
+            tone={deliveredAmount < cost.amount ? "accent" : "success"}
+          />
+        </View>
+        <Icon icon={editIcon} size={20} />
+      </Pressable>
+      {isEditing && (
+        <DeliveryDialog
+          phase={phase}
+          cost={cost}
+          deliveredAmount={deliveredAmount}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.field,
+  },
+  pressed: { backgroundColor: colors.controlPressed },
+  lines: { flex: 1, gap: spacing.xs },
+  titleLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.sm },
+}));

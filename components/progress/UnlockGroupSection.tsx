@@ -1,0 +1,51 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Unlockable } from "@/domain/game/types";
+import { CollapsibleSection } from "@/ui/Collapsible";
+import { ProgressRing } from "@/ui/ProgressRing";
+import { ChecklistCard } from "./ChecklistRow";
+import { useUnlockedCount } from "./progressHooks";
+import { TickAllChip } from "./TickAllChip";
+import { UnlockRow } from "./UnlockRow";
+
+/** A tier or a research tree. */
+export interface UnlockGroup {
+  id: string;
+  name: string;
+  unlockables: readonly Unlockable[];
+}
+
+interface UnlockGroupSectionProps {
+  group: UnlockGroup;
+  isExpanded: boolean;
+  onToggle: (groupId: string) => void;
+}
+
+export const UnlockGroupSection = memo(function UnlockGroupSection({
+  group,
+  isExpanded,
+  onToggle,
+}: UnlockGroupSectionProps) {
+  const { id, name, unlockables } = group;
+  const unlockedCount = useUnlockedCount(unlockables);
+  return (
+    <CollapsibleSection
+      title={name}
+      leading={<ProgressRing fraction={unlockedCount / unlockables.length} />}
+      summary={`${unlockedCount}/${unlockables.length}`}
+      isExpanded={isExpanded}
+      onToggle={() => onToggle(id)}
+    >
+      <ChecklistCard>
+        {unlockables.map((unlockable) => (
+          <UnlockRow key={unlockable.id} unlockable={unlockable} />
+        ))}
+        <View style={styles.footer}>
+          <TickAllChip groupName={name} unlockables={unlockables} raised />
+        </View>
+      </ChecklistCard>
+    </CollapsibleSection>
+  );
+});
+
+const styles = StyleSheet.create({ footer: { paddingLeft: 52, paddingBottom: 8 } });

@@ -1,0 +1,26 @@
+import { useMemo } from "react";
+import { useGame, useMapData, useWorldData } from "@/context/world";
+import type { Unlockable } from "@/domain/game/types";
+import { listCrashSites, type CrashSite } from "@/domain/progress/crashSites";
+import { countUnlocked, isUnlocked, listUnlockables } from "@/domain/progress/unlocks";
+
+// The world selectors here return primitives, so a tick re-renders only the components whose value changes.
+
+export function useIsUnlocked(unlockableId: string): boolean {
+  return useWorldData(({ unlocks }) => isUnlocked(unlocks, unlockableId));
+}
+
+export function useUnlockedCount(unlockables: readonly Unlockable[]): number {
+  return useWorldData(({ unlocks }) => countUnlocked(unlocks, unlockables));
+}
+
+export function useUnlockables(kind: Unlockable["kind"]): readonly Unlockable[] {
+  const game = useGame();
+  return useMemo(() => listUnlockables(game, kind), [game, kind]);
+}
+
+export function useCrashSites(): readonly CrashSite[] {
+  const game = useGame();
+  const mapData = useMapData();
+  return useMemo(() => listCrashSites(game, mapData), [game, mapData]);
+}

@@ -1,0 +1,28 @@
+import type { GameData, Unlockable } from "@/domain/game/types";
+import { putRow, type RowWrite } from "@/domain/world/rowChanges";
+import type { WorldData } from "@/domain/world/worldData";
+
+export type UnlockRows = WorldData["unlocks"];
+
+export function isUnlocked(unlocks: UnlockRows, unlockableId: string): boolean {
+  return unlocks.get(unlockableId)?.unlocked ?? false;
+}
+
+export function countUnlocked(unlocks: UnlockRows, unlockables: readonly Unlockable[]): number {
+  return unlockables.reduce((count, { id }) => count + Number(isUnlocked(unlocks, id)), 0);
+}
+
+export function listUnlockables(game: GameData, kind: Unlockable["kind"]): Unlockable[] {
+  return [...game.unlockables.values()].filter((unlockable) => unlockable.kind === kind);
+}
+
+/** Skips the rows that are already in that state, so that imported rows keep their source. */
+export function getSetUnlockedWrites(
+  unlocks: UnlockRows,
+  unlockables: readonly Unlockable[],
+  unlocked: boolean,
+): RowWrite[] {
+  return unlockables
+    .filter(({ id }) => isUnlocked(unlocks, id) !== unlocked)
+    .map(({ id }) => putRow("unlocks", { unlockableId: id, unlocked, source: "manual" }));
+}
