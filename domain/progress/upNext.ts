@@ -10,22 +10,24 @@ function canProduceCosts(game: GameData, availability: Availability, { costs }: 
   );
 }
 
+/** The first phase that is not ticked. A ticked milestone proves that the phases before its tier were delivered. */
+export function findNextPhase(game: GameData, unlocks: UnlockRows): Unlockable | null {
+  const highestStartedTier =
+    listUnlockables(game, "milestone").findLast(({ id }) => isUnlocked(unlocks, id))?.tier ?? 0;
+  const isAhead = ({ id, unlocksTiers }: Unlockable): boolean =>
+    !isUnlocked(unlocks, id) && (unlocksTiers?.[0] ?? Infinity) > highestStartedTier;
+  return listUnlockables(game, "elevatorPhase").find(isAhead) ?? null;
+}
+
 /** The next elevator phase once its parts can be made, otherwise the next milestone; null when both are complete. */
 export function findUpNext(game: GameData, availability: Availability, unlocks: UnlockRows): Unlockable | null {
-  const isPending = ({ id }: Unlockable): boolean => !isUnlocked(unlocks, id);
-  const tiers = listTiers(game);
-  // A ticked milestone proves that the phases before its tier were delivered, ticked or not.
-  const highestStartedTier = tiers.findLast(({ milestones }) => !milestones.every(isPending))?.tier ?? 0;
-  const phase = listUnlockables(game, "elevatorPhase").find(
-    (candidate) => isPending(candidate) && (candidate.unlocksTiers?.[0] ?? Infinity) > highestStartedTier,
-  );
+  const phase = findNextPhase(game, unlocks);
   if (phase && canProduceCosts(game, availability, phase)) return phase;
 
-  const workingTier = getWorkingTier(tiers, unlocks);
-  const isWorkingTierOpen = workingTier && !phase?.unlocksTiers?.includes(workingTier.tier);
-  const candidates = isWorkingTierOpen ? workingTier.milestones : tiers.flatMap(({ milestones }) => milestones);
-  const milestone = candidates.find(
-    (candidate) => isPending(candidate) && !phase?.unlocksTiers?.includes(candidate.tier ?? 0),
+  const firstClosedTier = phase?.unlocksTiers?.[0] ?? Infinity;
+  const openMilestones = listUnlockables(game, "milestone").filter(
+    ({ id, tier = 0 }) => tier < firstClosedTier && !isUnlocked(unlocks, id),
   );
-  return milestone ?? phase ?? null;
+  const workingTier = getWorkingTier(listTiers(game), unlocks)?.tier;
+  return openMilestones.find(({ tier }) => tier === workingTier) ?? openMilestones[0] ?? phase;
 }
