@@ -1,6 +1,12 @@
-import type { ReactNode } from "react";
+import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/screenProps";
+import { ItemDetails } from "@/components/lookup/ItemDetails";
+import { ItemSearch } from "@/components/lookup/ItemSearch";
+import { useGame } from "@/context/world";
+import { getItem } from "@/domain/game/lookups";
 
-export function ItemLookupScreen(_props: ScreenProps<"ItemLookup">): ReactNode {
-  return null;
+export function ItemLookupScreen({ route }: ScreenProps<"ItemLookup">): ReactElement {
+  const game = useGame();
+  const { itemId } = route.params;
+  return itemId ? <ItemDetails item={getItem(game, itemId)} /> : <ItemSearch />;
 }

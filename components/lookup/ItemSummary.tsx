@@ -1,0 +1,92 @@
+import lockIcon from "@iconify-icons/material-symbols/lock-outline";
+import { useMemo, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { getRequirementsLabel } from "@/components/game/gameWording";
+import { ItemGlyph } from "@/components/game/Glyph";
+import { useAppNavigation } from "@/context/useAppNavigation";
+import { useAvailability, useGame, useMapData } from "@/context/world";
+import { getItem, isFluid } from "@/domain/game/lookups";
+import type { Item } from "@/domain/game/types";
+import { findItemBlocker } from "@/domain/lookup/itemPlan";
+import { formatNumber } from "@/domain/numbers/formatNumber";
+import { Notice } from "@/ui/Notice";
+import { StatTile, StatTileGroup } from "@/ui/StatTile";
+import { Text } from "@/ui/Text";
+import { spacing } from "@/ui/theme";
+
+const GLYPH_SIZE = 64;
+
+function BlockerNotice({ itemId }: { itemId: string }): ReactNode {
+  const { t } = useTranslation("lookup");
+  const game = useGame();
+  const availability = useAvailability();
+  const navigation = useAppNavigation();
+  const blocker = useMemo(() => findItemBlocker({ game, availability }, itemId), [game, availability, itemId]);
+  if (!blocker) return null;
+
+  const unlocks = getRequirementsLabel(game, blocker.missingUnlocks);
+  const ingredient = getItem(game, blocker.itemId).name;
+  return (
+    <Notice
+      tone="warning"
+      icon={lockIcon}
+      title={t("locked.title")}
+      message={
+        blocker.itemId === itemId ? t("needsUnlocks", { unlocks }) : t("locked.ingredient", { ingredient, unlocks })
+      }
+      action={{
+        label: t("locked.openProgress"),
+        onPress: () => navigation.push("Progress", { unlockableId: blocker.missingUnlocks[0]?.[0] }),
+      }}
+    />
+  );
+}
+
+/** A separate component, so that the map points load only for a resource. */
+function MapCountTiles({ resourceId }: { resourceId: string }): ReactNode {
+  const { t } = useTranslation("lookup");
+  const points = useMapData().points.filter((point) => point.resourceId === resourceId);
+  return (["node", "wellCore"] as const).map((type) => {
+    const count = points.filter((point) => point.type === type).length;
+    return count > 0 && <StatTile key={type} value={formatNumber(count)} label={t(`stat.${type}`, { count })} />;
+  });
+}
+
+export function ItemSummary({ item }: { item: Item }): ReactElement {
+  const { t } = useTranslation("lookup");
+  const isSinkable = item.sinkPoints > 0 && !isFluid(item);
+  return (
+    <>
+      <View style={styles.hero}>
+        <ItemGlyph itemId={item.id} size={GLYPH_SIZE} />
+        <View style={styles.titles}>
+          <Text variant="eyebrow">{item.isRaw ? t(`rawForm.${item.form}`) : t(`form.${item.form}`)}</Text>
+          <Text role="heading" variant="title">
+            {item.name}
+          </Text>
+        </View>
+      </View>
+      <StatTileGroup>
+        {item.stackSize !== null && (
+          <StatTile
+            value={formatNumber(item.stackSize)}
+            note={isFluid(item) ? t("unit.fluid") : undefined}
+            label={t(isFluid(item) ? "stat.buffer" : "stat.stackSize")}
+          />
+        )}
+        <StatTile
+          value={isSinkable ? formatNumber(item.sinkPoints) : t("stat.none")}
+          label={t("stat.sinkPoints", { count: isSinkable ? item.sinkPoints : 0 })}
+        />
+        {item.isRaw && <MapCountTiles resourceId={item.id} />}
+      </StatTileGroup>
+      <BlockerNotice itemId={item.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingBottom: spacing.xs },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,110 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ItemGlyph, MachineGlyph } from "@/components/game/Glyph";
+import { RecipeFlow } from "@/components/game/RecipeFlow";
+import { useAvailability, useGame } from "@/context/world";
+import { PURITIES, WELL_PRESSURIZER_ID } from "@/domain/game/constants";
+import { getCraftsPerMin, getExtractorRatePerMin, getFuelPerMin, getRecipePowerMW } from "@/domain/game/formulas";
+import { getItem, getMachine, isFluid } from "@/domain/game/lookups";
+import type { GeneratorFuel, ItemAmount, Machine, Recipe, WorkshopRecipe } from "@/domain/game/types";
+import { formatNumber } from "@/domain/numbers/formatNumber";
+import { scaleAmounts } from "@/domain/planner/amounts";
+import { StatTile, StatTileGroup } from "@/ui/StatTile";
+import { LinkCard } from "./LinkCard";
+
+interface ItemLinkProps {
+  onPressItem: (itemId: string) => void;
+}
+
+export function RecipeCard({ recipe, onPressItem }: ItemLinkProps & { recipe: Recipe }): ReactElement {
+  const { t } = useTranslation("lookup");
+  const machine = getMachine(useGame(), recipe.machineId);
+  const craftsPerMin = getCraftsPerMin(recipe);
+  return (
+    <LinkCard
+      glyph={<MachineGlyph machineId={machine.id} />}
+      title={recipe.name}
+      detail={t(recipe.variablePowerMW ? "variableRecipeDetail" : "recipeDetail", {
+        machine: machine.name,
+        duration: formatNumber(recipe.durationSec),
+        power: formatNumber(getRecipePowerMW(recipe, machine)),
+      })}
+      isAlternate={recipe.isAlternate}
+      missingUnlocks={useAvailability().getMissingRecipeUnlocks(recipe)}
+      unlockedBy={recipe.unlockedBy}
+    >
+      <RecipeFlow
+        inputs={scaleAmounts(recipe.inputs, craftsPerMin)}
+        outputs={scaleAmounts(recipe.outputs, craftsPerMin)}
+        perMinute
+        onPressItem={onPressItem}
+      />
+    </LinkCard>
+  );
+}
+
+export function WorkshopCard({ recipe, onPressItem }: ItemLinkProps & { recipe: WorkshopRecipe }): ReactElement {
+  const { t } = useTranslation("lookup");
+  return (
+    <LinkCard
+      glyph={<ItemGlyph itemId={recipe.output.itemId} />}
+      title={recipe.name}
+      detail={t("workshopDetail")}
+      missingUnlocks={useAvailability().getMissingUnlocks(recipe)}
+      unlockedBy={recipe.unlockedBy}
+      unlockNote={recipe.isShopPurchase ? t("shopPurchase") : undefined}
+    >
+      <RecipeFlow inputs={recipe.inputs} outputs={[recipe.output]} onPressItem={onPressItem} />
+    </LinkCard>
+  );
+}
+
+export function GeneratorCard({ fuel, onPressItem }: ItemLinkProps & { fuel: GeneratorFuel }): ReactElement {
+  const { t } = useTranslation("lookup");
+  const generator = getMachine(useGame(), fuel.generatorId);
+  const fuelPerMin = getFuelPerMin(fuel);
+  const inputs: ItemAmount[] = [{ itemId: fuel.fuelItemId, amount: fuelPerMin }];
+  if (fuel.supplementItemId) inputs.push({ itemId: fuel.supplementItemId, amount: fuel.supplementPerMin ?? 0 });
+  const outputs = fuel.wasteItemId
+    ? [{ itemId: fuel.wasteItemId, amount: fuelPerMin * (fuel.wastePerFuelItem ?? 0) }]
+    : [];
+  return (
+    <LinkCard
+      glyph={<MachineGlyph machineId={generator.id} />}
+      title={generator.name}
+      detail={t("generatorDetail", { power: formatNumber(generator.powerMW) })}
+      missingUnlocks={useAvailability().getMissingUnlocks(generator)}
+      unlockedBy={generator.unlockedBy}
+    >
+      <RecipeFlow inputs={inputs} outputs={outputs} perMinute onPressItem={onPressItem} />
+    </LinkCard>
+  );
+}
+
+export function ExtractionCard({ extractor, resourceId }: { extractor: Machine; resourceId: string }): ReactElement {
+  const { t } = useTranslation("lookup");
+  const game = useGame();
+  const isWell = extractor.pointType === "wellSatellite";
+  const { powerMW } = isWell ? getMachine(game, WELL_PRESSURIZER_ID) : extractor;
+  const unit = t(isFluid(getItem(game, resourceId)) ? "unit.fluidPerMin" : "unit.solidPerMin");
+  return (
+    <LinkCard
+      glyph={<MachineGlyph machineId={extractor.id} />}
+      title={extractor.name}
+      detail={t(isWell ? "wellDetail" : "extractorDetail", { power: formatNumber(powerMW) })}
+      missingUnlocks={useAvailability().getMissingUnlocks(extractor)}
+      unlockedBy={extractor.unlockedBy}
+    >
+      <StatTileGroup>
+        {(extractor.pointType ? PURITIES : (["normal"] as const)).map((purity) => (
+          <StatTile
+            key={purity}
+            value={formatNumber(getExtractorRatePerMin(extractor, purity))}
+            note={unit}
+            label={extractor.pointType ? t(`purity.${purity}`) : t("openWater")}
+          />
+        ))}
+      </StatTileGroup>
+    </LinkCard>
+  );
+}
