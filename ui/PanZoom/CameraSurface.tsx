@@ -49,6 +49,8 @@ export interface PanZoomHandle {
   zoomBy: (factor: number, focus?: Point) => void;
   centreOn: (contentPoint: Point, options?: { scale?: number; insets?: Insets }) => void;
   fitRect: (contentRect: Rect, options?: { maxScale?: number; insets?: Insets }) => void;
+  /** Returns to the camera that `getInitialCamera` gives for the current bounds. */
+  reset: () => void;
 }
 
 export interface CameraSurfaceProps extends TouchCallbacks {
@@ -111,8 +113,9 @@ export function CameraSurface({
         animateCamera(centreCamera(point, scale, insets, bounds)),
       fitRect: (rect, { maxScale, insets = bounds.insets } = {}) =>
         animateCamera(fitCamera(rect, insets, bounds, maxScale)),
+      reset: () => animateCamera(getInitialCamera(bounds)),
     }),
-    [animateCamera, bounds, liveCamera],
+    [animateCamera, bounds, getInitialCamera, liveCamera],
   );
 
   // A rotation or split-screen resize keeps the same content in the centre.

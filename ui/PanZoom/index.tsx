@@ -11,7 +11,7 @@ export interface PanZoomProps extends CameraSurfaceProps {
   contentSize: Size;
   /** How far each content edge can be dragged into the viewport, to clear floating controls. */
   insets?: Insets;
-  /** Defaults to the scale at which the content fits between the insets. */
+  /** Defaults to the scale at which the content fits between the insets, and at most 1. */
   minScale?: number;
   maxScale: number;
   style?: StyleProp<ViewStyle>;
@@ -34,7 +34,7 @@ export function PanZoom({
     if (!viewport) return null;
     const frame = { viewport, content: { width, height }, insets: { top, right, bottom, left } };
     const fitScale = getFitScale(frame.content, viewport, frame.insets);
-    return { ...frame, minScale: Math.min(minScale ?? fitScale, maxScale), maxScale };
+    return { ...frame, minScale: minScale ?? Math.min(fitScale, 1), maxScale };
   }, [viewport, width, height, top, right, bottom, left, minScale, maxScale]);
 
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
