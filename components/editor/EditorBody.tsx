@@ -1,0 +1,129 @@
+import buildIcon from "@iconify-icons/material-symbols/construction-rounded";
+import networkIcon from "@iconify-icons/material-symbols/account-tree-outline-rounded";
+import { useCallback, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { PlanNetwork } from "@/components/network/PlanNetwork";
+import { Button } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
+import { Tabs } from "@/ui/Tabs";
+import { createThemedStyles, radii, sizes, spacing, useIsWide } from "@/ui/theme";
+import type { EditorProps, EditorSheet } from "./editorSheet";
+import { ModeSwitch } from "./inputs/ModeSwitch";
+import { OptionChips } from "./inputs/OptionChips";
+import { PowerInputs } from "./inputs/PowerInputs";
+import { TargetInputs } from "./inputs/TargetInputs";
+import { FailureView } from "./results/FailureView";
+import { ImprovementOffer, useImprovement } from "./results/ImprovementOffer";
+import { ModeFigures } from "./results/ModeFigures";
+import { PlanNotices } from "./results/PlanNotices";
+import { StepList } from "./results/StepList";
+import { SummaryBar } from "./results/SummaryBar";
+import { useSaveFlow } from "./useSaveFlow";
+
+const VIEWS = ["list", "network"] as const;
+const LIST_PANE_WIDTH = 400;
+
+function MainAction(props: EditorProps): ReactElement {
+  const { t } = useTranslation(["editor", "common"]);
+  const { requestSave } = useSaveFlow(props);
+  const { hasChanges, plan } = props.editor;
+  if (hasChanges)
+    return <Button label={t("common:save")} variant={plan ? "primary" : "raised"} onPress={() => requestSave()} />;
+  return (
+    <Button
+      label={t("actions.buildShort")}
+      icon={buildIcon}
+      variant="raised"
+      disabled={!plan}
+      onPress={() => requestSave("BuildView")}
+    />
+  );
+}
+
+export function EditorBody({
+  openSheets,
+  ...props
+}: EditorProps & { openSheets: readonly EditorSheet[] }): ReactElement {
+  const { t } = useTranslation("editor");
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  const { editor, sheets } = props;
+  const { definition, result, plan } = editor;
+  const [view, setView] = useState<(typeof VIEWS)[number]>("list");
+  const improvement = useImprovement(editor, openSheets.length > 0);
+  const selectedStepId = openSheets.find((sheet) => sheet.kind === "step")?.stepId ?? null;
+  const selectStep = useCallback((stepId: string) => sheets.open({ kind: "step", stepId }), [sheets]);
+
+  const tabs = plan && !isWide && (
+    <Tabs
+      label={t("view.label")}
+      options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+      value={view}
+      onChange={setView}
+    />
+  );
+  const network = plan && (
+    <PlanNetwork plan={plan} selectedStepId={selectedStepId} onSelectStep={selectStep} bottomInset={0} />
+  );
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <ModeSwitch editor={editor} />
+      <View style={styles.inputs}>
+        {definition.mode === "power" ? (
+          definition.power && <PowerInputs {...props} power={definition.power} />
+        ) : (
+          <TargetInputs {...props} />
+        )}
+        <OptionChips {...props} />
+      </View>
+      {result.status !== "solved" && <FailureView {...props} failure={result} />}
+      {plan && <ModeFigures plan={plan} />}
+      {plan && <PlanNotices {...props} plan={plan} />}
+      {improvement && <ImprovementOffer editor={editor} improvement={improvement} />}
+      {tabs}
+    </View>
+  );
+
+  return (
+    <View style={styles.panes}>
+      <View style={isWide ? styles.listPane : styles.fill}>
+        <View style={styles.fill}>
+          {tabs && view === "network" ? (
+            <>
+              <View style={styles.tabs}>{tabs}</View>
+              {network}
+            </>
+          ) : (
+            <StepList plan={plan} header={listHeader} selectedStepId={selectedStepId} onSelectStep={selectStep} />
+          )}
+        </View>
+        <SummaryBar plan={plan} onExpand={() => sheets.open({ kind: "summary" })} action={<MainAction {...props} />} />
+      </View>
+      {isWide && (
+        <View style={[styles.networkPane, { marginBottom: bottom + spacing.md }]}>
+          {network ?? <EmptyState icon={networkIcon} title={t("view.noNetwork")} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: "row" },
+  listPane: { width: LIST_PANE_WIDTH },
+  networkPane: {
+    flex: 1,
+    marginRight: sizes.gutter,
+    overflow: "hidden",
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  listHeader: { gap: 8, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  inputs: { gap: 4, marginBottom: -4 },
+  tabs: { paddingHorizontal: sizes.gutter },
+}));

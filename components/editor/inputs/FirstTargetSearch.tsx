@@ -1,0 +1,53 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { PlanEditor } from "@/components/editor/usePlanEditor";
+import { ItemRow, NoMatchingItems } from "@/components/game/ItemRow";
+import { useItemSearch } from "@/components/game/useItemSearch";
+import { setTargets } from "@/domain/planner/edits/targetEdits";
+import { Text } from "@/ui/Text";
+import { SearchField } from "@/ui/TextField";
+import { sizes, spacing } from "@/ui/theme";
+import { ModeSwitch } from "./ModeSwitch";
+
+/** Fills an empty plan's screen, so that one tap on an item gives the first result. */
+export function FirstTargetSearch({ editor }: { editor: PlanEditor }): ReactElement {
+  const { t } = useTranslation(["editor", "game"]);
+  const { bottom } = useSafeAreaInsets();
+  const [query, setQuery] = useState("");
+  const entries = useItemSearch(query);
+
+  function selectItem(itemId: string): void {
+    Keyboard.dismiss();
+    editor.applyEdit((current) => setTargets(editor.context, current, [{ itemId }]));
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <ModeSwitch editor={editor} />
+        <Text role="heading" variant="heading" style={styles.prompt}>
+          {t(editor.definition.mode === "batch" ? "target.batchPrompt" : "target.ratePrompt")}
+        </Text>
+        <SearchField label={t("game:search.label")} value={query} onChangeText={setQuery} />
+      </View>
+      <FlashList
+        data={entries}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: entry }) => <ItemRow entry={entry} onPress={selectItem} />}
+        ListEmptyComponent={NoMatchingItems}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom: bottom + spacing.md }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  prompt: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,48 @@
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useMemo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { PlanStep, SolvedPlan } from "@/domain/planner/planResult";
+import { sizes, spacing } from "@/ui/theme";
+import { StepCard } from "./StepCard";
+
+interface StepListProps {
+  plan: SolvedPlan | null;
+  header: ReactElement;
+  selectedStepId: string | null;
+  onSelectStep: (stepId: string) => void;
+}
+
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+const getStepKey = ({ id }: PlanStep): string => id;
+
+/** Lists the steps from product to ore. */
+export function StepList({ plan, header, selectedStepId, onSelectStep }: StepListProps): ReactElement {
+  const steps = useMemo(() => plan?.steps.toReversed() ?? [], [plan]);
+  const isRate = plan?.mode !== "batch";
+  const renderStep = useCallback<ListRenderItem<PlanStep>>(
+    ({ item: step }) => (
+      <View style={styles.cell}>
+        <StepCard step={step} isRate={isRate} isSelected={step.id === selectedStepId} onPress={onSelectStep} />
+      </View>
+    ),
+    [isRate, selectedStepId, onSelectStep],
+  );
+  return (
+    <FlashList
+      testID="step-list"
+      data={steps}
+      keyExtractor={getStepKey}
+      renderItem={renderStep}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xs },
+  cell: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+});

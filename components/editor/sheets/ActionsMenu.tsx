@@ -1,0 +1,51 @@
+import buildIcon from "@iconify-icons/material-symbols/construction-rounded";
+import renameIcon from "@iconify-icons/material-symbols/edit-outline-rounded";
+import discardIcon from "@iconify-icons/material-symbols/history-rounded";
+import siteIcon from "@iconify-icons/material-symbols/location-on-outline-rounded";
+import redoIcon from "@iconify-icons/material-symbols/redo-rounded";
+import { type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { EditorSheetProps } from "@/components/editor/editorSheet";
+import { useSaveFlow } from "@/components/editor/useSaveFlow";
+import { Menu, type MenuItem } from "@/ui/Menu";
+import { showToast } from "@/ui/Toast";
+
+export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): ReactElement {
+  const { t } = useTranslation("editor");
+  const { requestSave } = useSaveFlow({ editor, sheets });
+  const { hasChanges, plan } = editor;
+  const { isSaved } = editor.context;
+  const getDetail = (detail: string): string => (hasChanges ? t("actions.savesFirst", { detail }) : detail);
+
+  function discardChanges(): void {
+    editor.discardChanges();
+    showToast(t("actions.discarded"), { onUndo: editor.undo });
+  }
+
+  const items: (MenuItem | false)[] = [
+    editor.canRedo && { label: t("actions.redo"), icon: redoIcon, onPress: editor.redo },
+    {
+      label: t("actions.build"),
+      detail: getDetail(t("actions.buildDetail")),
+      icon: buildIcon,
+      disabled: !plan,
+      onPress: () => requestSave("BuildView"),
+    },
+    {
+      label: t("actions.findSite"),
+      detail: getDetail(t("actions.findSiteDetail")),
+      icon: siteIcon,
+      disabled: !plan,
+      onPress: () => requestSave("FindSite"),
+    },
+    isSaved && { label: t("actions.rename"), icon: renameIcon, onPress: () => sheets.open({ kind: "name" }) },
+    hasChanges && {
+      label: t(isSaved ? "actions.discard" : "actions.discardDraft"),
+      icon: discardIcon,
+      destructive: true,
+      onPress: discardChanges,
+    },
+  ];
+
+  return <Menu isOpen title={editor.name} items={items.filter((item) => item !== false)} onClose={onClose} />;
+}

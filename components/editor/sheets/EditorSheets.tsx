@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { CompareSheet } from "@/components/editor/compare/CompareSheet";
+import type { EditorProps, EditorSheet } from "@/components/editor/editorSheet";
+import { StepSheet } from "@/components/editor/step/StepSheet";
+import { useSaveFlow } from "@/components/editor/useSaveFlow";
+import { ActionsMenu } from "./ActionsMenu";
+import { FinishTimeSheet } from "./FinishTimeSheet";
+import { GeneratorSheet } from "./GeneratorSheet";
+import { MaximizeSheet } from "./MaximizeSheet";
+import { NameDialog } from "./NameDialog";
+import { ObjectiveMenu } from "./ObjectiveMenu";
+import { SummarySheet } from "./SummarySheet";
+import { SupplySheet } from "./SupplySheet";
+import { SurplusSheet } from "./SurplusSheet";
+import { TargetPicker } from "./TargetPicker";
+
+function OpenSheet({ sheet, ...editorProps }: EditorProps & { sheet: EditorSheet }): ReactNode {
+  const { t } = useTranslation("editor");
+  const { saveAs } = useSaveFlow(editorProps);
+  const { editor, sheets } = editorProps;
+  const props = { editor, sheets, onClose: () => sheets.close(sheet.kind) };
+  switch (sheet.kind) {
+    case "step":
+      return <StepSheet {...props} stepId={sheet.stepId} />;
+    case "compare":
+      return <CompareSheet {...props} itemId={sheet.itemId} />;
+    case "surplus":
+      return <SurplusSheet {...props} surplus={sheet.surplus} />;
+    case "targetPicker":
+      return <TargetPicker {...props} replacedItemId={sheet.replacedItemId} />;
+    case "generator":
+      return <GeneratorSheet {...props} />;
+    case "objective":
+      return <ObjectiveMenu {...props} />;
+    case "supply":
+      return <SupplySheet {...props} />;
+    case "maximize":
+      return <MaximizeSheet {...props} />;
+    case "finishTime":
+      return <FinishTimeSheet {...props} />;
+    case "summary":
+      return <SummarySheet {...props} />;
+    case "actions":
+      return <ActionsMenu {...props} />;
+    case "name":
+      return (
+        <NameDialog
+          title={t(editor.context.isSaved ? "name.renameTitle" : "name.title")}
+          initialName={editor.name}
+          onSave={(name) => saveAs(name, sheet.nextRoute)}
+          onClose={props.onClose}
+        />
+      );
+  }
+}
+
+export function EditorSheets({
+  openSheets,
+  ...editorProps
+}: EditorProps & { openSheets: readonly EditorSheet[] }): ReactElement[] {
+  return openSheets.map((sheet) => <OpenSheet key={sheet.kind} sheet={sheet} {...editorProps} />);
+}

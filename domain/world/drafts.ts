@@ -1,0 +1,24 @@
+import type { PlanDefinition } from "@/domain/planner/planDefinition";
+import { getDiscardDraftWrites, isSameDefinition, readSavedDefinition } from "./plans";
+import { putRow, type RowWrite } from "./rowChanges";
+import type { DraftRow } from "./rows";
+import type { WorldData } from "./worldData";
+
+/** A plan that was never saved has nothing to lose until it has a target. */
+export function hasUnsavedChanges(
+  data: Pick<WorldData, "plans" | "overrides">,
+  planId: string,
+  definition: PlanDefinition,
+): boolean {
+  const savedDefinition = readSavedDefinition(data, planId);
+  if (savedDefinition) return !isSameDefinition(savedDefinition, definition);
+  return definition.targets.length > 0 || definition.power !== null;
+}
+
+/** Stores the draft, or deletes it when it holds no unsaved change. */
+export function getDraftWrites(data: WorldData, draft: Omit<DraftRow, "updatedAt">): RowWrite[] {
+  if (!hasUnsavedChanges(data, draft.planId, draft.definition)) return getDiscardDraftWrites(data, draft.planId);
+  const storedDraft = data.drafts.get(draft.planId);
+  if (storedDraft && isSameDefinition(storedDraft.definition, draft.definition)) return [];
+  return [putRow("drafts", { ...draft, updatedAt: new Date().toISOString() })];
+}
