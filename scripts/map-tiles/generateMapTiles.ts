@@ -1,6 +1,7 @@
 import path from "node:path";
 import { readTerrainSource } from "./terrainSource";
 import { writeTerrainData } from "./writeTerrainData";
+import { writeTiles } from "./writeTiles";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../assets/map");
 
@@ -8,6 +9,7 @@ async function generateMapTiles(terrainDirectory: string | undefined): Promise<v
   if (!terrainDirectory) throw new Error("Usage: npm run generate:map -- <terrain directory>");
   const source = await readTerrainSource(terrainDirectory);
   await writeTerrainData(source, OUTPUT_DIRECTORY);
+  await writeTiles(source, OUTPUT_DIRECTORY);
 }
 
 generateMapTiles(process.argv[2]).catch((error: unknown) => {
