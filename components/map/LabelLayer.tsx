@@ -1,0 +1,54 @@
+import { memo } from "react";
+import { StyleSheet, Text } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
+import { layOutLabels } from "@/domain/map/labelLayout";
+import type { MarkerLayout } from "@/domain/map/markerLayout";
+import type { Camera } from "@/ui/PanZoom/camera";
+import { fontFamilies } from "@/ui/theme";
+import { MapAnchor } from "./MapAnchor";
+import { useMapPalette } from "./mapPalette";
+
+interface LabelLayerProps {
+  layout: MarkerLayout;
+  liveCamera: SharedValue<Camera>;
+}
+
+/** Keeps a name that is wider than its estimate from wrapping. */
+const EXTRA_WIDTH = 40;
+/** Text has one shadow, which is too faint over markers; stacked copies make it a halo. */
+const HALO_RADII = [4, 2, 1.2];
+
+export const LabelLayer = memo(function LabelLayer({ layout, liveCamera }: LabelLayerProps) {
+  const { ink, softInk, halo } = useMapPalette();
+  return layOutLabels(layout).map(({ name, lines, position, box, style: { isRegion, ...metrics } }) => (
+    <MapAnchor
+      key={name}
+      position={position}
+      width={box.width + EXTRA_WIDTH}
+      height={box.height}
+      liveCamera={liveCamera}
+      fadeBelowScale={layout.frame.scale}
+    >
+      {HALO_RADII.map((textShadowRadius) => (
+        <Text
+          key={textShadowRadius}
+          allowFontScaling={false}
+          style={[
+            styles.label,
+            isRegion ? styles.region : styles.landmark,
+            { ...metrics, color: isRegion ? ink : softInk, textShadowColor: halo, textShadowRadius },
+          ]}
+        >
+          {lines.join("\n")}
+        </Text>
+      ))}
+    </MapAnchor>
+  ));
+});
+
+const styles = StyleSheet.create({
+  // The padding keeps the halo inside the view; iOS draws no shadow without an offset.
+  label: { position: "absolute", padding: 4, textAlign: "center", textShadowOffset: { width: 0, height: 0.3 } },
+  region: { fontFamily: fontFamilies.semibold, textTransform: "uppercase" },
+  landmark: { fontFamily: fontFamilies.medium },
+});

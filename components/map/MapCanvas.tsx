@@ -1,0 +1,182 @@
+import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from "react-native";
+import { TILE_SETS } from "@/assets/map/tileSets";
+import type { MapPoint } from "@/domain/game/types";
+import { findDoubleTappedCollectibles, findTappedPoint } from "@/domain/map/hitTest";
+import { MAP_BOUNDS, type Point2D } from "@/domain/map/mapBounds";
+import type { MarkerLayout } from "@/domain/map/markerLayout";
+import { getRegionAt } from "@/domain/map/terrain";
+import { PanZoom, type PanZoomHandle, type PanZoomTouch, type PanZoomView } from "@/ui/PanZoom";
+import { getViewportCentre, toViewportPoint, ZERO_INSETS, type Insets } from "@/ui/PanZoom/camera";
+import { useTheme } from "@/ui/theme";
+import {
+  addFitMargin,
+  createInitialCamera,
+  DETAIL_SCALE,
+  getCameraLimits,
+  getCompanionScale,
+  getContentBounds,
+  getMapView,
+  toContent,
+  toWorld,
+  type InitialMapView,
+  type MapView,
+} from "./mapCamera";
+import { MapContent, type MapContentProps } from "./MapContent";
+import { ScaleBar } from "./ScaleBar";
+
+/** Animated camera moves within `insets`. They have no effect before the first `onViewChange`. */
+export interface MapCanvasHandle {
+  /** Also zooms in until markers show their glyphs, or less far if that keeps `companion` in view. */
+  centreOn: (position: Point2D, companion?: Point2D | null) => void;
+  fitPoints: (positions: readonly Point2D[]) => void;
+  /** Pans only if `position` is covered or outside the viewport. */
+  bringIntoView: (position: Point2D) => void;
+  zoomIn: () => void;
+  zoomOut: () => void;
+}
+
+export interface MapCanvasProps extends MapContentProps {
+  ref?: Ref<MapCanvasHandle>;
+  testID: string;
+  /** The edges of the canvas that controls and cards cover. */
+  insets?: Insets;
+  /** Defaults to all the land. */
+  initialView?: InitialMapView | null;
+  /** Called for the initial view and whenever the camera comes to rest. */
+  onViewChange?: (view: MapView) => void;
+  /** Null for empty ground. */
+  onPointPress?: (point: MapPoint | null) => void;
+  /** The collectibles under a double-tap, nearest first. Without any, or without this callback, the map zooms in. */
+  onCollectiblesDoubleTap?: (points: readonly MapPoint[]) => void;
+  onLongPress?: (position: Point2D) => void;
+}
+
+const ZOOM_STEP = 2;
+const PAN_DIRECTIONS = { north: [0, -1], east: [1, 0], south: [0, 1], west: [-1, 0] } as const;
+const DIRECTION_NAMES = Object.keys(PAN_DIRECTIONS) as (keyof typeof PAN_DIRECTIONS)[];
+
+/** The world map with the active world's marks. It fills its parent. */
+export function MapCanvas({
+  ref,
+  testID,
+  insets = ZERO_INSETS,
+  initialView = null,
+  onViewChange,
+  onPointPress,
+  onCollectiblesDoubleTap,
+  onLongPress,
+  ...contentProps
+}: MapCanvasProps): ReactElement {
+  const { t } = useTranslation("map");
+  const { backgroundColor } = TILE_SETS[useTheme().colorScheme];
+  const windowSize = useWindowDimensions();
+  const panZoomRef = useRef<PanZoomHandle>(null);
+  const layoutRef = useRef<MarkerLayout>(null);
+  const [view, setView] = useState<PanZoomView | null>(null);
+  const viewport = view?.viewport ?? windowSize;
+  const mapView = view && getMapView(view.camera, viewport);
+
+  const zoomBy = (factor: number): void => panZoomRef.current?.zoomBy(factor, getViewportCentre(viewport, insets));
+
+  useImperativeHandle(ref, () => ({
+    centreOn: (position, companion) => {
+      const scale = companion
+        ? getCompanionScale(position, companion, viewport, insets)
+        : Math.max(DETAIL_SCALE, view?.camera.scale ?? 0);
+      panZoomRef.current?.centreOn(toContent(position), { scale, insets });
+    },
+    fitPoints: (positions) => {
+      if (positions.length === 0) return;
+      panZoomRef.current?.fitRect(getContentBounds(positions), {
+        maxScale: DETAIL_SCALE,
+        insets: addFitMargin(insets),
+      });
+    },
+    bringIntoView: (position) => {
+      if (!view) return;
+      const { x, y } = toViewportPoint(view.liveCamera.get(), toContent(position));
+      const isUncovered =
+        x > insets.left && x < viewport.width - insets.right && y > insets.top && y < viewport.height - insets.bottom;
+      if (!isUncovered) panZoomRef.current?.centreOn(toContent(position), { insets });
+    },
+    zoomIn: () => zoomBy(ZOOM_STEP),
+    zoomOut: () => zoomBy(1 / ZOOM_STEP),
+  }));
+
+  const handleTap = useCallback(
+    ({ contentPoint }: PanZoomTouch) =>
+      onPointPress?.(layoutRef.current && findTappedPoint(layoutRef.current, toWorld(contentPoint))),
+    [onPointPress],
+  );
+
+  const handleDoubleTap = useCallback(
+    ({ contentPoint, viewportPoint }: PanZoomTouch) => {
+      const points = layoutRef.current ? findDoubleTappedCollectibles(layoutRef.current, toWorld(contentPoint)) : [];
+      if (points.length > 0 && onCollectiblesDoubleTap) onCollectiblesDoubleTap(points);
+      else panZoomRef.current?.zoomBy(ZOOM_STEP, viewportPoint);
+    },
+    [onCollectiblesDoubleTap],
+  );
+
+  const handleLongPress = useCallback(
+    ({ contentPoint }: PanZoomTouch) => onLongPress?.(toWorld(contentPoint)),
+    [onLongPress],
+  );
+
+  function handleCameraSettled(settledView: PanZoomView): void {
+    setView(settledView);
+    onViewChange?.(getMapView(settledView.camera, settledView.viewport));
+  }
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (!mapView) return;
+    const { centre, scale } = mapView;
+    const direction = DIRECTION_NAMES.find((name) => name === actionName);
+    if (direction) {
+      const [east, south] = PAN_DIRECTIONS[direction];
+      const stepM = viewport.width / 2 / scale;
+      panZoomRef.current?.centreOn(toContent({ x: centre.x + east * stepM, y: centre.y + south * stepM }));
+    } else if (actionName === "setPosition") {
+      onLongPress?.(centre);
+    } else {
+      zoomBy(actionName === "zoomIn" ? ZOOM_STEP : 1 / ZOOM_STEP);
+    }
+  }
+
+  const actionNames = [
+    "zoomIn",
+    "zoomOut",
+    ...DIRECTION_NAMES,
+    ...(onLongPress ? ["setPosition" as const] : []),
+  ] as const;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={mapView ? t("canvas.centredOn", { region: getRegionAt(mapView.centre).name }) : t("canvas.label")}
+      accessibilityActions={actionNames.map((name) => ({ name, label: t(`canvas.${name}`) }))}
+      onAccessibilityAction={handleAccessibilityAction}
+      style={[styles.canvas, { backgroundColor }]}
+    >
+      <PanZoom
+        ref={panZoomRef}
+        testID={testID}
+        contentSize={MAP_BOUNDS}
+        {...getCameraLimits(viewport)}
+        getInitialCamera={(bounds) => createInitialCamera(initialView, bounds.viewport, insets)}
+        onCameraSettled={handleCameraSettled}
+        onTap={onPointPress && handleTap}
+        onDoubleTap={handleDoubleTap}
+        onLongPress={onLongPress && handleLongPress}
+      >
+        {(settledView) => <MapContent view={settledView} layoutRef={layoutRef} {...contentProps} />}
+      </PanZoom>
+      {view && <ScaleBar scale={view.camera.scale} left={insets.left} bottom={insets.bottom} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ canvas: { flex: 1 } });

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { getScaleBar } from "@/domain/map/scaleBar";
+import { Text } from "@/ui/Text";
+import { radii, spacing } from "@/ui/theme";
+import { useMapPalette } from "./mapPalette";
+
+const METRES_PER_KILOMETRE = 1000;
+
+export function ScaleBar({ scale, left, bottom }: { scale: number; left: number; bottom: number }): ReactElement {
+  const { t } = useTranslation("map");
+  const { ink, halo } = useMapPalette();
+  const { distanceM, width } = getScaleBar(scale);
+  return (
+    <View style={[styles.scaleBar, { left: left + spacing.md, bottom: bottom + spacing.sm }]}>
+      <View style={[styles.backdrop, { backgroundColor: halo }]} />
+      <View style={[styles.bar, { width, borderColor: ink }]} />
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.3} style={{ color: ink }}>
+        {distanceM >= METRES_PER_KILOMETRE
+          ? t("scale.kilometres", { distance: distanceM / METRES_PER_KILOMETRE })
+          : t("scale.metres", { distance: distanceM })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scaleBar: {
+    position: "absolute",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: 7,
+    paddingVertical: spacing.xxs,
+    pointerEvents: "none",
+  },
+  backdrop: { position: "absolute", inset: 0, borderRadius: radii.small, opacity: 0.68 },
+  bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },
+});
