@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useMemo } from "react";
+import { useSlicedResults } from "@/context/useSlicedResults";
 import {
   evaluateRecipeOption,
   listRecipeOptions,
@@ -9,26 +10,16 @@ import type { EditContext } from "@/domain/planner/planContext";
 import type { PlanDefinition } from "@/domain/planner/planDefinition";
 
 export interface RecipeRow extends RecipeOption {
-  /** Null until the row is solved. */
+  /** Null until every row is solved, so that the list is sorted once. */
   outcome: RecipeOutcome | null;
 }
 
-/** Solves one row per task, so that the sheet opens at once and touches are handled between rows. */
 export function useRecipeRows(context: EditContext, definition: PlanDefinition, itemId: string): RecipeRow[] {
   const options = useMemo(() => listRecipeOptions(context, definition, itemId), [context, definition, itemId]);
-  const [outcomes, setOutcomes] = useState<ReadonlyMap<RecipeOption, RecipeOutcome>>(new Map());
-
-  useEffect(() => {
-    const solvedOutcomes = new Map<RecipeOption, RecipeOutcome>();
-    let timer = setTimeout(solveNextRow);
-    function solveNextRow(): void {
-      const option = options[solvedOutcomes.size];
-      if (!option) return setOutcomes(solvedOutcomes);
-      solvedOutcomes.set(option, evaluateRecipeOption(context, definition, itemId, option));
-      timer = setTimeout(solveNextRow);
-    }
-    return () => clearTimeout(timer);
-  }, [context, definition, itemId, options]);
-
-  return options.map((option) => ({ ...option, outcome: outcomes.get(option) ?? null }));
+  const evaluateOption = useCallback(
+    (option: RecipeOption) => evaluateRecipeOption(context, definition, itemId, option),
+    [context, definition, itemId],
+  );
+  const { results, isComplete } = useSlicedResults(options, evaluateOption);
+  return options.map((option, index) => ({ ...option, outcome: isComplete ? (results[index] ?? null) : null }));
 }

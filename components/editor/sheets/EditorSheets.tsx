@@ -4,11 +4,12 @@ import { CompareSheet } from "@/components/editor/compare/CompareSheet";
 import type { EditorProps, EditorSheet } from "@/components/editor/editorSheet";
 import { StepSheet } from "@/components/editor/step/StepSheet";
 import { useSaveFlow } from "@/components/editor/useSaveFlow";
+import { NameDialog } from "@/components/fields/NameDialog";
+import { MAX_PLAN_NAME_LENGTH } from "@/domain/planner/planDefinition";
 import { ActionsMenu } from "./ActionsMenu";
 import { FinishTimeSheet } from "./FinishTimeSheet";
 import { GeneratorSheet } from "./GeneratorSheet";
 import { MaximizeSheet } from "./MaximizeSheet";
-import { NameDialog } from "./NameDialog";
 import { ObjectiveMenu } from "./ObjectiveMenu";
 import { SummarySheet } from "./SummarySheet";
 import { SupplySheet } from "./SupplySheet";
@@ -47,6 +48,8 @@ function OpenSheet({ sheet, ...editorProps }: EditorProps & { sheet: EditorSheet
       return (
         <NameDialog
           title={t(editor.context.isSaved ? "name.renameTitle" : "name.title")}
+          label={t("name.label")}
+          maxLength={MAX_PLAN_NAME_LENGTH}
           initialName={editor.name}
           onSave={(name) => saveAs(name, sheet.nextRoute)}
           onClose={props.onClose}

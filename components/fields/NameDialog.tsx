@@ -1,18 +1,20 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MAX_PLAN_NAME_LENGTH } from "@/domain/planner/planDefinition";
 import { ConfirmDialog } from "@/ui/ConfirmDialog";
 import { TextField } from "@/ui/TextField";
 
 interface NameDialogProps {
   title: string;
+  label: string;
+  maxLength: number;
   initialName: string;
   /** The caller closes the dialog on success, so that a failed write keeps the typed name. */
   onSave: (name: string) => Promise<void>;
   onClose: () => void;
 }
 
-export function NameDialog({ title, initialName, onSave, onClose }: NameDialogProps): ReactElement {
+/** Mount it to open it. */
+export function NameDialog({ title, label, maxLength, initialName, onSave, onClose }: NameDialogProps): ReactElement {
   const { t } = useTranslation(["editor", "common"]);
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -20,14 +22,13 @@ export function NameDialog({ title, initialName, onSave, onClose }: NameDialogPr
   const name = text.replace(/\s+/g, " ").trim();
 
   function getError(): string | null {
-    if (name.length > MAX_PLAN_NAME_LENGTH)
-      return t("name.tooLong", { max: MAX_PLAN_NAME_LENGTH, length: name.length });
+    if (name.length > maxLength) return t("name.tooLong", { max: maxLength, length: name.length });
     return name === "" && hasSubmitted ? t("name.required") : null;
   }
 
   async function submitName(): Promise<void> {
     setHasSubmitted(true);
-    if (isSaving || name === "" || name.length > MAX_PLAN_NAME_LENGTH) return;
+    if (isSaving || name === "" || name.length > maxLength) return;
     setIsSaving(true);
     await onSave(name);
     setIsSaving(false);
@@ -43,7 +44,7 @@ export function NameDialog({ title, initialName, onSave, onClose }: NameDialogPr
       onClose={onClose}
     >
       <TextField
-        label={t("name.label")}
+        label={label}
         value={text}
         onChangeText={setText}
         error={getError()}
