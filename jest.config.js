@@ -1,5 +1,5 @@
 const transformIgnorePatterns = [
-  "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify/flash-list|sonner-native|fuzzysort|@iconify-icons))",
+  "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify/flash-list|sonner-native|fuzzysort|@exodus|@iconify-icons))",
   "/node_modules/react-native-reanimated/plugin/",
   "/node_modules/@react-native/babel-preset/",
 ];

@@ -27,6 +27,9 @@ const Stack = createStackNavigator<RootStackParamList>();
 /** Every other route shows a plan or selection of one world, and closes when the active world changes. */
 const WORLD_INDEPENDENT_ROUTES: readonly string[] = ["Tabs", "Progress", "ImportSave", "Worlds"];
 
+// The swipe-back gesture would compete with panning the map.
+const MAP_OPTIONS = { gestureEnabled: false };
+
 function useNavigationTheme(): Theme {
   const { colorScheme, colors } = useTheme();
   return useMemo(
@@ -71,11 +74,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Group screenLayout={({ children }) => <LoadedWorld>{children}</LoadedWorld>}>
           <Stack.Screen name="PlanEditor" getComponent={() => PlanEditorScreen} />
           <Stack.Screen name="BuildView" getComponent={() => BuildViewScreen} />
-          <Stack.Screen name="FindSite" getComponent={() => FindSiteScreen} />
+          <Stack.Screen name="FindSite" getComponent={() => FindSiteScreen} options={MAP_OPTIONS} />
           <Stack.Screen name="ItemLookup" getComponent={() => ItemLookupScreen} />
-          <Stack.Screen name="Map" getComponent={() => MapScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="Map" getComponent={() => MapScreen} options={MAP_OPTIONS} />
           <Stack.Screen name="ClaimedNodes" getComponent={() => ClaimedNodesScreen} />
-          <Stack.Screen name="CollectingRun" getComponent={() => CollectingRunScreen} />
+          <Stack.Screen name="CollectingRun" getComponent={() => CollectingRunScreen} options={MAP_OPTIONS} />
           <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
           <Stack.Screen name="HardDriveAdviser" getComponent={() => HardDriveAdviserScreen} />
           <Stack.Screen name="ImportSave" getComponent={() => ImportSaveScreen} />

@@ -1,4 +1,9 @@
+import { createAvailability } from "@/domain/game/availability";
+import { loadBundledGame } from "@/domain/game/bundledData";
+import { keepSelection } from "@/domain/planner/edits/selectionEdits";
+import type { PlanContext } from "@/domain/planner/planContext";
 import { EMPTY_PLAN_DEFINITION, type PlanDefinition } from "@/domain/planner/planDefinition";
+import { solvePlan } from "@/domain/planner/solvePlan";
 import type { RowLists } from "@/domain/world/worldData";
 
 export interface SamplePlan extends Partial<Omit<PlanDefinition, "overrides">> {
@@ -67,15 +72,22 @@ export const LATE_GAME_PLANS: readonly SamplePlan[] = [
 
 const MS_PER_MINUTE = 60_000;
 
+/** The saved form of `definition`, with the recipes and extractors that the solver selects in `context`. */
+function createSavedDefinition(definition: PlanDefinition, context: PlanContext): PlanDefinition {
+  return keepSelection(definition, solvePlan(context, definition));
+}
+
 export function createSamplePlans(
   samplePlans: readonly SamplePlan[],
-  _unlockedIds: ReadonlySet<string>,
+  unlockedIds: ReadonlySet<string>,
 ): Pick<RowLists, "plans"> {
+  const game = loadBundledGame();
+  const context = { game, availability: createAvailability(game, unlockedIds) };
   return {
-    plans: samplePlans.map((samplePlan, index) => {
-      const { overrides, ...emptyPlan } = EMPTY_PLAN_DEFINITION;
+    plans: samplePlans.map(({ id, name, ...fields }, index) => {
+      const { overrides, ...definition } = createSavedDefinition({ ...EMPTY_PLAN_DEFINITION, ...fields }, context);
       const updatedAt = new Date(Date.now() - (2 + 700 * index ** 2) * MS_PER_MINUTE).toISOString();
-      return { ...emptyPlan, ...samplePlan, createdAt: updatedAt, updatedAt };
+      return { ...definition, id, name, createdAt: updatedAt, updatedAt };
     }),
   };
 }

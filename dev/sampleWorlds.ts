@@ -1,5 +1,6 @@
 import { loadBundledGame, loadBundledMap } from "@/domain/game/bundledData";
 import type { MapPoint, Unlockable } from "@/domain/game/types";
+import { isSolidNode } from "@/domain/map/claims";
 import { isCollectible } from "@/domain/map/collected";
 import { getDistance } from "@/domain/map/geometry";
 import type { ClaimRow, World } from "@/domain/world/rows";
@@ -46,10 +47,9 @@ function listNearestPoints(isMatch: (point: MapPoint) => boolean, count: number)
 }
 
 function createClaim(point: MapPoint, minerTier: number): ClaimRow {
-  const isSolidNode = point.type === "node" && loadBundledGame().items.get(point.resourceId ?? "")?.form === "solid";
   return {
     pointId: point.id,
-    minerTier: isSolidNode ? minerTier : null,
+    minerTier: isSolidNode(loadBundledGame(), point) ? minerTier : null,
     clockPct: 100,
     claimedAt: STARTED_AT,
     source: "manual",

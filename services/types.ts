@@ -13,7 +13,6 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
-  readText: () => Promise<string>;
   /** Deletes the temporary copy that the picker made. */
   release: () => void;
 }

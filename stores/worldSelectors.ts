@@ -3,9 +3,10 @@ import { createAvailability, type Availability } from "@/domain/game/availabilit
 import { createGameData } from "@/domain/game/gameData";
 import { applyNodeOverrides, createMapData } from "@/domain/game/mapData";
 import type { GameData, MapData, WorldSettings } from "@/domain/game/types";
-import { applyWorldSettings, DEFAULT_WORLD_SETTINGS } from "@/domain/game/worldSettings";
+import { applyWorldSettings } from "@/domain/game/worldSettings";
 import { getUnlockedIds } from "@/domain/world/unlocks";
-import { getSingleRow, type WorldData } from "@/domain/world/worldData";
+import type { WorldData } from "@/domain/world/worldData";
+import { getWorldSettings } from "@/domain/world/worldSettings";
 import type { GameFileService } from "@/services/types";
 
 export class GameDataError extends Error {}
@@ -16,6 +17,8 @@ export interface WorldSelectors {
   selectUnlockedIds: (data: WorldData) => ReadonlySet<string>;
   selectAvailability: (data: WorldData) => Availability;
   selectMapData: (data: WorldData) => MapData;
+  /** The map without any node overrides. */
+  getDefaultMap: () => MapData;
 }
 
 function loadBundledFile<Data>(fileName: string, load: () => Data): Data {
@@ -37,9 +40,9 @@ export function createWorldSelectors(gameFiles: GameFileService): WorldSelectors
     applyNodeOverrides(getDefaultMap(), overrides.values()),
   );
 
-  const selectGame = (data: WorldData): GameData =>
-    getGame(getSingleRow(data, "worldSettings") ?? DEFAULT_WORLD_SETTINGS);
+  const selectGame = (data: WorldData): GameData => getGame(getWorldSettings(data));
   return {
+    getDefaultMap,
     selectGame,
     selectUnlockedIds: (data) => getCachedUnlockedIds(data.unlocks),
     selectAvailability: (data) => getAvailability(selectGame(data), getCachedUnlockedIds(data.unlocks)),

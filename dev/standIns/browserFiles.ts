@@ -26,7 +26,6 @@ export const browserFiles: FileService = {
       name: file.name,
       sizeBytes: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-      readText: () => file.text(),
       release: () => undefined,
     };
   },

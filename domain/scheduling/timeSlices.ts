@@ -32,3 +32,10 @@ export async function runInTimeSlices<Result>(
     options.onSuspend?.();
   }
 }
+
+/** Runs `task` in time slices to its end. */
+export async function completeInTimeSlices<Result>(task: Task<Result>): Promise<Result> {
+  const outcome = await runInTimeSlices(task);
+  if (outcome.status === "cancelled") throw new Error("A task without a signal was cancelled.");
+  return outcome.result;
+}

@@ -13,7 +13,6 @@ export const files: FileService = {
       name: asset.name,
       sizeBytes: cachedCopy.size,
       readBytes: () => cachedCopy.bytes(),
-      readText: () => cachedCopy.text(),
       release: () => {
         if (cachedCopy.exists) cachedCopy.delete();
       },
