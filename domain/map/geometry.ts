@@ -1,6 +1,5 @@
 import type { Position } from "@/domain/game/types";
-
-export type PlanarPosition = Pick<Position, "x" | "y">;
+import type { Point2D } from "./mapBounds";
 
 const COMPASS_DIRECTIONS = [
   "north",
@@ -27,7 +26,7 @@ export interface Offset {
 }
 
 /** Returns the horizontal distance in metres; altitude is ignored. */
-export function getDistance(origin: PlanarPosition, target: PlanarPosition): number {
+export function getDistance(origin: Point2D, target: Point2D): number {
   return Math.hypot(target.x - origin.x, target.y - origin.y);
 }
 

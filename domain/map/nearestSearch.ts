@@ -1,6 +1,7 @@
 import type { MapData, MapPoint, MapPointType, Purity, SlugColour } from "@/domain/game/types";
 import type { WorldData } from "@/domain/world/worldData";
-import { getDistance, type PlanarPosition } from "./geometry";
+import { getDistance } from "./geometry";
+import type { Point2D } from "./mapBounds";
 
 /** A point matches when it satisfies every field that is set. Well cores have no purity and geysers no resource. */
 export interface PointFilter {
@@ -36,7 +37,7 @@ export function filterPoints(mapData: MapData, marks: PointMarks, filter: PointF
 export function findNearestPoint(
   mapData: MapData,
   marks: PointMarks,
-  origin: PlanarPosition,
+  origin: Point2D,
   filter: PointFilter,
   excludedIds: readonly string[] = [],
 ): MapPoint | null {

@@ -1,0 +1,97 @@
+import { getDistance } from "@/domain/map/geometry";
+import type { Point2D } from "@/domain/map/mapBounds";
+import { getPathLength, improvePath, type DistanceMatrix, type Path } from "./routeImprovement";
+
+const MIN_CANDIDATE_COUNT = 80;
+const CANDIDATES_PER_STOP = 4;
+/** The approximate number of states over all depths, so a shorter route gets a wider beam. */
+const BEAM_STATE_BUDGET = 4000;
+const BRANCHING_FACTOR = 12;
+/** The total number of stops over the paths that local search improves. */
+const IMPROVED_STOP_BUDGET = 90;
+
+interface BeamState {
+  path: Path;
+  length: number;
+  /** An order-independent hash of `path`. */
+  vertexSetHash: number;
+}
+
+function compareByLength(a: BeamState, b: BeamState): number {
+  return a.length - b.length;
+}
+
+function createDistanceMatrix(vertices: readonly Point2D[]): DistanceMatrix {
+  return vertices.map((from) => new Float64Array(vertices.map((to) => getDistance(from, to))));
+}
+
+/** Returns the vertices that a path may continue to. The first leg may lead to any vertex. */
+function createNeighbourLookup(distances: DistanceMatrix): (vertex: number) => readonly number[] {
+  const neighboursByVertex = [[...distances.keys()]];
+  return (vertex) => {
+    const row = distances[vertex] ?? [];
+    return (neighboursByVertex[vertex] ??= [...row.keys()]
+      .sort((a, b) => (row[a] ?? 0) - (row[b] ?? 0))
+      .slice(1, BRANCHING_FACTOR + 1));
+  };
+}
+
+/** Keeps the `limit` shortest states. Of two orderings of the same vertices, only the shorter can be optimal. */
+function addState(states: BeamState[], state: BeamState, limit: number): void {
+  const rival = states.find(({ vertexSetHash }) => vertexSetHash === state.vertexSetHash);
+  if (!rival) states.push(state);
+  else if (state.length < rival.length) states[states.indexOf(rival)] = state;
+  states.sort(compareByLength).splice(limit);
+}
+
+/**
+ * Beam search that extends each path to its nearest unvisited vertices. It keeps the shortest paths per end vertex,
+ * not overall, so that a dense cluster behind a long approach stays in the beam. Returns paths shortest first.
+ */
+function searchPaths(distances: DistanceMatrix, stopCount: number): Path[] {
+  const getNeighbours = createNeighbourLookup(distances);
+  const statesPerVertex = Math.ceil(BEAM_STATE_BUDGET / (distances.length * stopCount));
+  let beam: BeamState[] = [{ path: [0], length: 0, vertexSetHash: 0 }];
+  for (let depth = 0; depth < stopCount; depth++) {
+    const statesByEndVertex = distances.map((): BeamState[] => []);
+    for (const { path, length, vertexSetHash } of beam) {
+      const lastVertex = path.at(-1) ?? 0;
+      const row = distances[lastVertex] ?? [];
+      for (const vertex of getNeighbours(lastVertex)) {
+        const states = statesByEndVertex[vertex] ?? [];
+        const newLength = length + (row[vertex] ?? 0);
+        if (newLength >= (states[statesPerVertex - 1]?.length ?? Infinity) || path.includes(vertex)) continue;
+        const state = { path: [...path, vertex], length: newLength, vertexSetHash: vertexSetHash + vertex ** 3 };
+        addState(states, state, statesPerVertex);
+      }
+    }
+    beam = statesByEndVertex.flat().sort(compareByLength);
+  }
+  return beam.map(({ path }) => path);
+}
+
+/**
+ * Selects and orders `stopCount` of `points`, or all of them if there are fewer, so that the horizontal
+ * length of the route from `origin` is near the minimum. The route does not return to `origin`.
+ */
+export function findRoute<Point extends Point2D>(
+  origin: Point2D,
+  points: readonly Point[],
+  stopCount: number,
+): Point[] {
+  const candidates = points
+    .map((point) => ({ point, distance: getDistance(origin, point) }))
+    .sort((a, b) => a.distance - b.distance)
+    .slice(0, Math.max(MIN_CANDIDATE_COUNT, stopCount * CANDIDATES_PER_STOP))
+    .map(({ point }) => point);
+  const distances = createDistanceMatrix([origin, ...candidates]);
+  const shortestPath = searchPaths(distances, Math.min(stopCount, candidates.length))
+    .slice(0, Math.ceil(IMPROVED_STOP_BUDGET / stopCount))
+    .map((path) => improvePath(distances, path))
+    .reduce((best, path) => (getPathLength(distances, path) < getPathLength(distances, best) ? path : best));
+  return shortestPath.slice(1).flatMap((vertex) => candidates[vertex - 1] ?? []);
+}
+
+export function getRouteLength(origin: Point2D, stops: readonly Point2D[]): number {
+  return stops.reduce((length, stop, index) => length + getDistance(stops[index - 1] ?? origin, stop), 0);
+}
