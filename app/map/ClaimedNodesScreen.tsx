@@ -1,5 +1,84 @@
-import type { ReactNode } from "react";
+import flagIcon from "@iconify-icons/material-symbols/flag-outline-rounded";
+import { FlashList } from "@shopify/flash-list";
+import { useCallback, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { ClaimCard } from "@/components/claims/ClaimCard";
+import { ClaimSheet } from "@/components/claims/ClaimSheet";
+import { ClaimTotalsCard } from "@/components/claims/ClaimTotalsCard";
+import { useClaimBalances } from "@/components/claims/useClaimBalances";
+import { useAppNavigation } from "@/context/useAppNavigation";
+import { useClaimTotals } from "@/context/useClaims";
+import type { MapPoint } from "@/domain/game/types";
+import type { ClaimedPoint } from "@/domain/map/claimTotals";
+import { Button } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
+import { Screen } from "@/ui/Screen";
+import { SectionLabel } from "@/ui/SectionLabel";
+import { sizes, spacing, useIsWide } from "@/ui/theme";
 
-export function ClaimedNodesScreen(): ReactNode {
-  return null;
+function NoClaims(): ReactElement {
+  const { t } = useTranslation("claims");
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState icon={flagIcon} title={t("screen.empty.title")} message={t("screen.empty.message")}>
+      <Button variant="primary" label={t("screen.empty.action")} onPress={() => navigation.openTab("map")} />
+    </EmptyState>
+  );
 }
+
+export function ClaimedNodesScreen(): ReactElement {
+  const { t } = useTranslation("claims");
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const totals = useClaimTotals();
+  const balancesState = useClaimBalances(totals);
+  const [sheet, setSheet] = useState<{ point: MapPoint; isOpen: boolean } | null>(null);
+  const renderClaim = useCallback(
+    ({ item }: { item: ClaimedPoint }) => <ClaimCard {...item} onPress={(point) => setSheet({ point, isOpen: true })} />,
+    [],
+  );
+
+  const claimCount = totals.claimedPoints.length;
+  const isEmpty = claimCount === 0 && balancesState.builtPlanCount === 0;
+  const totalsCard = <ClaimTotalsCard {...balancesState} />;
+  const panes = (
+    <View style={styles.panes}>
+      {isWide && (
+        <ScrollView style={styles.pane} contentContainerStyle={styles.content}>
+          {totalsCard}
+        </ScrollView>
+      )}
+      <View style={styles.pane}>
+        <FlashList
+          data={totals.claimedPoints}
+          keyExtractor={({ point }) => point.id}
+          renderItem={renderClaim}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ListEmptyComponent={NoClaims}
+          ListHeaderComponent={
+            <View style={styles.listHeader}>
+              {!isWide && totalsCard}
+              {claimCount > 0 && <SectionLabel label={t("screen.count", { count: claimCount })} />}
+            </View>
+          }
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen fullWidth={isWide} title={t("screen.title")} eyebrow={t("screen.eyebrow")} onBack={navigation.goBack}>
+      {isEmpty ? <NoClaims /> : panes}
+      {sheet && <ClaimSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row" },
+  pane: { flex: 1 },
+  content: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
+  listHeader: { gap: spacing.sm },
+});

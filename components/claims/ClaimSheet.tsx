@@ -1,0 +1,58 @@
+import mapIcon from "@iconify-icons/material-symbols/map-outline-rounded";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useAppNavigation } from "@/context/useAppNavigation";
+import { useGame } from "@/context/world";
+import type { MapPoint } from "@/domain/game/types";
+import { Button } from "@/ui/Button";
+import { Sheet } from "@/ui/Sheet";
+import { spacing } from "@/ui/theme";
+import { ClaimControls } from "./ClaimControls";
+import { PointGlyph } from "./PointGlyph";
+import { getPointKindLabel, getPointName } from "./pointWording";
+import { useClaimActions } from "./useClaimActions";
+
+interface ClaimSheetProps {
+  point: MapPoint;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ClaimSheet({ point, isOpen, onClose }: ClaimSheetProps): ReactElement {
+  const { t } = useTranslation("claims");
+  const game = useGame();
+  const navigation = useAppNavigation();
+  const { unclaimPoint } = useClaimActions();
+
+  function handleShowOnMap(): void {
+    onClose();
+    navigation.push("Map", { focus: { pointId: point.id } });
+  }
+
+  function handleUnclaim(): void {
+    onClose();
+    void unclaimPoint(point);
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={getPointName(game, point)}
+      eyebrow={getPointKindLabel(point)}
+      leading={<PointGlyph point={point} />}
+    >
+      <ClaimControls key={point.id} point={point} />
+      <View style={styles.actions}>
+        <Button icon={mapIcon} label={t("screen.showOnMap")} onPress={handleShowOnMap} style={styles.action} />
+        <Button variant="destructive" label={t("screen.unclaim")} onPress={handleUnclaim} style={styles.action} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,77 @@
+import { getClaimOutput, getClaimWrites, getDefaultClaimSettings, type ClaimContext } from "@/domain/map/claims";
+import { getDistance } from "@/domain/map/geometry";
+import type { Point2D } from "@/domain/map/mapBounds";
+import { sumBy } from "@/domain/planner/amounts";
+import type { RowWrite } from "@/domain/world/rowChanges";
+import type { WorldData } from "@/domain/world/worldData";
+import type { ResourceDemand } from "./siteDemand";
+import { coversDemand, selectSite, type ResourceSupply, type Site, type SiteNode } from "./siteSelection";
+
+const SITE_COUNT = 3;
+/** Sites whose centres are closer than this are the same place to a player. */
+const MIN_SEPARATION_M = 300;
+const MAX_SHARED_NODE_FRACTION = 0.5;
+
+export type SiteSearchResult =
+  /** From one to three sites, smallest radius first. */
+  | { status: "found"; sites: readonly [Site, ...Site[]] }
+  | { status: "noDemand" }
+  /** All the unclaimed nodes of these resources together fall short. */
+  | { status: "shortage"; shortages: readonly ResourceSupply[] };
+
+function getAvailableSupply(context: ClaimContext, claims: WorldData["claims"], demand: ResourceDemand): ResourceSupply {
+  const nodes: SiteNode[] = [];
+  for (const point of context.mapData.points) {
+    if (point.resourceId !== demand.resourceId || point.type === "wellSatellite" || claims.has(point.id)) continue;
+    const settings = { ...getDefaultClaimSettings(context, point), clockPct: demand.clockPct };
+    const { machine, deliverablePerMin } = getClaimOutput(context, point, settings);
+    if (context.availability.isUnlocked(machine)) nodes.push({ point, settings, ratePerMin: deliverablePerMin });
+  }
+  const supplyPerMin = sumBy(nodes, ({ ratePerMin }) => ratePerMin);
+  return { resourceId: demand.resourceId, demandPerMin: demand.ratePerMin, supplyPerMin, nodes };
+}
+
+/** Selects again from the site's own centre for as long as that shrinks it. */
+function tightenSite(available: readonly ResourceSupply[], site: Site): Site {
+  if (site.radiusM === 0) return site;
+  const nextSite = selectSite(available, site.centre);
+  return nextSite.radiusM < site.radiusM ? tightenSite(available, nextSite) : site;
+}
+
+function areDistinct(site: Site, other: Site): boolean {
+  if (getDistance(site.centre, other.centre) < MIN_SEPARATION_M) return false;
+  const sharedCount = site.nodes.filter((node) => other.nodes.includes(node)).length;
+  return sharedCount <= site.nodes.length * MAX_SHARED_NODE_FRACTION;
+}
+
+/** Finds groups of unclaimed nodes that cover `demands`. Of equally tight sites, the one nearer `player` is first. */
+export function findSites(
+  context: ClaimContext,
+  claims: WorldData["claims"],
+  demands: readonly ResourceDemand[],
+  player: Point2D | null,
+): SiteSearchResult {
+  const available = demands.map((demand) => getAvailableSupply(context, claims, demand));
+  const shortages = available.filter(({ supplyPerMin, demandPerMin }) => !coversDemand(supplyPerMin, demandPerMin));
+  if (shortages.length > 0) return { status: "shortage", shortages };
+
+  // Every site has a node of the rarest resource, so those nodes suffice as starting points.
+  const [rarest] = [...available].sort((a, b) => a.nodes.length - b.nodes.length);
+  const getPlayerDistance = (site: Site): number => (player ? getDistance(player, site.centre) : 0);
+  const [tightestSite, ...otherSites] = (rarest?.nodes ?? [])
+    .map(({ point }) => tightenSite(available, selectSite(available, point)))
+    .sort((a, b) => a.radiusM - b.radiusM || getPlayerDistance(a) - getPlayerDistance(b));
+  if (!tightestSite) return { status: "noDemand" };
+
+  const sites: [Site, ...Site[]] = [tightestSite];
+  for (const site of otherSites) {
+    if (sites.length < SITE_COUNT && sites.every((other) => areDistinct(site, other))) sites.push(site);
+  }
+  return { status: "found", sites };
+}
+
+export function getClaimSiteWrites(data: WorldData, site: Site, now: string): RowWrite[] {
+  return site.nodes
+    .filter(({ point }) => !data.claims.has(point.id))
+    .flatMap(({ point, settings }) => getClaimWrites(data, point.id, settings, now));
+}
