@@ -35,7 +35,9 @@ export function ClaimedNodesScreen(): ReactElement {
   const balancesState = useClaimBalances(totals);
   const [sheet, setSheet] = useState<{ point: MapPoint; isOpen: boolean } | null>(null);
   const renderClaim = useCallback(
-    ({ item }: { item: ClaimedPoint }) => <ClaimCard {...item} onPress={(point) => setSheet({ point, isOpen: true })} />,
+    ({ item }: { item: ClaimedPoint }) => (
+      <ClaimCard {...item} onPress={(point) => setSheet({ point, isOpen: true })} />
+    ),
     [],
   );
 

@@ -17,7 +17,14 @@ interface BalanceRowProps {
 }
 
 /** A supply, and how much of it the built plans take. */
-export function BalanceRow({ glyph, name, balance, demandLabel, formatAmount, children }: BalanceRowProps): ReactElement {
+export function BalanceRow({
+  glyph,
+  name,
+  balance,
+  demandLabel,
+  formatAmount,
+  children,
+}: BalanceRowProps): ReactElement {
   const { t } = useTranslation("claims");
   const { supply, demand, surplus } = balance;
   const tone = surplus < 0 ? "error" : "success";

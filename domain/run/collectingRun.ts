@@ -23,7 +23,11 @@ export function getCollectingRun(data: WorldData): CollectingRunRow | null {
 }
 
 /** Derives progress from `collected`, so a stop that was marked on the map or by an import also counts. */
-export function getRunProgress(mapData: MapData, run: CollectingRunRow, collected: WorldData["collected"]): RunProgress {
+export function getRunProgress(
+  mapData: MapData,
+  run: CollectingRunRow,
+  collected: WorldData["collected"],
+): RunProgress {
   const stops = run.stopPointIds.flatMap((pointId): RunStop[] => {
     const point = mapData.pointsById.get(pointId);
     if (!point || !isCollectible(point)) return [];
@@ -64,4 +68,9 @@ export function getSkipStopWrites(data: WorldData, pointId: string): RowWrite[] 
 export function getEndRunWrites(data: WorldData): RowWrite[] {
   const run = getCollectingRun(data);
   return run ? [deleteRow("collectingRun", run)] : [];
+}
+
+export function getRetrySkippedWrites(data: WorldData): RowWrite[] {
+  const run = getCollectingRun(data);
+  return run ? [putRow("collectingRun", { ...run, skippedPointIds: [] })] : [];
 }

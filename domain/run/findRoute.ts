@@ -92,6 +92,9 @@ export function findRoute<Point extends Point2D>(
   return shortestPath.slice(1).flatMap((vertex) => candidates[vertex - 1] ?? []);
 }
 
-export function getRouteLength(origin: Point2D, stops: readonly Point2D[]): number {
-  return stops.reduce((length, stop, index) => length + getDistance(stops[index - 1] ?? origin, stop), 0);
+export function getRouteLength(positions: readonly Point2D[]): number {
+  return positions.reduce(
+    (length, position, index) => length + getDistance(positions[index - 1] ?? position, position),
+    0,
+  );
 }

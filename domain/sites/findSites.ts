@@ -19,7 +19,11 @@ export type SiteSearchResult =
   /** All the unclaimed nodes of these resources together fall short. */
   | { status: "shortage"; shortages: readonly ResourceSupply[] };
 
-function getAvailableSupply(context: ClaimContext, claims: WorldData["claims"], demand: ResourceDemand): ResourceSupply {
+function getAvailableSupply(
+  context: ClaimContext,
+  claims: WorldData["claims"],
+  demand: ResourceDemand,
+): ResourceSupply {
   const nodes: SiteNode[] = [];
   for (const point of context.mapData.points) {
     if (point.resourceId !== demand.resourceId || point.type === "wellSatellite" || claims.has(point.id)) continue;

@@ -1,0 +1,107 @@
+import downIcon from "@iconify-icons/material-symbols/arrow-downward-rounded";
+import upIcon from "@iconify-icons/material-symbols/arrow-upward-rounded";
+import bearingIcon from "@iconify-icons/material-symbols/navigation-rounded";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  formatDistance,
+  formatHeightDifference,
+  formatOffset,
+  getDirectionLabel,
+} from "@/components/claims/offsetWording";
+import { PointBadges } from "@/components/claims/PointBadges";
+import { PointGlyph } from "@/components/claims/PointGlyph";
+import { getPointName } from "@/components/claims/pointWording";
+import { useGame, useWorldData } from "@/context/world";
+import type { MapPoint } from "@/domain/game/types";
+import { getOffset, type Offset } from "@/domain/map/geometry";
+import { getPlayerMarker } from "@/domain/map/playerMarker";
+import { getRegionAt } from "@/domain/map/terrain";
+import { Card } from "@/ui/Card";
+import { Icon } from "@/ui/Icon";
+import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
+import { createThemedStyles, radii, spacing, useTheme } from "@/ui/theme";
+
+const DIAL_SIZE = 64;
+
+function OffsetFigures({ offset }: { offset: Offset }): ReactElement {
+  const { t } = useTranslation("run");
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { distanceM, bearingDeg, direction, heightDifferenceM } = offset;
+  const height = formatHeightDifference(heightDifferenceM);
+  return (
+    <View accessible aria-label={`${formatOffset(offset)}, ${height}`} style={styles.figures}>
+      <View style={[styles.dial, { transform: [{ rotate: `${bearingDeg}deg` }] }]}>
+        <Icon icon={bearingIcon} size={40} tint={colors.onAccent} />
+      </View>
+      <View style={styles.figureLines}>
+        <View>
+          <Text variant="display">{formatDistance(distanceM)}</Text>
+          <Text variant="label" color="muted">
+            {t("active.bearing", { direction: getDirectionLabel(direction), degrees: Math.round(bearingDeg) % 360 })}
+          </Text>
+        </View>
+        <View style={styles.height}>
+          {Math.abs(heightDifferenceM) >= 0.5 && <Icon icon={heightDifferenceM > 0 ? upIcon : downIcon} size={20} />}
+          <Text variant="heading">{height}</Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function NextStopCard({ point }: { point: MapPoint }): ReactElement {
+  const { t } = useTranslation("run");
+  const styles = useStyles();
+  const game = useGame();
+  const player = useWorldData(getPlayerMarker);
+  const hasBadges = point.type === "crashSite" || Boolean(point.hazards?.length);
+  return (
+    <Card>
+      {player ? <OffsetFigures offset={getOffset(player, point)} /> : <Notice title={t("setup.noPosition")} />}
+      <View style={styles.title}>
+        <PointGlyph point={point} />
+        <View style={styles.titleLines}>
+          <Text variant="eyebrow">{getRegionAt(point).name}</Text>
+          <Text role="heading" variant="heading">
+            {getPointName(game, point)}
+          </Text>
+        </View>
+      </View>
+      {hasBadges && <PointBadges point={point} />}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  figures: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  dial: {
+    width: DIAL_SIZE,
+    height: DIAL_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+  figureLines: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  height: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+  title: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  titleLines: { flex: 1 },
+}));

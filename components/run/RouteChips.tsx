@@ -1,0 +1,34 @@
+import backpackIcon from "@iconify-icons/material-symbols/backpack-outline-rounded";
+import listIcon from "@iconify-icons/material-symbols/format-list-numbered-rounded";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { formatDistance } from "@/components/claims/offsetWording";
+import { useWorldData } from "@/context/world";
+import { getPlayerMarker } from "@/domain/map/playerMarker";
+import type { RunStop } from "@/domain/run/collectingRun";
+import { getRouteLength } from "@/domain/run/findRoute";
+import { Chip, ChipGroup } from "@/ui/Chip";
+import { PackingListSheet } from "./PackingListSheet";
+import { StopListSheet } from "./StopListSheet";
+
+/** The length of the remaining route. The chips open its stops and its packing list. */
+export function RouteChips({ stops }: { stops: readonly RunStop[] }): ReactElement {
+  const { t } = useTranslation("run");
+  const player = useWorldData(getPlayerMarker);
+  const [openSheet, setOpenSheet] = useState<"stops" | "packing" | null>(null);
+  const points = stops.filter(({ status }) => status === "pending").map(({ point }) => point);
+  const distance = formatDistance(getRouteLength(player ? [player, ...points] : points));
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <ChipGroup>
+      <Chip
+        icon={listIcon}
+        label={t("summary", { count: points.length, distance })}
+        onPress={() => setOpenSheet("stops")}
+      />
+      <Chip icon={backpackIcon} label={t("packing.title")} onPress={() => setOpenSheet("packing")} />
+      <StopListSheet stops={stops} isOpen={openSheet === "stops"} onClose={closeSheet} />
+      <PackingListSheet points={points} isOpen={openSheet === "packing"} onClose={closeSheet} />
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,82 @@
+import playIcon from "@iconify-icons/material-symbols/play-arrow-rounded";
+import { useCallback, useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { FittedMap } from "@/components/map/FittedMap";
+import { MapPanelLayout } from "@/components/map/MapPanelLayout";
+import { usePreference, type Preference } from "@/context/preferences";
+import { useDeferredResult } from "@/context/useDeferredResult";
+import { useCommit, useMapData, useWorldData } from "@/context/world";
+import type { MapPoint } from "@/domain/game/types";
+import { COLLECTIBLE_TYPES } from "@/domain/map/collected";
+import { getPlayerMarker } from "@/domain/map/playerMarker";
+import { filterPoints } from "@/domain/map/nearestSearch";
+import { getStartRunWrites } from "@/domain/run/collectingRun";
+import { findRoute } from "@/domain/run/findRoute";
+import { Button } from "@/ui/Button";
+import { Notice } from "@/ui/Notice";
+import { RouteChips } from "./RouteChips";
+import { RunOptionsForm, type RunOptions } from "./RunOptionsForm";
+
+const RUN_OPTIONS_PREFERENCE: Preference<RunOptions> = {
+  key: "runOptions",
+  defaultValue: { types: COLLECTIBLE_TYPES, stopCount: 10 },
+};
+const NO_POINTS: readonly MapPoint[] = [];
+
+/** Previews the route for the chosen options, and starts it. */
+export function RunSetup(): ReactElement {
+  const { t } = useTranslation("run");
+  const commit = useCommit();
+  const mapData = useMapData();
+  const player = useWorldData(getPlayerMarker);
+  const collected = useWorldData((data) => data.collected);
+  const claims = useWorldData((data) => data.claims);
+  const [options, setOptions] = usePreference(RUN_OPTIONS_PREFERENCE);
+  const { types, stopCount } = options;
+
+  const candidates = useMemo(
+    () => filterPoints(mapData, { collected, claims }, { types, isUncollectedOnly: true }),
+    [claims, collected, mapData, types],
+  );
+  const { result: points = NO_POINTS, isPending } = useDeferredResult(
+    useCallback(() => (player ? findRoute(player, candidates, stopCount) : NO_POINTS), [candidates, player, stopCount]),
+  );
+  const route = useMemo(() => (player ? [player, ...points] : NO_POINTS), [player, points]);
+
+  function getBlockingMessage(): string | null {
+    if (!player) return t("setup.noPosition");
+    if (types.length === 0) return t("setup.noTypes");
+    return candidates.length === 0 ? t("setup.allCollected") : null;
+  }
+  const blockingMessage = getBlockingMessage();
+
+  return (
+    <MapPanelLayout
+      map={
+        <FittedMap testID="run-map" points={candidates} highlightedPoints={points} route={route} fitPositions={route} />
+      }
+      actions={
+        <Button
+          size="large"
+          variant="primary"
+          icon={playIcon}
+          label={t("setup.start")}
+          disabled={blockingMessage !== null}
+          busy={isPending && blockingMessage === null}
+          onPress={() => void commit(() => getStartRunWrites(types, points, new Date().toISOString()))}
+          style={styles.action}
+        />
+      }
+    >
+      {blockingMessage ? (
+        <Notice tone="accent" title={blockingMessage} />
+      ) : (
+        <RouteChips stops={points.map((point) => ({ point, status: "pending" }))} />
+      )}
+      <RunOptionsForm options={options} onChange={setOptions} />
+    </MapPanelLayout>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

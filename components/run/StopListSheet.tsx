@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { formatHeightDifference, formatOffset } from "@/components/claims/offsetWording";
+import { PointGlyph } from "@/components/claims/PointGlyph";
+import { getPointName } from "@/components/claims/pointWording";
+import { useGame, useWorldData } from "@/context/world";
+import { getOffset } from "@/domain/map/geometry";
+import { getPlayerMarker } from "@/domain/map/playerMarker";
+import type { RunStop } from "@/domain/run/collectingRun";
+import { Row } from "@/ui/Row";
+import { ListSheet } from "@/ui/Sheet";
+
+interface StopListSheetProps {
+  stops: readonly RunStop[];
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function StopListSheet({ stops, ...sheetProps }: StopListSheetProps): ReactElement {
+  const { t } = useTranslation("run");
+  const game = useGame();
+  const player = useWorldData(getPlayerMarker);
+
+  function getStopDetail({ point, status }: RunStop, index: number): string | undefined {
+    if (status !== "pending") return t(`stops.${status}`);
+    const origin = stops.slice(0, index).findLast((stop) => stop.status === "pending")?.point ?? player;
+    if (!origin) return undefined;
+    const offset = getOffset(origin, point);
+    return `${formatOffset(offset)} · ${formatHeightDifference(offset.heightDifferenceM)}`;
+  }
+
+  return (
+    <ListSheet
+      {...sheetProps}
+      title={t("stops.title")}
+      data={stops}
+      keyExtractor={({ point }) => point.id}
+      renderItem={({ item: stop, index }) => (
+        <Row
+          leading={<PointGlyph point={stop.point} muted={stop.status !== "pending"} />}
+          title={t("stops.numbered", { number: index + 1, name: getPointName(game, stop.point) })}
+          detail={getStopDetail(stop, index)}
+          color={stop.status === "pending" ? undefined : "muted"}
+          style={styles.row}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: 0 } });

@@ -1,0 +1,111 @@
+import flagIcon from "@iconify-icons/material-symbols/flag-outline-rounded";
+import { useCallback, useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { FittedMap } from "@/components/map/FittedMap";
+import { MapPanelLayout } from "@/components/map/MapPanelLayout";
+import { useAppNavigation } from "@/context/useAppNavigation";
+import { useWorldData } from "@/context/world";
+import type { MapPoint } from "@/domain/game/types";
+import { getPlayerMarker } from "@/domain/map/playerMarker";
+import { getRegionAt } from "@/domain/map/terrain";
+import type { Site } from "@/domain/sites/siteSelection";
+import { Button } from "@/ui/Button";
+import { Notice } from "@/ui/Notice";
+import { spacing } from "@/ui/theme";
+import { SiteCard } from "./SiteCard";
+import { SiteDetails } from "./SiteDetails";
+import { getSiteSizeLabel } from "./siteWording";
+
+interface SiteChooserProps {
+  sites: readonly [Site, ...Site[]];
+  waterPerMin: number;
+  /** `sites` holds only the site that the player has just claimed. */
+  isClaimed: boolean;
+  isBusy: boolean;
+  onClaim: (site: Site) => void;
+}
+
+function listPoints({ nodes }: Site): MapPoint[] {
+  return nodes.map(({ point }) => point);
+}
+
+export function SiteChooser({ sites, waterPerMin, isClaimed, isBusy, onClaim }: SiteChooserProps): ReactElement {
+  const { t } = useTranslation(["sites", "common"]);
+  const navigation = useAppNavigation();
+  const hasPosition = useWorldData(getPlayerMarker) !== null;
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const site = sites[selectedIndex] ?? sites[0];
+  const allPoints = useMemo(() => [...new Set(sites.flatMap(listPoints))], [sites]);
+  const sitePoints = useMemo(() => listPoints(site), [site]);
+  const handlePointPress = useCallback(
+    (point: MapPoint | null) => {
+      const index = sites.findIndex(({ nodes }) => nodes.some((node) => node.point === point));
+      if (index >= 0) setSelectedIndex(index);
+    },
+    [sites],
+  );
+
+  const map = (
+    <FittedMap
+      testID="site-map"
+      points={allPoints}
+      highlightedPoints={sitePoints}
+      fitPositions={sitePoints}
+      onPointPress={handlePointPress}
+    />
+  );
+  const actions = isClaimed ? (
+    <>
+      <Button
+        size="large"
+        label={t("claimed.showClaims")}
+        onPress={() => navigation.push("ClaimedNodes")}
+        style={styles.secondaryAction}
+      />
+      <Button
+        size="large"
+        variant="primary"
+        label={t("common:done")}
+        onPress={navigation.goBack}
+        style={styles.action}
+      />
+    </>
+  ) : (
+    <Button
+      size="large"
+      variant="primary"
+      icon={flagIcon}
+      label={t("claim", { count: site.nodes.length })}
+      busy={isBusy}
+      onPress={() => onClaim(site)}
+      style={styles.action}
+    />
+  );
+
+  return (
+    <MapPanelLayout map={map} actions={actions}>
+      {isClaimed ? (
+        <Notice
+          tone="success"
+          title={t("claimed.title", { region: getRegionAt(site.centre).name })}
+          message={getSiteSizeLabel(site)}
+        />
+      ) : (
+        <View role="radiogroup" aria-label={t("siteList")} style={styles.sites}>
+          {sites.map((option, index) => (
+            <SiteCard key={index} site={option} isSelected={option === site} onPress={() => setSelectedIndex(index)} />
+          ))}
+        </View>
+      )}
+      <SiteDetails site={site} waterPerMin={waterPerMin} />
+      {!hasPosition && !isClaimed && <Notice message={t("noPosition")} />}
+    </MapPanelLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  sites: { gap: spacing.xs },
+  action: { flex: 1, minWidth: "35%" },
+  secondaryAction: { flexShrink: 1 },
+});

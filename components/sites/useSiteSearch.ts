@@ -1,0 +1,37 @@
+import { useCallback, useMemo } from "react";
+import { useClaimContext } from "@/context/useClaims";
+import { useDeferredResult } from "@/context/useDeferredResult";
+import { usePlanContext } from "@/context/usePlanContext";
+import { useWorldData } from "@/context/world";
+import { getPlayerMarker } from "@/domain/map/playerMarker";
+import { EMPTY_PLAN_DEFINITION } from "@/domain/planner/planDefinition";
+import type { PlanFailure } from "@/domain/planner/planResult";
+import { solvePlan } from "@/domain/planner/solvePlan";
+import { findSites, type SiteSearchResult } from "@/domain/sites/findSites";
+import { getSiteDemand } from "@/domain/sites/siteDemand";
+import { readSavedDefinition } from "@/domain/world/plans";
+
+export type PlanSites = { status: "unsolved"; failure: PlanFailure } | (SiteSearchResult & { waterPerMin: number });
+
+/** Searches for the plan as the editor shows it: its draft if it has one. */
+export function useSiteSearch(planId: string): { result: PlanSites | undefined; isPending: boolean } {
+  const draft = useWorldData((data) => data.drafts.get(planId));
+  const plans = useWorldData((data) => data.plans);
+  const overrides = useWorldData((data) => data.overrides);
+  const claims = useWorldData((data) => data.claims);
+  const player = useWorldData(getPlayerMarker);
+  const definition = useMemo(
+    () => draft?.definition ?? readSavedDefinition({ plans, overrides }, planId) ?? EMPTY_PLAN_DEFINITION,
+    [draft, overrides, planId, plans],
+  );
+  const planContext = usePlanContext(definition.maximization?.source === "claims");
+  const claimContext = useClaimContext();
+
+  const searchSites = useCallback((): PlanSites => {
+    const plan = solvePlan(planContext, definition);
+    if (plan.status !== "solved") return { status: "unsolved", failure: plan };
+    const { resources, waterPerMin } = getSiteDemand(plan);
+    return { ...findSites(claimContext, claims, resources, player), waterPerMin };
+  }, [claimContext, claims, definition, planContext, player]);
+  return useDeferredResult(searchSites);
+}
