@@ -65,7 +65,7 @@ export function AlternateChecklist({ revealed }: SegmentProps): ReactElement {
       onResetFilters={() => setFilter("all")}
       items={shownAlternates}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <AlternateRow alternate={item} offersUndo={filter !== "all"} />}
+      renderItem={(alternate) => <AlternateRow alternate={alternate} offersUndo={filter !== "all"} />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import noMatchIcon from "@iconify-icons/material-symbols/search-off-rounded";
 import searchIcon from "@iconify-icons/material-symbols/search-rounded";
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +9,7 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
+import { SectionLabel } from "@/ui/SectionLabel";
 import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
 
@@ -25,7 +26,9 @@ interface ChecklistProps<Item> {
   onQueryChange: (query: string) => void;
   onResetFilters?: () => void;
   items: readonly Item[];
-  renderItem: ListRenderItem<Item>;
+  /** Done items follow the others under a heading, so that what is left comes first. */
+  isDone?: (item: Item) => boolean;
+  renderItem: (item: Item) => ReactElement;
   keyExtractor: (item: Item) => string;
   getItemType?: (item: Item) => string;
 }
@@ -40,12 +43,17 @@ export function Checklist<Item>({
   onQueryChange,
   onResetFilters,
   items,
+  isDone = () => false,
+  renderItem,
   ...listProps
 }: ChecklistProps<Item>): ReactElement {
   const { t } = useTranslation(["progress", "common"]);
   const [wasSearchOpened, setWasSearchOpened] = useState(false);
   const isSearching = wasSearchOpened || query !== "";
   const searchLabel = t(`search.${segment}`);
+
+  const pendingItems = items.filter((item) => !isDone(item));
+  const doneItems = items.filter(isDone);
 
   function closeSearch(): void {
     setWasSearchOpened(false);
@@ -93,7 +101,17 @@ export function Checklist<Item>({
         </View>
       )}
       <FlashList
-        data={items}
+        data={[...pendingItems, ...doneItems]}
+        renderItem={({ item }) => (
+          <>
+            {item === doneItems[0] && pendingItems.length > 0 && (
+              <View style={styles.doneHeading}>
+                <SectionLabel label={t("doneHeading")} />
+              </View>
+            )}
+            {renderItem(item)}
+          </>
+        )}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState icon={noMatchIcon} title={t("empty.title")} message={t("empty.message")}>
@@ -115,5 +133,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   searchBar: { gap: spacing.xxs, paddingLeft: sizes.gutter, paddingRight: spacing.xs, paddingTop: spacing.sm },
   header: { gap: 8, paddingTop: spacing.sm, paddingBottom: 8 },
+  doneHeading: { paddingVertical: 8 },
   content: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
 });

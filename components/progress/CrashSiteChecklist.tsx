@@ -30,7 +30,7 @@ export function CrashSiteChecklist(): ReactElement {
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
   const [isUnopenedOnly, setIsUnopenedOnly] = useState(false);
-  const [isNearestFirst, setIsNearestFirst] = useState(false);
+  const [isNearestFirst, setIsNearestFirst] = useState(true);
   const [requirement, setRequirement] = useState(ANY_REQUIREMENT);
 
   const matchingSites = useMemo(() => {
@@ -72,7 +72,7 @@ export function CrashSiteChecklist(): ReactElement {
       onResetFilters={resetFilters}
       items={shownSites}
       keyExtractor={({ point }) => point.id}
-      renderItem={({ item }) => <CrashSiteRow site={item} offersUndo={isUnopenedOnly} />}
+      renderItem={(site) => <CrashSiteRow site={site} offersUndo={isUnopenedOnly} />}
     />
   );
 }

@@ -1,26 +1,24 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { NumberField } from "@/components/fields/NumberField";
-import { useCommit, useGame } from "@/context/world";
+import { useCommit, useGame, useWorldData } from "@/context/world";
 import { getItem } from "@/domain/game/lookups";
-import type { ItemAmount, Unlockable } from "@/domain/game/types";
 import { formatNumber } from "@/domain/numbers/formatNumber";
-import { getSetDeliveredWrites } from "@/domain/progress/deliveries";
+import { getDeliveredAmount, getSetDeliveredWrites } from "@/domain/progress/deliveries";
 import { ConfirmDialog } from "@/ui/ConfirmDialog";
 import { showToast } from "@/ui/Toast";
+import type { PhasePart } from "./PhasePartRow";
 
-interface DeliveryDialogProps {
-  phase: Unlockable;
-  cost: ItemAmount;
-  deliveredAmount: number;
+interface DeliveryDialogProps extends PhasePart {
   onClose: () => void;
 }
 
 /** Open for as long as it is mounted. */
-export function DeliveryDialog({ phase, cost, deliveredAmount, onClose }: DeliveryDialogProps): ReactElement {
+export function DeliveryDialog({ phase, cost, onClose }: DeliveryDialogProps): ReactElement {
   const { t } = useTranslation(["progress", "common"]);
   const game = useGame();
   const commit = useCommit();
+  const deliveredAmount = useWorldData((data) => getDeliveredAmount(data, phase.id, cost));
   const [amount, setAmount] = useState(deliveredAmount);
   const [isValid, setIsValid] = useState(true);
 

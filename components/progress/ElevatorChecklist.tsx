@@ -1,10 +1,13 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWorldData } from "@/context/world";
+import { useGame, useWorldData } from "@/context/world";
 import { isUnlocked } from "@/domain/progress/unlocks";
+import { findNextPhase } from "@/domain/progress/upNext";
 import { Checklist } from "./Checklist";
+import { DeliveryDialog } from "./DeliveryDialog";
 import { PhaseCard } from "./PhaseCard";
-import { useUnlockables } from "./progressHooks";
+import type { PhasePart } from "./PhasePartRow";
+import { useUnlockables, useUnlocksForOrdering } from "./progressHooks";
 import { UnlockSummary } from "./ProgressSummary";
 import type { SegmentProps } from "./segments";
 import { useUnlockSearch } from "./useUnlockSearch";
@@ -13,16 +16,25 @@ export function ElevatorChecklist({ revealed }: SegmentProps): ReactElement {
   const { t } = useTranslation("progress");
   const phases = useUnlockables("elevatorPhase");
   const { query, setQuery, results } = useUnlockSearch(phases, revealed);
-  const currentPhase = useWorldData(({ unlocks }) => phases.find(({ id }) => !isUnlocked(unlocks, id)));
+  const game = useGame();
+  const currentPhase = useWorldData(({ unlocks }) => findNextPhase(game, unlocks));
+  const unlocks = useUnlocksForOrdering();
+  const [editedPart, setEditedPart] = useState<PhasePart | null>(null);
   return (
-    <Checklist
-      segment="elevator"
-      summary={<UnlockSummary unlockables={phases} caption={t("summary.elevator")} />}
-      query={query}
-      onQueryChange={setQuery}
-      items={results ?? phases}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <PhaseCard phase={item} isCurrent={item === currentPhase} />}
-    />
+    <>
+      <Checklist
+        segment="elevator"
+        summary={<UnlockSummary unlockables={phases} caption={t("summary.elevator")} />}
+        query={query}
+        onQueryChange={setQuery}
+        items={results ?? phases}
+        isDone={({ id }) => isUnlocked(unlocks, id)}
+        keyExtractor={({ id }) => id}
+        renderItem={(phase) => (
+          <PhaseCard phase={phase} isCurrent={phase === currentPhase} onEditPart={setEditedPart} />
+        )}
+      />
+      {editedPart && <DeliveryDialog {...editedPart} onClose={() => setEditedPart(null)} />}
+    </>
   );
 }

@@ -9,8 +9,9 @@ import { useUnlockSearch } from "./useUnlockSearch";
 interface GroupedChecklistProps {
   segment: "milestones" | "research";
   groups: readonly UnlockGroup[];
-  /** Expanded at first. */
-  initialGroupId?: string;
+  /** Becomes the only expanded group whenever it changes. */
+  currentGroupId?: string;
+  isDone?: (group: UnlockGroup) => boolean;
   revealed?: Unlockable;
   summary: ReactNode;
   actions?: ReactNode;
@@ -25,7 +26,8 @@ function isGroup(entry: Entry): entry is UnlockGroup {
 /** Collapsible groups, or the matching rows of all groups while the player searches. */
 export function GroupedChecklist({
   groups,
-  initialGroupId,
+  currentGroupId,
+  isDone,
   revealed,
   ...checklistProps
 }: GroupedChecklistProps): ReactElement {
@@ -33,7 +35,12 @@ export function GroupedChecklist({
   const { query, setQuery, results } = useUnlockSearch(unlockables, revealed);
   const findGroup = (unlockable?: Unlockable): UnlockGroup | undefined =>
     unlockable && groups.find((group) => group.unlockables.includes(unlockable));
-  const [expandedIds, setExpandedIds] = useState([findGroup(revealed)?.id ?? initialGroupId]);
+  const [expandedIds, setExpandedIds] = useState([findGroup(revealed)?.id ?? currentGroupId]);
+  const [previousGroupId, setPreviousGroupId] = useState(currentGroupId);
+  if (currentGroupId !== previousGroupId) {
+    setPreviousGroupId(currentGroupId);
+    setExpandedIds([currentGroupId]);
+  }
   const toggleGroup = useCallback((groupId: string) => {
     setExpandedIds((ids) => (ids.includes(groupId) ? ids.filter((id) => id !== groupId) : [...ids, groupId]));
   }, []);
@@ -44,10 +51,11 @@ export function GroupedChecklist({
       query={query}
       onQueryChange={setQuery}
       items={results ?? groups}
+      isDone={(entry) => isGroup(entry) && isDone?.(entry) === true}
       keyExtractor={({ id }) => id}
       // A group has animation state of its own, so its cell must not be recycled for another group.
       getItemType={(entry) => (isGroup(entry) ? entry.id : "row")}
-      renderItem={({ item: entry }) =>
+      renderItem={(entry) =>
         isGroup(entry) ? (
           <UnlockGroupSection group={entry} isExpanded={expandedIds.includes(entry.id)} onToggle={toggleGroup} />
         ) : (

@@ -1,9 +1,10 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useGame, useWorldData, useWorldStore } from "@/context/world";
+import { useGame, useWorldData } from "@/context/world";
 import { getWorkingTier, listTiers, type Tier } from "@/domain/progress/tiers";
+import { countUnlocked } from "@/domain/progress/unlocks";
 import { GroupedChecklist } from "./GroupedChecklist";
-import { useUnlockables } from "./progressHooks";
+import { useUnlockables, useUnlocksForOrdering } from "./progressHooks";
 import { UnlockSummary } from "./ProgressSummary";
 import type { SegmentProps } from "./segments";
 import { TierPicker } from "./TierPicker";
@@ -18,7 +19,7 @@ function MilestoneSummary({ tiers }: { tiers: readonly Tier[] }): ReactElement {
 export function MilestoneChecklist({ revealed }: SegmentProps): ReactElement {
   const { t } = useTranslation("progress");
   const game = useGame();
-  const worldStore = useWorldStore();
+  const unlocks = useUnlocksForOrdering();
   const tiers = useMemo(() => listTiers(game), [game]);
   const groups = useMemo(
     () =>
@@ -29,7 +30,8 @@ export function MilestoneChecklist({ revealed }: SegmentProps): ReactElement {
     <GroupedChecklist
       segment="milestones"
       groups={groups}
-      initialGroupId={getWorkingTier(tiers, worldStore.getState().data.unlocks)?.tier.toString()}
+      currentGroupId={getWorkingTier(tiers, unlocks)?.tier.toString()}
+      isDone={(group) => countUnlocked(unlocks, group.unlockables) === group.unlockables.length}
       revealed={revealed}
       summary={<MilestoneSummary tiers={tiers} />}
       actions={<TierPicker />}

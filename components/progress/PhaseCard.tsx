@@ -11,18 +11,19 @@ import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { ChecklistCard, ChecklistRow } from "./ChecklistRow";
-import { PhasePartRow } from "./PhasePartRow";
+import { PhasePartRow, type PhasePart } from "./PhasePartRow";
 import { useIsUnlocked } from "./progressHooks";
 import { usePlanUnlockable } from "./usePlanUnlockable";
 import { useUnlockActions } from "./useUnlockActions";
 
 interface PhaseCardProps {
   phase: Unlockable;
-  /** The first phase that is not delivered; it has the screen's main action. */
+  /** The next phase to deliver, which has the screen's main action. */
   isCurrent: boolean;
+  onEditPart: (part: PhasePart) => void;
 }
 
-export const PhaseCard = memo(function PhaseCard({ phase, isCurrent }: PhaseCardProps) {
+export const PhaseCard = memo(function PhaseCard({ phase, isCurrent, onEditPart }: PhaseCardProps) {
   const { t } = useTranslation("progress");
   const game = useGame();
   const isDelivered = useIsUnlocked(phase.id);
@@ -52,7 +53,7 @@ export const PhaseCard = memo(function PhaseCard({ phase, isCurrent }: PhaseCard
       {!isDelivered && (
         <View>
           {phase.costs.map((cost) => (
-            <PhasePartRow key={cost.itemId} phase={phase} cost={cost} />
+            <PhasePartRow key={cost.itemId} phase={phase} cost={cost} onEdit={onEditPart} />
           ))}
           <Button
             label={t("planThis")}

@@ -1,5 +1,5 @@
 import editIcon from "@iconify-icons/material-symbols/edit-outline-rounded";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ItemGlyph } from "@/components/game/Glyph";
@@ -13,51 +13,44 @@ import { Pressable } from "@/ui/Pressable";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, spacing } from "@/ui/theme";
-import { DeliveryDialog } from "./DeliveryDialog";
 
-export function PhasePartRow({ phase, cost }: { phase: Unlockable; cost: ItemAmount }): ReactElement {
+export interface PhasePart {
+  phase: Unlockable;
+  cost: ItemAmount;
+}
+
+export function PhasePartRow({ phase, cost, onEdit }: PhasePart & { onEdit: (part: PhasePart) => void }): ReactElement {
   const { t } = useTranslation("progress");
   const styles = useStyles();
   const { name } = getItem(useGame(), cost.itemId);
   const deliveredAmount = useWorldData((data) => getDeliveredAmount(data, phase.id, cost));
-  const [isEditing, setIsEditing] = useState(false);
   const delivered = formatNumber(deliveredAmount);
   const amount = formatNumber(cost.amount);
   return (
-    <>
-      <Pressable
-        role="button"
-        label={t("elevator.part", { name, delivered, amount })}
-        pressedScale={0.98}
-        onPress={() => setIsEditing(true)}
-        style={styles.row}
-        pressedStyle={styles.pressed}
-      >
-        <ItemGlyph itemId={cost.itemId} size={38} />
-        <View style={styles.lines}>
-          <View style={styles.titleLine}>
-            <Text variant="chip">{name}</Text>
-            <Text variant="detail" color="muted">
-              <Text variant="detailStrong">{delivered}</Text>
-              {`/${amount}`}
-            </Text>
-          </View>
-          <ProgressBar
-            fraction={deliveredAmount / cost.amount}
-            tone={deliveredAmount < cost.amount ? "accent" : "success"}
-          />
+    <Pressable
+      role="button"
+      label={t("elevator.part", { name, delivered, amount })}
+      pressedScale={0.98}
+      onPress={() => onEdit({ phase, cost })}
+      style={styles.row}
+      pressedStyle={styles.pressed}
+    >
+      <ItemGlyph itemId={cost.itemId} size={38} />
+      <View style={styles.lines}>
+        <View style={styles.titleLine}>
+          <Text variant="chip">{name}</Text>
+          <Text variant="detail" color="muted">
+            <Text variant="detailStrong">{delivered}</Text>
+            {`/${amount}`}
+          </Text>
         </View>
-        <Icon icon={editIcon} size={20} />
-      </Pressable>
-      {isEditing && (
-        <DeliveryDialog
-          phase={phase}
-          cost={cost}
-          deliveredAmount={deliveredAmount}
-          onClose={() => setIsEditing(false)}
+        <ProgressBar
+          fraction={deliveredAmount / cost.amount}
+          tone={deliveredAmount < cost.amount ? "accent" : "success"}
         />
-      )}
-    </>
+      </View>
+      <Icon icon={editIcon} size={20} />
+    </Pressable>
   );
 }
 

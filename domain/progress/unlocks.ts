@@ -12,6 +12,11 @@ export function countUnlocked(unlocks: UnlockRows, unlockables: readonly Unlocka
   return unlockables.reduce((count, { id }) => count + Number(isUnlocked(unlocks, id)), 0);
 }
 
+export function countChangedUnlocks(before: UnlockRows, after: UnlockRows): number {
+  const ids = new Set([...before.keys(), ...after.keys()]);
+  return [...ids].filter((id) => isUnlocked(before, id) !== isUnlocked(after, id)).length;
+}
+
 export function listUnlockables(game: GameData, kind: Unlockable["kind"]): Unlockable[] {
   return [...game.unlockables.values()].filter((unlockable) => unlockable.kind === kind);
 }

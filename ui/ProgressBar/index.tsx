@@ -13,6 +13,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ fraction, tone = "accent", label, style }: ProgressBarProps): ReactElement {
   const { colors, getTone } = useTheme();
+  const fillColor = tone === "neutral" ? colors.outline : getTone(tone).solid;
   const percentage = 100 * Math.min(1, Math.max(0, fraction));
   return (
     <View
@@ -25,7 +26,7 @@ export function ProgressBar({ fraction, tone = "accent", label, style }: Progres
       aria-valuenow={Math.round(percentage)}
       style={[styles.track, { backgroundColor: colors.controlPressed }, style]}
     >
-      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: getTone(tone).solid }]} />
+      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: fillColor }]} />
     </View>
   );
 }

@@ -41,7 +41,6 @@ function ToastCard({ message, tone = "success", onUndo, action }: ToastOptions &
         {button && (
           <Button
             label={button.label}
-            variant="raised"
             onPress={() => {
               dismissToast();
               button.onPress();
@@ -72,27 +71,26 @@ export const ToastHost = memo(function ToastHost({ position }: { position: "top"
       swipeToDismissDirection="left"
       // Sheets and dialogs are ordinary views, and the iOS window overlay would hide the app from VoiceOver.
       fullWindowOverlay={false}
-      positionerStyle={POSITIONER_STYLE}
     />
   );
 });
 
-const POSITIONER_STYLE = { maxWidth: 440, alignSelf: "center" } as const;
-
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { paddingHorizontal: sizes.gutter },
+  frame: { alignItems: "center", paddingHorizontal: sizes.gutter, pointerEvents: "box-none" },
   card: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
+    width: "100%",
+    maxWidth: 400,
     minHeight: 58,
     paddingVertical: spacing.xs,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     borderRadius: radii.sheet + spacing.xs,
-    borderWidth: 2,
-    borderColor: colors.selected,
-    backgroundColor: colors.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.controlPressed,
     ...floatingShadow,
   },
   message: { flex: 1 },

@@ -1,4 +1,5 @@
 export const MIN_TEXT_CONTRAST = 4.5;
+export const MIN_GRAPHIC_CONTRAST = 3;
 
 const MIX_STEP_COUNT = 10;
 
@@ -30,11 +31,16 @@ function mixColors(startColor: string, endColor: string, fraction: number): stri
   return `#${hexChannels.join("")}`;
 }
 
-/** Moves `preferredColor` towards `strongColor` only as far as `MIN_TEXT_CONTRAST` on every background requires. */
-export function getReadableColor(preferredColor: string, strongColor: string, backgrounds: readonly string[]): string {
+/** Moves `preferredColor` towards `strongColor` only as far as `minContrast` on every background requires. */
+export function getReadableColor(
+  preferredColor: string,
+  strongColor: string,
+  backgrounds: readonly string[],
+  minContrast = MIN_TEXT_CONTRAST,
+): string {
   for (let step = 0; step < MIX_STEP_COUNT; step++) {
     const color = mixColors(preferredColor, strongColor, step / MIX_STEP_COUNT);
-    if (backgrounds.every((background) => getContrastRatio(color, background) >= MIN_TEXT_CONTRAST)) return color;
+    if (backgrounds.every((background) => getContrastRatio(color, background) >= minContrast)) return color;
   }
   return strongColor;
 }

@@ -1,4 +1,4 @@
-import { getReadableColor } from "./contrast";
+import { getReadableColor, MIN_GRAPHIC_CONTRAST } from "./contrast";
 import { getColorScale, type ColorScale, type ColorScheme, type Hue } from "./hues";
 
 const HUE_BY_SEMANTIC_TONE = { accent: "orange", error: "red", success: "green", warning: "amber" } as const;
@@ -84,7 +84,7 @@ export function createTheme(hue: Hue, colorScheme: ColorScheme): Theme {
     selected: scale[6],
     border: scale[5],
     track: scale[6],
-    outline: scale[9],
+    outline: getReadableColor(scale[9], scale[12], [scale[3]], MIN_GRAPHIC_CONTRAST),
     text: getReadableColor(scale[12], colorScheme === "dark" ? "#ffffff" : "#000000", [scale[6]]),
     textMuted: getTone("neutral").text,
     accent: darkAccentScale[9],

@@ -34,8 +34,8 @@ export const textRoles = {
   detail: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 19 },
   detailStrong: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 19 },
   chip: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 19 },
-  caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
-  captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 17 },
+  captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 17 },
   eyebrow: {
     fontFamily: fontFamilies.extraBold,
     fontSize: 12,
