@@ -1,0 +1,59 @@
+import positionIcon from "@iconify-icons/material-symbols/my-location-outline-rounded";
+import milestoneIcon from "@iconify-icons/material-symbols/flag-outline-rounded";
+import alternateIcon from "@iconify-icons/material-symbols/hard-drive-outline";
+import deliveryIcon from "@iconify-icons/material-symbols/package-2-outline";
+import phaseIcon from "@iconify-icons/material-symbols/rocket-launch-outline-rounded";
+import researchIcon from "@iconify-icons/material-symbols/science-outline";
+import nodesIcon from "@iconify-icons/material-symbols/shuffle-rounded";
+import clockIcon from "@iconify-icons/material-symbols/speed-outline-rounded";
+import settingsIcon from "@iconify-icons/material-symbols/tune-rounded";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Glyph } from "@/components/game/Glyph";
+import { getMapPointGlyph } from "@/components/game/glyphs/glyphLookups";
+import type { MarkCategory } from "@/domain/save-import/importSummary";
+import { Icon } from "@/ui/Icon";
+import { createThemedStyles, radii } from "@/ui/theme";
+
+const TILE_SIZE = 38;
+
+const ICONS = {
+  milestone: milestoneIcon,
+  research: researchIcon,
+  alternate: alternateIcon,
+  elevatorPhase: phaseIcon,
+  updatedClaims: clockIcon,
+  deliveries: deliveryIcon,
+  multipliers: settingsIcon,
+  nodes: nodesIcon,
+  position: positionIcon,
+};
+
+export function ChangeIcon({ kind }: { kind: MarkCategory | keyof typeof ICONS }): ReactElement {
+  const styles = useStyles();
+  switch (kind) {
+    case "slug":
+    case "somersloop":
+    case "sphere":
+    case "crashSite":
+    case "claim":
+      return <Glyph glyph={getMapPointGlyph({ type: kind === "claim" ? "node" : kind })} size={TILE_SIZE} />;
+    default:
+      return (
+        <View style={styles.tile}>
+          <Icon icon={ICONS[kind]} size={22} />
+        </View>
+      );
+  }
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.chip,
+    backgroundColor: colors.controlRaised,
+  },
+}));
