@@ -1,9 +1,9 @@
+import type { Task } from "@/domain/scheduling/timeSlices";
 import type { BinaryReader } from "./binaryReader";
 import { SaveFormatError } from "./errors";
 import { readObjectHeaders, type Actor } from "./objectHeaders";
 import { readActorRecords } from "./objectRecords";
 import type { PropertyList } from "./properties";
-import type { Task } from "./types";
 import { SAVE_VERSION, skipVersionData } from "./versions";
 
 /** Save editors write this many bytes in place of the destroyed-actor lists that end the body. */

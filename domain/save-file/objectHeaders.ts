@@ -1,8 +1,8 @@
 import type { Position } from "@/domain/game/types";
+import type { Task } from "@/domain/scheduling/timeSlices";
 import { ACTOR_KINDS_BY_CLASS_PATH, getClassName, type ActorKind } from "./actorClasses";
 import { MAX_LIST_LENGTH, type BinaryReader } from "./binaryReader";
 import { SaveFormatError } from "./errors";
-import type { Task } from "./types";
 import { SAVE_VERSION } from "./versions";
 
 const TRANSFORM_SIZE = 48;

@@ -1,9 +1,9 @@
+import type { Task } from "@/domain/scheduling/timeSlices";
 import type { BinaryReader } from "./binaryReader";
 import { SaveFormatError } from "./errors";
 import type { Actor } from "./objectHeaders";
 import type { PropertyList } from "./properties";
 import { identifyRecord, searchRecords, type LevelRecords, type RecordLocation } from "./recordSearch";
-import type { Task } from "./types";
 import { SAVE_VERSION, skipVersionData } from "./versions";
 
 /** Leaves the reader at the payload. */

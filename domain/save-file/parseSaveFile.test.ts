@@ -126,7 +126,7 @@ describe("scheduling", () => {
   beforeEach(() => {
     // Each step of the parser then uses up a whole time slice.
     let time = 0;
-    jest.spyOn(Date, "now").mockImplementation(() => (time += 1000));
+    jest.spyOn(performance, "now").mockImplementation(() => (time += 1000));
   });
 
   it("reports progress that never decreases", async () => {

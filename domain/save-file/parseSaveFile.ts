@@ -1,12 +1,12 @@
 import type { MapPoint } from "@/domain/game/types";
+import { runInTimeSlices, type Task } from "@/domain/scheduling/timeSlices";
 import { BinaryReader, createArraySource } from "./binaryReader";
 import { readBody, readBodySize } from "./body";
 import { CHUNK_SIZE, createBodySource, indexChunks, verifyChunk } from "./chunks";
 import { ContentsCollector } from "./contentsCollector";
 import { SaveFormatError, UnknownEncodingError } from "./errors";
 import { readFileVersions, readHeader } from "./header";
-import { runTask } from "./runTask";
-import type { ParseResult, Task } from "./types";
+import type { ParseResult } from "./types";
 import { findVersionFailure, hasAmbiguousLayout } from "./versions";
 
 /** The share of the time that verifying every chunk takes, where it is needed. */
@@ -57,8 +57,8 @@ async function parseOrThrow(bytes: Uint8Array, options: ParseOptions): Promise<P
     );
   }
   try {
-    const outcome = await runTask(verifyAndRead(), { signal: options.signal, onSuspend: reportProgress });
-    if (outcome === "cancelled") return { status: "cancelled" };
+    const outcome = await runInTimeSlices(verifyAndRead(), { signal: options.signal, onSuspend: reportProgress });
+    if (outcome.status === "cancelled") return outcome;
   } catch (error) {
     const isIntact = isUnedited || verifiedCount === chunks.length;
     if (error instanceof SaveFormatError && isIntact && hasAmbiguousLayout(header.saveVersion)) {

@@ -1,10 +1,10 @@
 // Records have no index, and following their sizes to the last extractor would inflate half of a large save. An actor's
 // record does name its components, though, and their paths begin with the actor's name. So a single chunk usually
 // reveals which object it holds, and an interpolation search can skip the chunks in between.
+import type { Task } from "@/domain/scheduling/timeSlices";
 import { BinaryReader, createArraySource } from "./binaryReader";
 import { CHUNK_SIZE } from "./chunks";
 import { SaveFormatError } from "./errors";
-import type { Task } from "./types";
 
 const MAX_PROBE_COUNT = 8;
 

@@ -48,6 +48,3 @@ export type ParseFailure =
   | { status: "corrupted"; detail: string };
 
 export type ParseResult = { status: "parsed"; save: ParsedSave } | { status: "cancelled" } | ParseFailure;
-
-/** A computation that yields wherever it can be suspended. `runTask` drives it. */
-export type Task<Result = void> = Generator<void, Result, void>;
