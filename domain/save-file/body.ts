@@ -44,9 +44,11 @@ function readBlobBounds(reader: BinaryReader): { objectCount: number; start: num
 }
 
 /** Leaves the reader after both blobs. */
-function locateLevelBlobs(reader: BinaryReader): LevelBlobs {
+function* locateLevelBlobs(reader: BinaryReader): Task<LevelBlobs> {
   const headers = readBlobBounds(reader);
+  yield;
   const records = readBlobBounds(reader);
+  yield;
   if (headers.objectCount !== records.objectCount) {
     throw new SaveFormatError(`Level has ${headers.objectCount} object headers and ${records.objectCount} records.`);
   }
@@ -108,7 +110,7 @@ function* readLevelObjects({ reader, visitor }: BodyContext, blobs: LevelBlobs, 
 function* readStreamingLevel(context: BodyContext): Task {
   const { reader, saveVersion } = context;
   reader.skipString(); // levelName
-  const blobs = locateLevelBlobs(reader);
+  const blobs = yield* locateLevelBlobs(reader);
   const levelVersion = saveVersion >= SAVE_VERSION.levelVersions ? reader.readInt32() : saveVersion;
   const readDestroyedCopy = (): Task => readDestroyedActors(context);
   yield* readLevelObjects(context, blobs, { levelVersion, stopsAtComponents: false, readDestroyedCopy });
@@ -118,7 +120,7 @@ function* readStreamingLevel(context: BodyContext): Task {
 
 function* readPersistentLevel(context: BodyContext): Task {
   const { reader } = context;
-  const blobs = locateLevelBlobs(reader);
+  const blobs = yield* locateLevelBlobs(reader);
   const hasEditorTrailer = reader.size - blobs.recordsEnd === EDITOR_TRAILER_SIZE;
   yield* readLevelObjects(context, blobs, {
     levelVersion: context.saveVersion,

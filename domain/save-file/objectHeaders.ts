@@ -9,6 +9,8 @@ const TRANSFORM_SIZE = 48;
 const TRANSFORM_POSITION_OFFSET = 20;
 const CENTIMETRES_PER_METRE = 100;
 const NAME_SAMPLING_INTERVAL = 8;
+/** About a tenth of a chunk. */
+const HEADERS_PER_STEP = 50;
 
 /** Stored lengths, terminator included. */
 const CLASS_PATH_LENGTHS = new Set([...ACTOR_KINDS_BY_CLASS_PATH.keys()].map((classPath) => classPath.length + 1));
@@ -94,7 +96,7 @@ export function* readObjectHeaders(reader: BinaryReader, options: ObjectHeaderOp
       skipComponentHeader(reader, flagsSize);
     }
     reader.assertWithin(options.endOffset, "Table of contents");
-    yield;
+    if (objectIndex % HEADERS_PER_STEP === 0) yield;
   }
   return headers;
 }

@@ -62,5 +62,6 @@ export function* readActorRecords(
       (yield* findRecordBySearch(records, location, actor)) ?? (yield* followRecords(records, location, objectIndex));
     visitActor(actor, openProperties(records, offset));
     location = { objectIndex, offset };
+    yield;
   }
 }
