@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { getWorldName } from "@/components/settings/worldName";
 import type { ImportDestination } from "@/context/saveImport";
 import { useWorldState } from "@/context/world";
 import type { LoadedSave } from "@/domain/save-file/readSaveFile";
@@ -27,7 +28,7 @@ export function DestinationPicker({ loadedSave, destinations, value, onChange }:
     if (!world)
       return { value: destination, title: t("destination.newWorld"), detail: t("destination.newWorldDetail") };
     const detail = t(world.id === activeWorldId ? "destination.activeDetail" : "destination.boundDetail");
-    return { value: destination, title: world.name ?? t("destination.unnamedWorld"), detail };
+    return { value: destination, title: getWorldName(world), detail };
   });
   return (
     <>
