@@ -52,10 +52,10 @@ const LAND_AREA_M2 = 27_000_000;
 const MIN_BADGE_SPACING = 62;
 const BADGE_GAP = 2.5;
 /** A badge may move from its point by this many dp, or by `MAX_SHIFT_M` metres where that is more. */
-const MAX_SHIFT = 22;
+const MAX_SHIFT = 24;
 const MAX_SHIFT_M = 60;
-/** In radians, from the direction that leads straight away from the obstacle. */
-const SHIFT_TURNS = [0, 0.5, -0.5, 1, -1, 1.5, -1.5, 2, -2, 2.6, -2.6];
+const SHIFT_STEP = 6;
+const SHIFT_DIRECTION_COUNT = 12;
 const GRID_CELL_SIZE = 2 * BADGE_RADII.node + BADGE_GAP + MAX_SHIFT_M * MAX_MAP_SCALE;
 /** More than the columns of any frame, so that cell keys are unique. */
 const GRID_STRIDE = 1024;
@@ -96,23 +96,19 @@ function listNearbyBadges(badgesByCell: Map<number, Marker[]>, marker: Marker): 
   return badges;
 }
 
-/** Moves `marker` to a free position around the badge that it overlaps; null if none is within `maxShift` dp. */
+/** Searches growing circles around `marker` for a free position; null if there is none within `maxShift` dp. */
 function findFreePosition(nearbyBadges: readonly Marker[], marker: Marker, maxShift: number): Marker | null {
-  const findObstacle = (candidate: Marker): Marker | undefined =>
-    nearbyBadges.find(
-      (badge) => Math.hypot(badge.x - candidate.x, badge.y - candidate.y) < getClearance(badge, marker) - 0.01,
-    );
-  const obstacle = findObstacle(marker);
-  if (!obstacle) return marker;
+  const isFree = (x: number, y: number): boolean =>
+    nearbyBadges.every((badge) => (badge.x - x) ** 2 + (badge.y - y) ** 2 >= getClearance(badge, marker) ** 2);
+  if (isFree(marker.x, marker.y)) return marker;
 
-  const clearance = getClearance(obstacle, marker);
-  const directAngle = Math.atan2(marker.y - obstacle.y, marker.x - obstacle.x);
-  for (const turn of SHIFT_TURNS) {
-    const x = obstacle.x + clearance * Math.cos(directAngle + turn);
-    const y = obstacle.y + clearance * Math.sin(directAngle + turn);
-    if (Math.hypot(x - marker.x, y - marker.y) > maxShift) return null;
-    const candidate = { point: marker.point, x, y };
-    if (!findObstacle(candidate)) return candidate;
+  for (let shift = SHIFT_STEP; shift <= maxShift; shift += SHIFT_STEP) {
+    for (let directionIndex = 0; directionIndex < SHIFT_DIRECTION_COUNT; directionIndex++) {
+      const angle = (2 * Math.PI * directionIndex) / SHIFT_DIRECTION_COUNT;
+      const x = marker.x + shift * Math.cos(angle);
+      const y = marker.y + shift * Math.sin(angle);
+      if (isFree(x, y)) return { point: marker.point, x, y };
+    }
   }
   return null;
 }
