@@ -1,87 +1,80 @@
 import { getShardCount } from "@/domain/game/formulas";
 import { getMachine } from "@/domain/game/lookups";
 import type { GameData, ItemAmount } from "@/domain/game/types";
+import { mergeAmounts, scaleAmounts, sumBy } from "@/domain/planner/amounts";
 import {
   isMachineStep,
   type MachineStep,
+  type MachineTotal,
   type PlanEdge,
   type PlanStep,
   type SolvedPlan,
 } from "@/domain/planner/planResult";
 
 /** How the player sets up the whole machines of one step. */
-export interface MachineSetup {
-  machineCount: number;
+export interface BuildSetup {
+  machines: MachineTotal;
+  pressurizers: MachineTotal | null;
   /** The clock at which the whole machines give exactly the planned rate. */
   clockPct: number;
+  shardsPerMachine: number;
   shardCount: number;
-  somersloopCount: number;
+  somersloopsPerMachine: number;
 }
 
 export interface BuildEntry {
   step: PlanStep;
   /** Null for a step without a machine. */
-  setup: MachineSetup | null;
-  incomingEdges: readonly PlanEdge[];
-  outgoingEdges: readonly PlanEdge[];
+  setup: BuildSetup | null;
+  incomingEdges: PlanEdge[];
+  outgoingEdges: PlanEdge[];
 }
 
-export interface BuildSheet {
-  /** In order from ore to product. */
-  entries: readonly BuildEntry[];
-  /** The parts for every machine, largest amount first. Belts and pipes are priced by length and left out. */
-  cost: readonly ItemAmount[];
+export interface BuildCost {
+  /** Largest amount first. Belts and pipes are priced by length and left out. */
+  parts: readonly ItemAmount[];
   shardCount: number;
   somersloopCount: number;
 }
 
-function getPressurizer(step: MachineStep): { machineId: string; wholeMachineCount: number } | null {
-  return step.kind === "extraction" ? step.pressurizer : null;
-}
-
-export function getMachineSetup(step: MachineStep): MachineSetup {
+function getBuildSetup(step: MachineStep): BuildSetup {
+  const machines = { machineId: step.machineId, wholeMachineCount: step.wholeMachineCount };
+  const pressurizers = step.kind === "extraction" ? step.pressurizer : null;
   const clockPct = step.evenClockPct ?? step.clockPct;
   // Evening out lowers the clock, which can free shards that the planned clock would need.
-  const shardedMachineCount = (getPressurizer(step) ?? step).wholeMachineCount;
-  return {
-    machineCount: step.wholeMachineCount,
-    clockPct,
-    shardCount: getShardCount(clockPct) * shardedMachineCount,
-    somersloopCount: step.somersloops * step.wholeMachineCount,
-  };
+  const shardsPerMachine = getShardCount(clockPct);
+  const shardCount = shardsPerMachine * (pressurizers ?? machines).wholeMachineCount;
+  return { machines, pressurizers, clockPct, shardsPerMachine, shardCount, somersloopsPerMachine: step.somersloops };
 }
 
-function sumBuildCost(game: GameData, steps: readonly MachineStep[]): ItemAmount[] {
-  const amountsByItemId = new Map<string, number>();
-  for (const buildings of steps.flatMap((step) => [step, getPressurizer(step)])) {
-    if (!buildings) continue;
-    for (const { itemId, amount } of getMachine(game, buildings.machineId).buildCost) {
-      amountsByItemId.set(itemId, (amountsByItemId.get(itemId) ?? 0) + amount * buildings.wholeMachineCount);
-    }
+/** One entry for each step, in order from ore to product. */
+export function listBuildEntries(plan: SolvedPlan): BuildEntry[] {
+  const entriesByStepId = new Map<string | null, BuildEntry>();
+  for (const step of plan.steps) {
+    const setup = isMachineStep(step) ? getBuildSetup(step) : null;
+    entriesByStepId.set(step.id, { step, setup, incomingEdges: [], outgoingEdges: [] });
   }
-  return [...amountsByItemId]
-    .map(([itemId, amount]) => ({ itemId, amount }))
-    .sort((left, right) => right.amount - left.amount);
-}
-
-export function createBuildSheet(game: GameData, plan: SolvedPlan): BuildSheet {
-  const entries = plan.steps.map((step) => ({
-    step,
-    setup: isMachineStep(step) ? getMachineSetup(step) : null,
-    incomingEdges: [] as PlanEdge[],
-    outgoingEdges: [] as PlanEdge[],
-  }));
-  const entriesByStepId = new Map<string | null, (typeof entries)[number]>(
-    entries.map((entry) => [entry.step.id, entry]),
-  );
   for (const edge of plan.edges) {
     entriesByStepId.get(edge.fromStepId)?.outgoingEdges.push(edge);
     entriesByStepId.get(edge.toStepId)?.incomingEdges.push(edge);
   }
+  return [...entriesByStepId.values()];
+}
+
+export function getBuildCost(game: GameData, entries: readonly BuildEntry[]): BuildCost {
+  const setups = entries.flatMap(({ setup }) => setup ?? []);
+  const buildings = setups.flatMap(({ machines, pressurizers }) =>
+    pressurizers ? [machines, pressurizers] : machines,
+  );
+  const parts = buildings.flatMap(({ machineId, wholeMachineCount }) =>
+    scaleAmounts(getMachine(game, machineId).buildCost, wholeMachineCount),
+  );
   return {
-    entries,
-    cost: sumBuildCost(game, plan.steps.filter(isMachineStep)),
-    shardCount: entries.reduce((sum, { setup }) => sum + (setup?.shardCount ?? 0), 0),
-    somersloopCount: entries.reduce((sum, { setup }) => sum + (setup?.somersloopCount ?? 0), 0),
+    parts: mergeAmounts(parts).sort((left, right) => right.amount - left.amount),
+    shardCount: sumBy(setups, ({ shardCount }) => shardCount),
+    somersloopCount: sumBy(
+      setups,
+      ({ machines, somersloopsPerMachine }) => machines.wholeMachineCount * somersloopsPerMachine,
+    ),
   };
 }

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ItemAmount } from "@/components/game/ItemAmount";
+import type { PlanEdge } from "@/domain/planner/planResult";
+import { Badge } from "@/ui/Badge";
+import { Text } from "@/ui/Text";
+import { spacing } from "@/ui/theme";
+import { describeTransport } from "./buildWording";
+
+export interface BuildFlow {
+  edge: PlanEdge;
+  /** "from Iron Ingot" or "to Screws". */
+  route: string;
+}
+
+const GLYPH_INDENT = 27;
+
+export function BuildFlows({ side, flows }: { side: "inputs" | "outputs"; flows: readonly BuildFlow[] }): ReactNode {
+  const { t } = useTranslation("build");
+  if (flows.length === 0) return null;
+  return (
+    <View style={styles.flows}>
+      <Text variant="eyebrow">{t(side)}</Text>
+      {flows.map(({ edge, route }) => (
+        <View key={edge.id} style={styles.flow}>
+          <View style={styles.item}>
+            <ItemAmount itemId={edge.itemId} amount={edge.ratePerMin} perMinute size="large" />
+            <Text variant="detail" color="muted" style={styles.route}>
+              {route}
+            </Text>
+          </View>
+          <Badge label={describeTransport(edge.transport)} tone={edge.transport.buildable ? undefined : "warning"} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flows: { gap: spacing.xs },
+  flow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end", gap: spacing.xs },
+  item: { flexGrow: 1, flexShrink: 1, flexBasis: "55%" },
+  route: { paddingLeft: GLYPH_INDENT },
+});
