@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { getBlockerWording } from "@/components/editor/failureWording";
 import { getStepTitle } from "@/components/editor/stepWording";
+import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
 import { useCommit, useGame, useWorldData } from "@/context/world";
 import { listBuildEntries, type BuildEntry } from "@/domain/build/buildSheet";
 import { getSetBuiltWrites, isStepBuilt } from "@/domain/build/builtSteps";
@@ -18,7 +19,6 @@ import { Notice } from "@/ui/Notice";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Text } from "@/ui/Text";
 import { sizes, spacing } from "@/ui/theme";
-import { showToast } from "@/ui/Toast";
 import { BuildCostSheet } from "./BuildCostSheet";
 import { BuildStepCard } from "./BuildStepCard";
 
@@ -41,6 +41,7 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
   const { t } = useTranslation("build");
   const game = useGame();
   const commit = useCommit();
+  const commitWithUndo = useUndoableCommit();
   const isMotionReduced = useReducedMotion();
   const list = useRef<FlashListRef<BuildEntry>>(null);
   const [isCostOpen, setIsCostOpen] = useState(false);
@@ -68,9 +69,8 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
     await list.current?.scrollToIndex({ index: entries.indexOf(followingEntry) - 1, animated: !isMotionReduced });
   }
 
-  async function clearTicks(): Promise<void> {
-    const result = await commit(() => getSetBuiltWrites(planId, [...titlesByStepId.keys()], false));
-    if (result.status === "committed") showToast(t("cleared"), { onUndo: result.undo });
+  function clearTicks(): void {
+    void commitWithUndo(t("cleared"), () => getSetBuiltWrites(planId, [...titlesByStepId.keys()], false));
   }
 
   return (
@@ -93,9 +93,7 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
         contentContainerStyle={styles.content}
         ListHeaderComponent={<PlanNotices planId={planId} plan={plan} />}
         ListFooterComponent={
-          builtCount > 0 ? (
-            <Button label={t("clear")} icon={clearIcon} variant="text" onPress={() => void clearTicks()} />
-          ) : null
+          builtCount > 0 ? <Button label={t("clear")} icon={clearIcon} variant="text" onPress={clearTicks} /> : null
         }
         renderItem={({ item }) => (
           <View style={styles.item}>
