@@ -1,0 +1,101 @@
+import { closeSheet, getField, openPlan, openStep, pickItem, startPlan } from "@/e2e/support/editor";
+import { tapControl } from "@/e2e/support/preview";
+import { defineScene } from "@/e2e/support/scene";
+
+defineScene("editor: new plan", { world: "tier1" }, async (page, capture) => {
+  await tapControl(page, "New Plan");
+  await capture("editor-empty");
+  await pickItem(page, "Iron Plate");
+  await getField(page, "Iron Plate per minute").fill("1,200");
+  await capture("editor-ambiguous-rate");
+  await getField(page, "Iron Plate per minute").fill("60");
+  await tapControl(page, "Save");
+  await capture("editor-name");
+  await tapControl(page, "Cancel");
+  await tapControl(page, "Change Iron Plate");
+  await pickItem(page, "Computer");
+  await capture("editor-locked");
+});
+
+defineScene("editor: rate plan", { world: "mid" }, async (page, capture) => {
+  await openPlan(page, "Plate works");
+  await capture("editor-list");
+  await tapControl(page, /^Objective/);
+  await capture("editor-objective");
+  await closeSheet(page);
+  await openStep(page, "Iron Plate");
+  await getField(page, "Clock speed in percent").fill("250");
+  await capture("editor-step");
+  await closeSheet(page);
+  await openStep(page, "Iron Ore");
+  await capture("editor-step-extraction");
+  await closeSheet(page);
+  await tapControl(page, "More actions");
+  await capture("editor-actions");
+});
+
+defineScene("editor: Recipe compare and network", { world: "mid" }, async (page, capture) => {
+  await startPlan(page, "Reinforced Iron Plate");
+  await openStep(page, "Stitched Iron Plate");
+  await tapControl(page, "Change recipe");
+  await capture("editor-compare");
+  await tapControl(page, "Use Reinforced Iron Plate");
+  await capture("editor-pinned");
+  // A tablet shows the network beside the list.
+  const networkTab = page.getByRole("tab", { name: "Network" });
+  if (page.viewportSize()!.width < 768) await networkTab.tap();
+  await capture("editor-network");
+});
+
+defineScene("editor: surplus, supply and maximum", { world: "mid" }, async (page, capture) => {
+  await startPlan(page, "Plastic");
+  await capture("editor-surplus-list");
+  await tapControl(page, /^Show totals/);
+  await capture("editor-summary");
+  await tapControl(page, /Heavy Oil Residue$/);
+  await capture("editor-surplus");
+  await tapControl(page, "Residual Fuel");
+  await tapControl(page, "As much as I can");
+  await tapControl(page, "My inputs", "radio");
+  await getField(page, "Crude Oil available").fill("300");
+  await capture("editor-maximize");
+  await tapControl(page, "My nodes", "radio");
+  await capture("editor-maximize-claims");
+  await tapControl(page, "My inputs", "radio");
+  await tapControl(page, "Done");
+  await capture("editor-maximized");
+  await tapControl(page, "I already have");
+  await tapControl(page, "Add an item");
+  await pickItem(page, "Heavy Oil Residue");
+  await tapControl(page, "Up to a limit", "radio");
+  await capture("editor-supply");
+});
+
+defineScene("editor: batch", { world: "mid" }, async (page, capture) => {
+  await openPlan(page, "Smart Plating run");
+  await capture("editor-batch");
+  await tapControl(page, "Finish in…");
+  await getField(page, "Finish in").fill("0.25");
+  await capture("editor-finish-time");
+  await tapControl(page, "Set machine counts");
+  await openStep(page, "Smart Plating");
+  await capture("editor-step-batch");
+});
+
+defineScene("editor: power", { world: "late" }, async (page, capture) => {
+  await openPlan(page, "Plutonium plant");
+  await capture("editor-power");
+  await tapControl(page, /^Change Nuclear/);
+  await capture("editor-generators");
+  await tapControl(page, "Coal", "radio");
+  await openStep(page, "Power from Coal");
+  await capture("editor-step-generator");
+});
+
+defineScene("editor: large figures", { world: "late" }, async (page, capture) => {
+  await openPlan(page, "Turbo motor");
+  await capture("editor-large-figures");
+  await tapControl(page, "Back");
+  await openPlan(page, "Project Assembly");
+  await capture("editor-many-targets");
+});
