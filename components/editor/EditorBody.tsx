@@ -1,4 +1,3 @@
-import buildIcon from "@iconify-icons/material-symbols/construction-rounded";
 import networkIcon from "@iconify-icons/material-symbols/account-tree-outline-rounded";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,7 +33,6 @@ function MainAction(props: EditorProps): ReactElement {
   return (
     <Button
       label={t("actions.buildShort")}
-      icon={buildIcon}
       variant="raised"
       disabled={!plan}
       onPress={() => requestSave("BuildView")}
@@ -65,9 +63,7 @@ export function EditorBody({
       onChange={setView}
     />
   );
-  const network = plan && (
-    <PlanNetwork plan={plan} selectedStepId={selectedStepId} onSelectStep={selectStep} bottomInset={0} />
-  );
+  const network = plan && <PlanNetwork plan={plan} selectedStepId={selectedStepId} onSelectStep={selectStep} />;
   const listHeader = (
     <View style={styles.listHeader}>
       <ModeSwitch editor={editor} />
@@ -80,7 +76,7 @@ export function EditorBody({
         <OptionChips {...props} />
       </View>
       {result.status !== "solved" && <FailureView {...props} failure={result} />}
-      {plan && <ModeFigures plan={plan} />}
+      {plan && <ModeFigures plan={plan} onSelectStep={selectStep} />}
       {plan && <PlanNotices {...props} plan={plan} />}
       {improvement && <ImprovementOffer editor={editor} improvement={improvement} />}
       {tabs}

@@ -13,7 +13,10 @@ export async function startPlan(page: Page, itemName: string, mode: "Rate" | "Ba
 }
 
 export async function openPlan(page: Page, planName: string) {
-  await page.getByRole("button", { name: new RegExp(`^${planName}`) }).first().tap();
+  await page
+    .getByRole("button", { name: new RegExp(`^${planName}`) })
+    .first()
+    .tap();
 }
 
 export function getField(page: Page, label: string): Locator {

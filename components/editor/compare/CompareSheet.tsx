@@ -2,6 +2,7 @@ import automaticIcon from "@iconify-icons/material-symbols/auto-awesome-outline-
 import checkIcon from "@iconify-icons/material-symbols/check-rounded";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
 import { getTotalsText } from "@/components/editor/planWording";
 import { ItemGlyph } from "@/components/game/Glyph";
@@ -10,7 +11,7 @@ import { evaluateRecipeOption } from "@/domain/planner/compareRecipes";
 import { Chip, ChipGroup } from "@/ui/Chip";
 import { Icon } from "@/ui/Icon";
 import { Row, RowGroup } from "@/ui/Row";
-import { ListSheet } from "@/ui/Sheet";
+import { Sheet } from "@/ui/Sheet";
 import { spacing } from "@/ui/theme";
 import { getMetricMaximum, getRowTotals, METRICS, sortRows, type Metric } from "./compareMetrics";
 import { RecipeCard } from "./RecipeCard";
@@ -54,10 +55,11 @@ export function CompareSheet({ editor, sheets, itemId, onClose }: EditorSheetPro
     sheets.closeAll();
   }
 
-  function renderRow({ item: row }: { item: RecipeRow }): ReactElement {
-    if (!row.recipe) return <AutomaticRow row={row} onChoose={() => chooseRow(row)} />;
+  function renderRow(row: RecipeRow): ReactElement {
+    if (!row.recipe) return <AutomaticRow key="automatic" row={row} onChoose={() => chooseRow(row)} />;
     return (
       <RecipeCard
+        key={row.recipe.id}
         itemId={itemId}
         recipe={row.recipe}
         row={row}
@@ -69,7 +71,7 @@ export function CompareSheet({ editor, sheets, itemId, onClose }: EditorSheetPro
   }
 
   return (
-    <ListSheet
+    <Sheet
       isOpen
       title={getItem(context.game, itemId).name}
       eyebrow={t("compare.eyebrow")}
@@ -88,11 +90,11 @@ export function CompareSheet({ editor, sheets, itemId, onClose }: EditorSheetPro
           ))}
         </ChipGroup>
       }
-      data={sortedRows}
-      keyExtractor={({ recipe }) => recipe?.id ?? "automatic"}
-      renderItem={renderRow}
-      gap={spacing.sm}
       onClose={onClose}
-    />
+    >
+      <View style={styles.rows}>{sortedRows.map(renderRow)}</View>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ rows: { gap: spacing.sm } });

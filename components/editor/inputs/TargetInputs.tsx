@@ -1,18 +1,27 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorProps } from "@/components/editor/editorSheet";
-import { formatQuantity } from "@/components/game/gameWording";
 import { setTargets } from "@/domain/planner/edits/targetEdits";
+import { Button } from "@/ui/Button";
 import { InputCard } from "./InputCard";
 import { ItemAmountField } from "./ItemAmountField";
 
+const COLLAPSED_TARGET_COUNT = 3;
+const MAX_UNCOLLAPSED_TARGET_COUNT = 4;
+
 export function TargetInputs({ editor, sheets }: EditorProps): ReactElement {
   const { t } = useTranslation("editor");
-  const { context, definition, plan } = editor;
+  const { context, definition } = editor;
   const isBatch = definition.mode === "batch";
   const isMaximized = !isBatch && definition.maximization !== null;
   const hasSeveralTargets = definition.targets.length > 1;
   const amountKey = isBatch ? "quantity" : "ratePerMin";
+
+  // A long list opens collapsed, so that the results stay on screen. Adding or removing a target expands it.
+  const [initialCount] = useState(definition.targets.length);
+  const [isExpanded, setIsExpanded] = useState(initialCount <= MAX_UNCOLLAPSED_TARGET_COUNT);
+  if (!isExpanded && definition.targets.length !== initialCount) setIsExpanded(true);
+  const shownTargets = isExpanded ? definition.targets : definition.targets.slice(0, COLLAPSED_TARGET_COUNT);
 
   function setAmount(itemId: string, amount: number): void {
     editor.applyFieldEdit((current) => {
@@ -35,21 +44,24 @@ export function TargetInputs({ editor, sheets }: EditorProps): ReactElement {
 
   return (
     <InputCard>
-      {definition.targets.map(({ itemId, [amountKey]: amount = 0 }) => {
-        const maximum = isMaximized ? plan?.targets.find((target) => target.itemId === itemId) : undefined;
-        return (
-          <ItemAmountField
-            key={`${amountKey}:${itemId}`}
-            itemId={itemId}
-            unit={isBatch ? "quantity" : isMaximized ? "share" : "rate"}
-            amount={isMaximized && !hasSeveralTargets ? null : amount}
-            detail={maximum && t("maximize.atMost", { amount: formatQuantity(context.game, maximum, true) })}
-            onChange={(nextAmount) => setAmount(itemId, nextAmount)}
-            onReplace={() => sheets.open({ kind: "targetPicker", replacedItemId: itemId })}
-            onRemove={hasSeveralTargets ? () => removeTarget(itemId) : undefined}
-          />
-        );
-      })}
+      {shownTargets.map(({ itemId, [amountKey]: amount = 0 }) => (
+        <ItemAmountField
+          key={`${amountKey}:${itemId}`}
+          itemId={itemId}
+          unit={isBatch ? "quantity" : isMaximized ? "share" : "rate"}
+          amount={isMaximized && !hasSeveralTargets ? null : amount}
+          onChange={(nextAmount) => setAmount(itemId, nextAmount)}
+          onReplace={() => sheets.open({ kind: "targetPicker", replacedItemId: itemId })}
+          onRemove={hasSeveralTargets ? () => removeTarget(itemId) : undefined}
+        />
+      ))}
+      {!isExpanded && (
+        <Button
+          variant="text"
+          label={t("target.showAll", { count: initialCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </InputCard>
   );
 }

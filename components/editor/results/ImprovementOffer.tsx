@@ -36,7 +36,7 @@ export function ImprovementOffer({ editor, improvement }: { editor: PlanEditor; 
 
   function applyImprovement(): void {
     editor.applyEdit((definition) => selectAfresh(editor.context, definition));
-    showToast(t("improvement.applied"), { onUndo: editor.undo });
+    showToast(t("improvement.applied"));
   }
 
   return (

@@ -1,16 +1,22 @@
+import chevronIcon from "@iconify-icons/material-symbols/chevron-right-rounded";
+import timerIcon from "@iconify-icons/material-symbols/timer-outline-rounded";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { getStepTitle } from "@/components/editor/stepWording";
 import { formatQuantity } from "@/components/game/gameWording";
 import { useGame } from "@/context/world";
 import { getItem } from "@/domain/game/lookups";
-import { formatNumber } from "@/domain/numbers/formatNumber";
 import type { PowerDetails, SolvedPlan } from "@/domain/planner/planResult";
 import { formatDuration } from "@/locales/formatTime";
+import { PressableCard } from "@/ui/Card";
+import { Icon } from "@/ui/Icon";
 import { StatTile, StatTileGroup } from "@/ui/StatTile";
+import { Text } from "@/ui/Text";
+import { spacing } from "@/ui/theme";
 import { formatPower } from "./stepFacts";
 
-function PowerFigures({ power, isMaximized }: { power: PowerDetails; isMaximized: boolean }): ReactElement {
+function PowerFigures({ power }: { power: PowerDetails }): ReactElement {
   const { t } = useTranslation("editor");
   const game = useGame();
   return (
@@ -22,7 +28,6 @@ function PowerFigures({ power, isMaximized }: { power: PowerDetails; isMaximized
         label={t("unit.megawattsNet")}
         color={power.netMW < 0 ? "error" : "success"}
       />
-      {isMaximized && <StatTile value={formatNumber(power.generatorCount)} label={t("power.generatorsAtMost")} />}
       {power.upstreamMW > 0 && <StatTile value={formatPower(power.upstreamMW)} label={t("power.upstream")} />}
       {power.waste.map((waste) => (
         <StatTile
@@ -37,19 +42,41 @@ function PowerFigures({ power, isMaximized }: { power: PowerDetails; isMaximized
 }
 
 /** The answer that is particular to a Power or a Batch plan. */
-export function ModeFigures({ plan }: { plan: SolvedPlan }): ReactNode {
+export function ModeFigures({
+  plan,
+  onSelectStep,
+}: {
+  plan: SolvedPlan;
+  onSelectStep: (stepId: string) => void;
+}): ReactNode {
   const { t } = useTranslation("editor");
   const game = useGame();
   const { power, batch, steps } = plan;
-  if (power) return <PowerFigures power={power} isMaximized={plan.limitingItemIds.length > 0} />;
+  if (power) return <PowerFigures power={power} />;
   const slowestStep = steps.find(({ id }) => id === batch?.slowestStepId);
   if (!batch || !slowestStep) return null;
+  const duration = formatDuration(60 * batch.durationMin);
+  const caption = t("batch.slowestStep", { step: getStepTitle(game, slowestStep) });
   return (
-    <StatTileGroup>
-      <StatTile
-        value={formatDuration(60 * batch.durationMin)}
-        label={t("batch.slowestStep", { step: getStepTitle(game, slowestStep) })}
-      />
-    </StatTileGroup>
+    <PressableCard
+      variant="filled"
+      label={`${duration}. ${caption}`}
+      onPress={() => onSelectStep(slowestStep.id)}
+      style={styles.duration}
+    >
+      <Icon icon={timerIcon} size={30} color="accent" />
+      <View style={styles.lines}>
+        <Text variant="figure">{duration}</Text>
+        <Text variant="detail" color="muted">
+          {caption}
+        </Text>
+      </View>
+      <Icon icon={chevronIcon} />
+    </PressableCard>
   );
 }
+
+const styles = StyleSheet.create({
+  duration: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: 8 },
+  lines: { flex: 1 },
+});

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorProps } from "@/components/editor/editorSheet";
 import { getBlockerWording, joinItemNames } from "@/components/editor/failureWording";
+import { getMaximumOutputText } from "@/components/editor/planWording";
 import { useOpenUnlock } from "@/components/editor/useOpenUnlock";
 import { getItem, getMachine, getRecipe } from "@/domain/game/lookups";
 import type { UnlockRequirements } from "@/domain/game/types";
@@ -39,8 +40,10 @@ export function PlanNotices({ editor: { context }, sheets, plan }: EditorProps &
     <>
       {plan.limitingItemIds.length > 0 && (
         <Notice
+          tone="success"
           icon={maximizeIcon}
-          title={t("maximize.limitedBy", { items: joinItemNames(game, plan.limitingItemIds) })}
+          title={getMaximumOutputText(game, plan)}
+          message={t("maximize.limitedBy", { items: joinItemNames(game, plan.limitingItemIds) })}
           action={{
             label: t("notice.edit"),
             accessibilityLabel: t("maximize.edit"),

@@ -1,4 +1,3 @@
-import pinIcon from "@iconify-icons/material-symbols/push-pin-outline";
 import { dequal } from "dequal/lite";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -41,14 +40,9 @@ function useStepFigures(step: PlanStep): StepFigures | null {
 
 function StepBadges({ step }: { step: MachineStep }): ReactNode {
   const { t } = useTranslation("editor");
-  const game = useGame();
-  const isAlternate = step.kind === "recipe" && getRecipe(game, step.recipeId).isAlternate;
-  const isPinned = step.kind === "recipe" && step.isPinned;
-  if (!isAlternate && !isPinned && step.shardsPerMachine === 0 && step.somersloops === 0) return null;
+  if (step.shardsPerMachine === 0 && step.somersloops === 0) return null;
   return (
     <View style={styles.badges}>
-      {isAlternate && <Badge label={t("compare.alternate")} />}
-      {isPinned && <Badge icon={pinIcon} label={t("compare.pinned")} />}
       {step.shardsPerMachine > 0 && (
         <Badge tone="accent" label={t("step.shardsEach", { count: step.shardsPerMachine })} />
       )}
@@ -71,7 +65,12 @@ function StepCardContent({ step, isRate, isSelected, onPress }: StepCardProps): 
   const detail = getStepDetail(game, step);
   const figures = useStepFigures(step);
   const notes = listStepNotes(game, step);
+  const recipeTags = [
+    step.kind === "recipe" && getRecipe(game, step.recipeId).isAlternate && t("compare.alternate"),
+    step.kind === "recipe" && step.isPinned && t("compare.pinned"),
+  ].filter(Boolean);
   const spokenFacts = [
+    ...recipeTags,
     figures && `${figures.figure}${figures.unit} (${figures.caption})`,
     detail,
     ...step.inputs.map((input) => t("step.uses", { amount: formatItemAmount(game, input, isRate) })),
@@ -90,6 +89,7 @@ function StepCardContent({ step, isRate, isSelected, onPress }: StepCardProps): 
       <View style={styles.heading}>
         <ItemGlyph itemId={getStepGlyphItemId(step)} />
         <View style={styles.titles}>
+          {recipeTags.length > 0 && <Text variant="eyebrow">{recipeTags.join(" · ")}</Text>}
           <Text variant="label">{title}</Text>
           <Text variant="detail" color="muted">
             {detail}

@@ -6,7 +6,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { formatItemAmount } from "@/components/game/gameWording";
 import { ItemGlyph } from "@/components/game/Glyph";
 import { useGame } from "@/context/world";
+import { WATER_ID } from "@/domain/game/constants";
+import type { ItemAmount } from "@/domain/game/types";
 import { formatCompactNumber } from "@/domain/numbers/formatNumber";
+import { sumBy } from "@/domain/planner/amounts";
 import type { SolvedPlan } from "@/domain/planner/planResult";
 import { Icon } from "@/ui/Icon";
 import { Pressable } from "@/ui/Pressable";
@@ -14,6 +17,7 @@ import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, sizes, spacing, useIsWide } from "@/ui/theme";
 
 const MAX_RAW_COUNT = 3;
+const MAX_RAW_TEXT_LENGTH = 13;
 const MAX_FONT_SCALE = 1.2;
 
 function Figure({ value, unit }: { value: string; unit: string }): ReactElement {
@@ -25,6 +29,15 @@ function Figure({ value, unit }: { value: string; unit: string }): ReactElement 
       </Text>
     </Text>
   );
+}
+
+/** The largest resources that fit on one line. Water is unlimited in the game, so it comes last. */
+function selectShownRaw(raw: readonly ItemAmount[]): ItemAmount[] {
+  const shown = [...raw]
+    .sort((first, second) => Number(first.itemId === WATER_ID) - Number(second.itemId === WATER_ID))
+    .slice(0, MAX_RAW_COUNT);
+  const textLength = sumBy(shown, ({ amount }) => formatCompactNumber(amount).length);
+  return textLength > MAX_RAW_TEXT_LENGTH ? shown.slice(0, -1) : shown;
 }
 
 function SummaryTotals({ plan, onExpand }: { plan: SolvedPlan; onExpand: () => void }): ReactElement {
@@ -39,7 +52,8 @@ function SummaryTotals({ plan, onExpand }: { plan: SolvedPlan; onExpand: () => v
     value: formatCompactNumber(totals.wholeMachineCount),
     unit: t("unit.machines", { count: totals.wholeMachineCount }),
   };
-  const hiddenRawCount = totals.raw.length - MAX_RAW_COUNT;
+  const shownRaw = selectShownRaw(totals.raw);
+  const hiddenRawCount = totals.raw.length - shownRaw.length;
   const rawSuffix = hiddenRawCount > 0 ? `+${hiddenRawCount}` : batch ? t("summary.rawTotal") : t("unit.perMinute");
   const spokenTotals = [
     ...[powerFigure, machineFigure].map(({ value, unit }) => `${value} ${unit}`),
@@ -59,7 +73,7 @@ function SummaryTotals({ plan, onExpand }: { plan: SolvedPlan; onExpand: () => v
         <Figure {...machineFigure} />
       </View>
       <View style={styles.rawList}>
-        {totals.raw.slice(0, MAX_RAW_COUNT).map(({ itemId, amount }) => (
+        {shownRaw.map(({ itemId, amount }) => (
           <View key={itemId} style={styles.raw}>
             <ItemGlyph itemId={itemId} variant="bare" size={16} />
             <Text variant="detailStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>

@@ -1,25 +1,29 @@
 import buildIcon from "@iconify-icons/material-symbols/construction-rounded";
 import renameIcon from "@iconify-icons/material-symbols/edit-outline-rounded";
 import discardIcon from "@iconify-icons/material-symbols/history-rounded";
+import shareIcon from "@iconify-icons/material-symbols/ios-share-rounded";
 import siteIcon from "@iconify-icons/material-symbols/location-on-outline-rounded";
 import redoIcon from "@iconify-icons/material-symbols/redo-rounded";
-import { type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
 import { useSaveFlow } from "@/components/editor/useSaveFlow";
+import { useSharePlan } from "@/components/plans/useSharePlan";
 import { Menu, type MenuItem } from "@/ui/Menu";
 import { showToast } from "@/ui/Toast";
 
 export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): ReactElement {
   const { t } = useTranslation("editor");
   const { requestSave } = useSaveFlow({ editor, sheets });
+  const sharePlan = useSharePlan(editor.definition);
+  const isShareRequested = useRef(false);
   const { hasChanges, plan } = editor;
   const { isSaved } = editor.context;
   const getDetail = (detail: string): string => (hasChanges ? t("actions.savesFirst", { detail }) : detail);
 
   function discardChanges(): void {
     editor.discardChanges();
-    showToast(t("actions.discarded"), { onUndo: editor.undo });
+    showToast(t("actions.discarded"));
   }
 
   const items: (MenuItem | false)[] = [
@@ -38,6 +42,14 @@ export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): Reac
       disabled: !plan,
       onPress: () => requestSave("FindSite"),
     },
+    {
+      label: t("actions.share"),
+      icon: shareIcon,
+      disabled: !plan,
+      onPress: () => {
+        isShareRequested.current = true;
+      },
+    },
     isSaved && { label: t("actions.rename"), icon: renameIcon, onPress: () => sheets.open({ kind: "name" }) },
     hasChanges && {
       label: t(isSaved ? "actions.discard" : "actions.discardDraft"),
@@ -47,5 +59,16 @@ export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): Reac
     },
   ];
 
-  return <Menu isOpen title={editor.name} items={items.filter((item) => item !== false)} onClose={onClose} />;
+  return (
+    <Menu
+      isOpen
+      title={editor.name}
+      items={items.filter((item) => item !== false)}
+      onClose={onClose}
+      // The system share sheet pauses the app, which would freeze the menu's exit animation.
+      onClosed={() => {
+        if (isShareRequested.current) void sharePlan(editor.name);
+      }}
+    />
+  );
 }

@@ -64,7 +64,7 @@ function FinishTimeForm({ editor, plan, onClose }: EditorSheetProps & { plan: So
           disabled={!isValid}
           onPress={() => {
             applyDefinition(rateDefinition);
-            showToast(t("finishTime.converted"), { onUndo: editor.undo });
+            showToast(t("finishTime.converted"));
           }}
         />
       )}

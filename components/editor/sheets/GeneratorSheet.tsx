@@ -11,7 +11,7 @@ import { getItem } from "@/domain/game/lookups";
 import type { GeneratorFuel } from "@/domain/game/types";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import { setPowerTarget } from "@/domain/planner/edits/targetEdits";
-import { listFuelChoices, listGeneratorChoices } from "@/domain/planner/powerChoices";
+import { listFuelChoices, listGeneratorChoices, type GeneratorChoice } from "@/domain/planner/powerChoices";
 import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
 import { Chip, ChipGroup } from "@/ui/Chip";
@@ -20,13 +20,18 @@ import { spacing } from "@/ui/theme";
 
 const INITIAL_SIZE = { basis: "generatorCount", amount: 1, clockPct: DEFAULT_CLOCK_PCT } as const;
 
+/** The strongest unlocked generator first, and the locked ones last. */
+function sortChoices(choices: readonly GeneratorChoice[]): GeneratorChoice[] {
+  return [...choices.filter(({ isLocked }) => !isLocked).reverse(), ...choices.filter(({ isLocked }) => isLocked)];
+}
+
 export function GeneratorSheet({ editor, sheets, onClose }: EditorSheetProps): ReactElement {
   const { t } = useTranslation(["editor", "game"]);
   const { context } = editor;
   const { power } = editor.definition;
   const choices = useMemo(
     () =>
-      listGeneratorChoices(context).map((choice) => ({
+      sortChoices(listGeneratorChoices(context)).map((choice) => ({
         ...choice,
         fuels: choice.isLocked ? [] : listFuelChoices(context, choice.generator.id),
       })),

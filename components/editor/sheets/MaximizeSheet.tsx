@@ -1,5 +1,5 @@
 import mapIcon from "@iconify-icons/material-symbols/map-outline-rounded";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
 import { getFailureWording, joinItemNames } from "@/components/editor/failureWording";
@@ -95,15 +95,18 @@ export function MaximizeSheet({ editor, onClose }: EditorSheetProps): ReactEleme
   const { t } = useTranslation(["editor", "common"]);
   const { maximization } = editor.definition;
   const source = maximization?.source ?? "off";
+  // Trying another source must not lose the typed limits.
+  const previousLimits = useRef<readonly InputLimit[] | null>(null);
 
   function setSource(nextSource: (typeof SOURCES)[number]): void {
     if (nextSource === source) return;
+    if (maximization?.source === "inputs") previousLimits.current = maximization.limits;
     editor.applyEdit((current) => {
       if (nextSource !== "inputs")
         return setMaximization(current, nextSource === "off" ? null : { source: nextSource });
       const fixedResult = solvePlan(editor.context, setMaximization(current, null));
-      const limits = fixedResult.status === "solved" ? listDefaultInputLimits(fixedResult) : [];
-      return setMaximization(current, { source: nextSource, limits });
+      const defaultLimits = fixedResult.status === "solved" ? listDefaultInputLimits(fixedResult) : [];
+      return setMaximization(current, { source: nextSource, limits: previousLimits.current ?? defaultLimits });
     });
   }
 

@@ -36,7 +36,7 @@ export function SurplusSheet({
     if (!definition) return openItemLookup(product.itemId);
     editor.applyEdit(() => definition);
     sheets.closeAll();
-    showToast(t("surplus.added", { amount: formatItemAmount(game, product, isRate) }), { onUndo: editor.undo });
+    showToast(t("surplus.added", { amount: formatItemAmount(game, product, isRate) }));
   }
 
   return (
