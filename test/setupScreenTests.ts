@@ -19,6 +19,15 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// A global Buffer makes this library mistake Expo's UTF-8-only TextDecoder for Node's. Phones have no Buffer.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual<object>("@exodus/bytes/encoding-lite.js");
+  Object.assign(globalThis, { Buffer: nodeBuffer });
+  return library;
+});
+
 const EXPECTED_LIBRARY_WARNINGS = [
   "InteractionManager has been deprecated",
   "Couldn't find the scrollable node handle id",
