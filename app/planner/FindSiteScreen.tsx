@@ -2,18 +2,18 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "@/app/screenProps";
+import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
 import { NoSites } from "@/components/sites/NoSites";
 import { SiteChooser } from "@/components/sites/SiteChooser";
 import { useSiteSearch } from "@/components/sites/useSiteSearch";
 import { useAppNavigation } from "@/context/useAppNavigation";
-import { useCommit, useWorldData } from "@/context/world";
+import { useWorldData } from "@/context/world";
 import { getClaimSiteWrites } from "@/domain/sites/findSites";
 import type { Site } from "@/domain/sites/siteSelection";
 import { Button } from "@/ui/Button";
 import { playHaptic } from "@/ui/haptics";
 import { Screen } from "@/ui/Screen";
 import { Spinner } from "@/ui/Spinner";
-import { showToast } from "@/ui/Toast";
 
 interface SiteChoice {
   sites: readonly [Site];
@@ -24,7 +24,7 @@ export function FindSiteScreen({ route }: ScreenProps<"FindSite">): ReactElement
   const { planId } = route.params;
   const { t } = useTranslation("sites");
   const navigation = useAppNavigation();
-  const commit = useCommit();
+  const commitWithUndo = useUndoableCommit();
   const planName = useWorldData((data) => data.plans.get(planId)?.name ?? data.drafts.get(planId)?.suggestedName);
   const claims = useWorldData((data) => data.claims);
   const { result, isPending } = useSiteSearch(planId);
@@ -32,12 +32,12 @@ export function FindSiteScreen({ route }: ScreenProps<"FindSite">): ReactElement
   // Derived from the claims, so that an undo brings the other sites back.
   const claimedChoice = choice?.sites[0].nodes.every(({ point }) => claims.has(point.id)) ? choice : null;
 
-  async function claimSite(site: Site, waterPerMin: number): Promise<void> {
+  function claimSite(site: Site, waterPerMin: number): void {
     setChoice({ sites: [site], waterPerMin });
-    const claim = await commit((data) => getClaimSiteWrites(data, site, new Date().toISOString()));
-    if (claim.status === "failed" || claim.changes.length === 0) return;
     playHaptic("completion");
-    showToast(t("claimedToast", { count: claim.changes.length }), { onUndo: claim.undo });
+    void commitWithUndo(t("claimedToast", { count: site.nodes.length }), (data) =>
+      getClaimSiteWrites(data, site, new Date().toISOString()),
+    );
   }
 
   const header = { title: t("title"), eyebrow: planName ?? t("unsavedPlan"), onBack: navigation.goBack };
@@ -50,7 +50,7 @@ export function FindSiteScreen({ route }: ScreenProps<"FindSite">): ReactElement
           waterPerMin={shownSites.waterPerMin}
           isClaimed={claimedChoice !== null}
           isBusy={isPending}
-          onClaim={(site) => void claimSite(site, shownSites.waterPerMin)}
+          onClaim={(site) => claimSite(site, shownSites.waterPerMin)}
         />
       </Screen>
     );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { getPointName } from "@/components/claims/pointWording";
+import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
 import { useCommit, useGame } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import {
@@ -8,10 +9,7 @@ import {
   getRetrySkippedWrites,
   getSkipStopWrites,
 } from "@/domain/run/collectingRun";
-import type { RowWrite } from "@/domain/world/rowChanges";
-import type { WorldData } from "@/domain/world/worldData";
 import { playHaptic } from "@/ui/haptics";
-import { showToast } from "@/ui/Toast";
 
 export interface RunActions {
   collectStop: (point: MapPoint) => void;
@@ -24,11 +22,7 @@ export function useRunActions(): RunActions {
   const { t } = useTranslation("run");
   const game = useGame();
   const commit = useCommit();
-
-  async function commitWithUndo(message: string, createWrites: (data: WorldData) => RowWrite[]): Promise<void> {
-    const result = await commit(createWrites);
-    if (result.status === "committed" && result.changes.length > 0) showToast(message, { onUndo: result.undo });
-  }
+  const commitWithUndo = useUndoableCommit();
 
   return {
     collectStop: (point) => {

@@ -25,14 +25,19 @@ function createDistanceMatrix(vertices: readonly Point2D[]): DistanceMatrix {
   return vertices.map((from) => new Float64Array(vertices.map((to) => getDistance(from, to))));
 }
 
-/** Returns the vertices that a path may continue to. The first leg may lead to any vertex. */
-function createNeighbourLookup(distances: DistanceMatrix): (vertex: number) => readonly number[] {
-  const neighboursByVertex = [[...distances.keys()]];
-  return (vertex) => {
-    const row = distances[vertex] ?? [];
-    return (neighboursByVertex[vertex] ??= [...row.keys()]
+/** Returns a function that lists the vertices that a path may continue to: those nearest its last vertex. */
+function createSuccessorLookup(distances: DistanceMatrix): (path: Path) => readonly number[] {
+  const allVertices = [...distances.keys()];
+  // The first leg may lead to any vertex.
+  const neighboursByVertex = [allVertices];
+  return (path) => {
+    const lastVertex = path.at(-1) ?? 0;
+    const row = distances[lastVertex] ?? [];
+    const neighbours = (neighboursByVertex[lastVertex] ??= [...allVertices]
       .sort((a, b) => (row[a] ?? 0) - (row[b] ?? 0))
       .slice(1, BRANCHING_FACTOR + 1));
+    const isClusterExhausted = neighbours.every((vertex) => path.includes(vertex));
+    return isClusterExhausted ? allVertices : neighbours;
   };
 }
 
@@ -49,15 +54,14 @@ function addState(states: BeamState[], state: BeamState, limit: number): void {
  * not overall, so that a dense cluster behind a long approach stays in the beam. Returns paths shortest first.
  */
 function searchPaths(distances: DistanceMatrix, stopCount: number): Path[] {
-  const getNeighbours = createNeighbourLookup(distances);
+  const listSuccessors = createSuccessorLookup(distances);
   const statesPerVertex = Math.ceil(BEAM_STATE_BUDGET / (distances.length * stopCount));
   let beam: BeamState[] = [{ path: [0], length: 0, vertexSetHash: 0 }];
   for (let depth = 0; depth < stopCount; depth++) {
     const statesByEndVertex = distances.map((): BeamState[] => []);
     for (const { path, length, vertexSetHash } of beam) {
-      const lastVertex = path.at(-1) ?? 0;
-      const row = distances[lastVertex] ?? [];
-      for (const vertex of getNeighbours(lastVertex)) {
+      const row = distances[path.at(-1) ?? 0] ?? [];
+      for (const vertex of listSuccessors(path)) {
         const states = statesByEndVertex[vertex] ?? [];
         const newLength = length + (row[vertex] ?? 0);
         if (newLength >= (states[statesPerVertex - 1]?.length ?? Infinity) || path.includes(vertex)) continue;
