@@ -41,6 +41,15 @@ export function ClaimedNodesScreen(): ReactElement {
     [],
   );
 
+  function closeSheet(): void {
+    setSheet((current) => current && { ...current, isOpen: false });
+  }
+
+  function showOnMap(point: MapPoint): void {
+    closeSheet();
+    navigation.push("Map", { focus: { pointId: point.id } });
+  }
+
   const claimCount = totals.claimedPoints.length;
   const isEmpty = claimCount === 0 && balancesState.builtPlanCount === 0;
   const totalsCard = <ClaimTotalsCard {...balancesState} />;
@@ -73,7 +82,7 @@ export function ClaimedNodesScreen(): ReactElement {
   return (
     <Screen fullWidth={isWide} title={t("screen.title")} eyebrow={t("screen.eyebrow")} onBack={navigation.goBack}>
       {isEmpty ? <NoClaims /> : panes}
-      {sheet && <ClaimSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+      {sheet && <ClaimSheet {...sheet} onClose={closeSheet} onShowOnMap={() => showOnMap(sheet.point)} />}
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import mapIcon from "@iconify-icons/material-symbols/map-outline-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useAppNavigation } from "@/context/useAppNavigation";
 import { useGame } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { Button } from "@/ui/Button";
@@ -17,18 +16,14 @@ interface ClaimSheetProps {
   point: MapPoint;
   isOpen: boolean;
   onClose: () => void;
+  /** Adds a "Show on map" button. */
+  onShowOnMap?: () => void;
 }
 
-export function ClaimSheet({ point, isOpen, onClose }: ClaimSheetProps): ReactElement {
+export function ClaimSheet({ point, isOpen, onClose, onShowOnMap }: ClaimSheetProps): ReactElement {
   const { t } = useTranslation("claims");
   const game = useGame();
-  const navigation = useAppNavigation();
   const { unclaimPoint } = useClaimActions();
-
-  function handleShowOnMap(): void {
-    onClose();
-    navigation.push("Map", { focus: { pointId: point.id } });
-  }
 
   function handleUnclaim(): void {
     onClose();
@@ -45,7 +40,9 @@ export function ClaimSheet({ point, isOpen, onClose }: ClaimSheetProps): ReactEl
     >
       <ClaimControls key={point.id} point={point} />
       <View style={styles.actions}>
-        <Button icon={mapIcon} label={t("screen.showOnMap")} onPress={handleShowOnMap} style={styles.action} />
+        {onShowOnMap && (
+          <Button icon={mapIcon} label={t("screen.showOnMap")} onPress={onShowOnMap} style={styles.action} />
+        )}
         <Button variant="destructive" label={t("screen.unclaim")} onPress={handleUnclaim} style={styles.action} />
       </View>
     </Sheet>

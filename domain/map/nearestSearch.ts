@@ -41,9 +41,12 @@ export function findNearestPoint(
   filter: PointFilter,
   excludedIds: readonly string[] = [],
 ): MapPoint | null {
+  const isMatch = createPointPredicate(filter, marks);
   let nearestPoint: MapPoint | null = null;
   let nearestDistance = Infinity;
-  for (const point of filterPoints(mapData, marks, filter)) {
+  for (const point of mapData.points) {
+    // One subtraction rejects most points.
+    if (Math.abs(point.x - origin.x) >= nearestDistance || !isMatch(point)) continue;
     const distance = getDistance(origin, point);
     if (distance < nearestDistance && !excludedIds.includes(point.id)) {
       nearestPoint = point;

@@ -8,6 +8,7 @@ import type { ResourceDemand } from "./siteDemand";
 import { coversDemand, selectSite, type ResourceSupply, type Site, type SiteNode } from "./siteSelection";
 
 const SITE_COUNT = 3;
+const TIGHTENED_SITE_COUNT = 12;
 /** Sites whose centres are closer than this are the same place to a player. */
 const MIN_SEPARATION_M = 300;
 const MAX_SHARED_NODE_FRACTION = 0.5;
@@ -42,10 +43,23 @@ function tightenSite(available: readonly ResourceSupply[], site: Site): Site {
   return nextSite.radiusM < site.radiusM ? tightenSite(available, nextSite) : site;
 }
 
+function areSeparated(site: Site, other: Site): boolean {
+  return getDistance(site.centre, other.centre) >= MIN_SEPARATION_M;
+}
+
 function areDistinct(site: Site, other: Site): boolean {
-  if (getDistance(site.centre, other.centre) < MIN_SEPARATION_M) return false;
-  const sharedCount = site.nodes.filter((node) => other.nodes.includes(node)).length;
-  return sharedCount <= site.nodes.length * MAX_SHARED_NODE_FRACTION;
+  if (!areSeparated(site, other)) return false;
+  const otherNodes = new Set(other.nodes);
+  return site.nodes.filter((node) => otherNodes.has(node)).length <= site.nodes.length * MAX_SHARED_NODE_FRACTION;
+}
+
+/** Takes up to `count` sites in order, each of which is compatible with all that were taken before it. */
+function takeSites(sites: readonly Site[], count: number, areCompatible: (site: Site, other: Site) => boolean): Site[] {
+  const takenSites: Site[] = [];
+  for (const site of sites) {
+    if (takenSites.length < count && takenSites.every((other) => areCompatible(site, other))) takenSites.push(site);
+  }
+  return takenSites;
 }
 
 /** Finds groups of unclaimed nodes that cover `demands`. Of equally tight sites, the one nearer `player` is first. */
@@ -62,16 +76,15 @@ export function findSites(
   // Every site has a node of the rarest resource, so those nodes suffice as starting points.
   const [rarest] = [...available].sort((a, b) => a.nodes.length - b.nodes.length);
   const getPlayerDistance = (site: Site): number => (player ? getDistance(player, site.centre) : 0);
-  const [tightestSite, ...otherSites] = (rarest?.nodes ?? [])
-    .map(({ point }) => tightenSite(available, selectSite(available, point)))
-    .sort((a, b) => a.radiusM - b.radiusM || getPlayerDistance(a) - getPlayerDistance(b));
-  if (!tightestSite) return { status: "noDemand" };
-
-  const sites: [Site, ...Site[]] = [tightestSite];
-  for (const site of otherSites) {
-    if (sites.length < SITE_COUNT && sites.every((other) => areDistinct(site, other))) sites.push(site);
-  }
-  return { status: "found", sites };
+  const compareSites = (a: Site, b: Site): number =>
+    a.radiusM - b.radiusM || getPlayerDistance(a) - getPlayerDistance(b);
+  const initialSites = (rarest?.nodes ?? []).map(({ point }) => selectSite(available, point)).sort(compareSites);
+  const tightenedSites = takeSites(initialSites, TIGHTENED_SITE_COUNT, areSeparated).map((site) =>
+    tightenSite(available, site),
+  );
+  const rankedSites = [...tightenedSites, ...initialSites].sort(compareSites);
+  const [tightestSite, ...otherSites] = takeSites(rankedSites, SITE_COUNT, areDistinct);
+  return tightestSite ? { status: "found", sites: [tightestSite, ...otherSites] } : { status: "noDemand" };
 }
 
 export function getClaimSiteWrites(data: WorldData, site: Site, now: string): RowWrite[] {
