@@ -99,7 +99,6 @@ export function Slider({
     onChangeEnd?.(nextValue);
   }
 
-  const fillStyle = useAnimatedStyle(() => ({ transform: [{ translateX: getOffset(thumbValue.get()) }] }));
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: getOffset(thumbValue.get()) }] }));
 
   return (
@@ -107,7 +106,8 @@ export function Slider({
       <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS derives its adjustable trait from this name only, not from role="slider".
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={min}
           aria-valuemax={max}
@@ -121,7 +121,7 @@ export function Slider({
         >
           <View style={styles.track}>
             {threshold > min && <View style={[styles.lowFill, { width: getOffset(threshold) }]} />}
-            <Animated.View style={[styles.remainder, fillStyle]} />
+            <Animated.View style={[styles.remainder, thumbStyle]} />
           </View>
           <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
