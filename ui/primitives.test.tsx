@@ -106,7 +106,7 @@ describe("Slider", () => {
     await renderPrimitive(
       <Slider label="Clock" value={value} min={1} max={250} accessibilityStep={10} {...handlers} />,
     );
-    await fireEvent(screen.getByRole("slider"), "layout", { nativeEvent: { layout: { width: WIDTH } } });
+    await fireEvent(screen.getByRole("adjustable"), "layout", { nativeEvent: { layout: { width: WIDTH } } });
     await advanceTime(50);
     return handlers;
   }
@@ -134,7 +134,7 @@ describe("Slider", () => {
   ])("answers the screen reader action %s within its range", async (actionName, expectedValue) => {
     const { onChange } = await renderSlider(245);
 
-    await fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName } });
+    await fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName } });
 
     expect(onChange).toHaveBeenCalledWith(expectedValue);
   });

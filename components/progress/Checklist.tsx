@@ -4,6 +4,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { UndoImportBanner } from "@/components/save-import/UndoImportBanner";
 import type { ProgressSegment } from "@/context/navigation";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -69,6 +70,7 @@ export function Checklist<Item>({
     <View style={styles.header}>
       {!isSearching && (
         <>
+          <UndoImportBanner />
           <Card style={styles.row}>
             {summary}
             <IconButton icon={searchIcon} label={searchLabel} onPress={() => setWasSearchOpened(true)} />

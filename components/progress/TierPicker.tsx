@@ -2,26 +2,25 @@ import tierIcon from "@iconify-icons/material-symbols/stairs-2-rounded";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useCommit, useGame, useWorldData } from "@/context/world";
+import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
+import { useGame, useWorldData } from "@/context/world";
 import { getCompletedTier, getSetTierWrites, listTiers } from "@/domain/progress/tiers";
 import { Button, type ButtonProps } from "@/ui/Button";
 import { PressableCard } from "@/ui/Card";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
-import { showToast } from "@/ui/Toast";
 
 function TierOptions({ onChosen }: { onChosen: () => void }): ReactElement {
   const { t } = useTranslation("progress");
   const game = useGame();
-  const commit = useCommit();
+  const commitWithUndo = useUndoableCommit();
   const tiers = listTiers(game);
   const completedTier = useWorldData(({ unlocks }) => getCompletedTier(tiers, unlocks));
 
-  async function setTier(tier: number): Promise<void> {
+  function setTier(tier: number): void {
     onChosen();
-    const result = await commit(({ unlocks }) => getSetTierWrites(game, unlocks, tier));
-    if (result.status === "committed") showToast(t("tierPicker.done", { tier }), { onUndo: result.undo });
+    void commitWithUndo(t("tierPicker.done", { tier }), ({ unlocks }) => getSetTierWrites(game, unlocks, tier));
   }
 
   return (
@@ -36,7 +35,7 @@ function TierOptions({ onChosen }: { onChosen: () => void }): ReactElement {
           highlight={tier === completedTier ? "accent" : undefined}
           haptic="completion"
           pressedScale={0.92}
-          onPress={() => void setTier(tier)}
+          onPress={() => setTier(tier)}
           style={styles.option}
         >
           <Text variant="figureLarge" maxFontSizeMultiplier={1.3}>

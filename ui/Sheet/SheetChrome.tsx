@@ -25,6 +25,8 @@ export interface SheetChromeProps {
 interface SheetChrome extends SheetChromeProps {
   hasCloseButton: boolean;
   onHeaderHeightChange?: (height: number) => void;
+  footerHeight: number;
+  onFooterHeightChange: (height: number) => void;
 }
 
 // The library takes its parts as component types, which must stay the same between renders; their props arrive here.
@@ -76,7 +78,7 @@ export function SheetHeader(): ReactElement {
               {eyebrow}
             </Text>
           )}
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant="figure" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
         </View>
@@ -91,12 +93,24 @@ export function SheetHeader(): ReactElement {
 export function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { footer } = useSheetChrome();
+  const { footer, onFooterHeightChange } = useSheetChrome();
   return (
     <BottomSheetFooter {...footerProps}>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
+      <View
+        style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+        onLayout={({ nativeEvent }) => onFooterHeightChange(nativeEvent.layout.height)}
+      >
+        {footer}
+      </View>
     </BottomSheetFooter>
   );
+}
+
+/** Ends the scrolling content, which the footer or the home indicator would otherwise cover. */
+export function SheetBottomSpacer(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { footer, footerHeight } = useSheetChrome();
+  return <View style={{ height: footer ? footerHeight + spacing.xs : insets.bottom + spacing.lg }} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -1,6 +1,6 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
+import { AccessibilityInfo, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EXIT_DURATION_MS, useIsOverlayClosing } from "@/ui/Overlay";
 import { sizes, spacing, springs } from "@/ui/theme";
@@ -30,10 +30,13 @@ interface SheetFrameProps extends SheetChromeProps {
 export function SheetFrame({ hasCloseButton = false, children, ...chrome }: SheetFrameProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const [hasOpened, setHasOpened] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const isClosing = useIsOverlayClosing();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const maxHeight = useMaxSheetHeight();
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(chrome.title), [chrome.title]);
 
   useEffect(() => {
     if (isClosing) sheetRef.current?.forceClose({ duration: EXIT_DURATION_MS });
@@ -47,7 +50,7 @@ export function SheetFrame({ hasCloseButton = false, children, ...chrome }: Shee
   }, [hasOpened, isClosing]);
 
   return (
-    <SheetChromeContext value={{ ...chrome, hasCloseButton }}>
+    <SheetChromeContext value={{ ...chrome, hasCloseButton, footerHeight, onFooterHeightChange: setFooterHeight }}>
       <BottomSheet
         ref={sheetRef}
         accessible={false}

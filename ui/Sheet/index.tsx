@@ -1,36 +1,23 @@
 import { BottomSheetFlatList, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useState, type ReactElement, type ReactNode } from "react";
-import type { FlatListProps, ViewStyle } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View, type FlatListProps } from "react-native";
 import { Overlay, type OverlayControlProps } from "@/ui/Overlay";
 import { sizes, spacing } from "@/ui/theme";
-import type { SheetChromeProps } from "./SheetChrome";
+import { SheetBottomSpacer, type SheetChromeProps } from "./SheetChrome";
 import { SheetFrame, useMaxSheetHeight } from "./SheetFrame";
 
-function useContentPadding(hasFooter: boolean): ViewStyle {
-  const insets = useSafeAreaInsets();
-  return {
-    paddingHorizontal: sizes.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: hasFooter ? spacing.xs : insets.bottom + spacing.lg,
-  };
-}
+const CONTENT_PADDING = { paddingHorizontal: sizes.gutter, paddingTop: spacing.xs };
 
 interface SheetContentProps extends SheetChromeProps {
   children: ReactNode;
 }
 
 function SheetContent({ children, ...chrome }: SheetContentProps): ReactElement {
-  const hasFooter = Boolean(chrome.footer);
-  const contentPadding = useContentPadding(hasFooter);
   return (
     <SheetFrame {...chrome}>
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        enableFooterMarginAdjustment={hasFooter}
-        contentContainerStyle={{ ...contentPadding, gap: spacing.md }}
-      >
-        {children}
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT_PADDING}>
+        <View style={styles.content}>{children}</View>
+        <SheetBottomSpacer />
       </BottomSheetScrollView>
     </SheetFrame>
   );
@@ -61,8 +48,6 @@ function ListSheetContent<Item>({
   gap,
   ...chrome
 }: ListSheetContentProps<Item>): ReactElement {
-  const hasFooter = Boolean(chrome.footer);
-  const contentPadding = useContentPadding(hasFooter);
   const [headerHeight, setHeaderHeight] = useState(0);
   const minHeight = useMaxSheetHeight() - headerHeight;
   return (
@@ -75,8 +60,8 @@ function ListSheetContent<Item>({
         initialNumToRender={12}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        enableFooterMarginAdjustment={hasFooter}
-        contentContainerStyle={{ ...contentPadding, minHeight, gap }}
+        ListFooterComponent={SheetBottomSpacer}
+        contentContainerStyle={{ ...CONTENT_PADDING, minHeight, gap }}
       />
     </SheetFrame>
   );
@@ -94,3 +79,5 @@ export function ListSheet<Item>({
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -4,6 +4,9 @@ import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputPro
 import { MAX_FONT_SCALE } from "@/ui/Text";
 import { createThemedStyles, fontFamilies, sizes, textRoles, useTheme } from "@/ui/theme";
 
+// Android paints the selection behind the text in this colour, and iOS uses it for the caret.
+const SELECTION_ALPHA = "99";
+
 export interface TextInputProps extends Omit<NativeTextInputProps, "value" | "onChangeText"> {
   label: string;
   value: string;
@@ -12,7 +15,15 @@ export interface TextInputProps extends Omit<NativeTextInputProps, "value" | "on
 }
 
 /** The undecorated input. Inside a sheet it makes the sheet rise above the keyboard. */
-export function TextInput({ label, value, onChangeText, onFocus, style, ...inputProps }: TextInputProps): ReactElement {
+export function TextInput({
+  label,
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextInputProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const styles = useStyles();
   const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
@@ -31,11 +42,17 @@ export function TextInput({ label, value, onChangeText, onFocus, style, ...input
       }}
       onFocus={(event) => {
         const { target } = event.nativeEvent;
-        sheetKeyboardState?.set({ ...sheetKeyboardState.get(), target });
+        sheetKeyboardState?.set((state) => ({ ...state, target }));
         onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        const { target } = event.nativeEvent;
+        sheetKeyboardState?.set((state) => (state.target === target ? { ...state, target: undefined } : state));
+        onBlur?.(event);
       }}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
+      selectionColor={`${colors.accent}${SELECTION_ALPHA}`}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.input, style]}
