@@ -8,7 +8,8 @@ import type { ResourceDemand } from "./siteDemand";
 import { coversDemand, selectSite, type ResourceSupply, type Site, type SiteNode } from "./siteSelection";
 
 const SITE_COUNT = 3;
-const TIGHTENED_SITE_COUNT = 12;
+/** Bounds the search time; a site that starts below this rank seldom ends among the best. */
+const TIGHTENED_SITE_COUNT = 40;
 /** Sites whose centres are closer than this are the same place to a player. */
 const MIN_SEPARATION_M = 300;
 const MAX_SHARED_NODE_FRACTION = 0.5;
@@ -43,23 +44,18 @@ function tightenSite(available: readonly ResourceSupply[], site: Site): Site {
   return nextSite.radiusM < site.radiusM ? tightenSite(available, nextSite) : site;
 }
 
-function areSeparated(site: Site, other: Site): boolean {
-  return getDistance(site.centre, other.centre) >= MIN_SEPARATION_M;
-}
-
 function areDistinct(site: Site, other: Site): boolean {
-  if (!areSeparated(site, other)) return false;
+  if (getDistance(site.centre, other.centre) < MIN_SEPARATION_M) return false;
   const otherNodes = new Set(other.nodes);
   return site.nodes.filter((node) => otherNodes.has(node)).length <= site.nodes.length * MAX_SHARED_NODE_FRACTION;
 }
 
-/** Takes up to `count` sites in order, each of which is compatible with all that were taken before it. */
-function takeSites(sites: readonly Site[], count: number, areCompatible: (site: Site, other: Site) => boolean): Site[] {
-  const takenSites: Site[] = [];
-  for (const site of sites) {
-    if (takenSites.length < count && takenSites.every((other) => areCompatible(site, other))) takenSites.push(site);
+function takeDistinctSites(rankedSites: readonly Site[]): Site[] {
+  const sites: Site[] = [];
+  for (const site of rankedSites) {
+    if (sites.length < SITE_COUNT && sites.every((other) => areDistinct(site, other))) sites.push(site);
   }
-  return takenSites;
+  return sites;
 }
 
 /** Finds groups of unclaimed nodes that cover `demands`. Of equally tight sites, the one nearer `player` is first. */
@@ -78,12 +74,12 @@ export function findSites(
   const getPlayerDistance = (site: Site): number => (player ? getDistance(player, site.centre) : 0);
   const compareSites = (a: Site, b: Site): number =>
     a.radiusM - b.radiusM || getPlayerDistance(a) - getPlayerDistance(b);
-  const initialSites = (rarest?.nodes ?? []).map(({ point }) => selectSite(available, point)).sort(compareSites);
-  const tightenedSites = takeSites(initialSites, TIGHTENED_SITE_COUNT, areSeparated).map((site) =>
-    tightenSite(available, site),
-  );
-  const rankedSites = [...tightenedSites, ...initialSites].sort(compareSites);
-  const [tightestSite, ...otherSites] = takeSites(rankedSites, SITE_COUNT, areDistinct);
+  const rankedSites = (rarest?.nodes ?? [])
+    .map(({ point }) => selectSite(available, point))
+    .sort(compareSites)
+    .map((site, rank) => (rank < TIGHTENED_SITE_COUNT ? tightenSite(available, site) : site))
+    .sort(compareSites);
+  const [tightestSite, ...otherSites] = takeDistinctSites(rankedSites);
   return tightestSite ? { status: "found", sites: [tightestSite, ...otherSites] } : { status: "noDemand" };
 }
 
