@@ -8,8 +8,8 @@ import type { PlanContext } from "./planContext";
 import { EMPTY_PLAN_DEFINITION, type PowerTarget } from "./planDefinition";
 import { clampToRules, GENERATOR_COUNT_RULES, TARGET_MW_RULES } from "./planLimits";
 import type { PowerDetails } from "./planResult";
-import { diagnoseFailure, isFeasible } from "./solver/diagnose";
-import { createFuelProcess } from "./solver/processes";
+import { findBlocker } from "./solver/blockers";
+import { createChain, isFeasible } from "./solver/chain";
 import { createRequest } from "./solver/request";
 
 export interface FuelChoice {
@@ -46,10 +46,9 @@ export function listGeneratorChoices({ game, availability }: PlanContext): Gener
 function createFuelChoice(context: PlanContext, fuel: GeneratorFuel): FuelChoice {
   const missingUnlocks = context.availability.getMissingUnlocks(getMachine(context.game, fuel.generatorId));
   if (missingUnlocks.length > 0) return { fuel, isLocked: true, missingUnlocks };
-  const request = createRequest(context, EMPTY_PLAN_DEFINITION, createFuelProcess("generator", fuel).inputs);
-  if (isFeasible(request)) return { fuel, isLocked: false, missingUnlocks: [] };
-  const failure = diagnoseFailure(request);
-  return { fuel, isLocked: true, missingUnlocks: failure.status === "noUnlockedRecipe" ? failure.missingUnlocks : [] };
+  const chain = createChain(createRequest(context, EMPTY_PLAN_DEFINITION, [{ itemId: fuel.fuelItemId, amount: 1 }]));
+  if (isFeasible(chain)) return { fuel, isLocked: false, missingUnlocks: [] };
+  return { fuel, isLocked: true, missingUnlocks: findBlocker(chain, fuel.fuelItemId).missingUnlocks };
 }
 
 export function listFuelChoices(context: PlanContext, generatorId: string): FuelChoice[] {

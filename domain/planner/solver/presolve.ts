@@ -160,11 +160,16 @@ function substituteProducer(row: Row, producer: Column): Substitution {
 export function presolve(program: LinearProgram): PresolvedProgram | null {
   const { columns, rows } = createMatrix(program);
   const presolved: PresolvedProgram = { columns, rows: [], substitutions: [] };
+  const pendingRows = rows.filter((row) => row.demand > 0 || row.isExact);
 
   function reduceRow(row: Row): void {
     if (row.isVisited) return;
     row.isVisited = true;
-    for (const producer of row.producers) producer.inputs.forEach((_, input) => reduceRow(input));
+    for (const producer of row.producers) {
+      // Following a by-product at once would tie unrelated chains into one loop, and leave their prices unbounded.
+      const isMainProduct = producer.outputs.keys().next().value === row;
+      producer.inputs.forEach((_, input) => (isMainProduct ? reduceRow(input) : pendingRows.push(input)));
+    }
 
     row.producers = row.producers.filter(isActive);
     // An exact row can have a negative price, which the price bounds do not cover.
@@ -183,7 +188,7 @@ export function presolve(program: LinearProgram): PresolvedProgram | null {
     if (row.consumers.length > 0 || row.demand > 0 || row.isExact) continue;
     for (const producer of row.producers) producer.outputs.delete(row);
   }
-  for (const row of rows) if (row.demand > 0 || row.isExact) reduceRow(row);
+  for (const row of pendingRows) reduceRow(row);
   return presolved.rows.some((row) => row.demand > 0 && !row.producers.some(isActive)) ? null : presolved;
 }
 

@@ -71,14 +71,13 @@ function createExtractionStep(
 
   const powered = getPoweredMachine(request.context.game, setup.machine);
   const poweredCount = roundUp(step.machineCount * powered.share);
-  return {
-    ...step,
-    kind: "extraction",
+  return Object.assign(step, {
+    kind: "extraction" as const,
     totalShards: step.shardsPerMachine * poweredCount,
     purity: setup.machine.pointType ? setting.purity : null,
     pressurizer:
       powered.machine === setup.machine ? null : { machineId: powered.machine.id, wholeMachineCount: poweredCount },
-  };
+  });
 }
 
 /** `batchDurationMin` is the time in which an extraction step of a batch must deliver; 0 gives it one extractor. */
@@ -95,13 +94,17 @@ export function createStep(
       const { recipe } = process;
       const setup = createRecipeSetup(game, recipe, clockPct, request.somersloopsByRecipeId.get(recipe.id) ?? 0);
       const step = createMachineStep(request, orderedNode, setup, batchMachineCount);
-      return { ...step, kind: "recipe", recipeId: recipe.id, isPinned: isPinnedRecipe(request, recipe) };
+      return Object.assign(step, {
+        kind: process.kind,
+        recipeId: recipe.id,
+        isPinned: isPinnedRecipe(request, recipe),
+      });
     }
     case "generator":
     case "fuelBurning": {
       const setup = createGeneratorSetup(game, process.fuel, clockPct);
       const step = createMachineStep(request, orderedNode, setup, batchMachineCount);
-      return { ...step, kind: process.kind, fuelItemId: process.fuel.fuelItemId };
+      return Object.assign(step, { kind: process.kind, fuelItemId: process.fuel.fuelItemId });
     }
     case "extraction":
       return createExtractionStep(request, orderedNode, batchDurationMin);

@@ -1,0 +1,38 @@
+import { collectCandidates } from "./candidates";
+import type { Process } from "./processes";
+import type { PlanRequest } from "./request";
+import { closeProducts } from "./selectRecipes";
+import { solveProgram } from "./solveProgram";
+
+/** Everything that could make the demands of a request. */
+export interface Chain {
+  request: PlanRequest;
+  candidates: readonly Process[];
+  /** The items that can be made from nothing. Another item may still come from a loop that is primed. */
+  makeableIds: ReadonlySet<string>;
+}
+
+function findMakeableItems(processes: readonly Process[]): Set<string> {
+  const itemIds = new Set<string>();
+  const processesFromOre = processes.toReversed();
+  let previousSize;
+  do {
+    previousSize = itemIds.size;
+    for (const { inputs, outputs } of processesFromOre) {
+      if (inputs.every(({ itemId }) => itemIds.has(itemId))) outputs.forEach(({ itemId }) => itemIds.add(itemId));
+    }
+  } while (itemIds.size > previousSize);
+  return itemIds;
+}
+
+export function createChain(request: PlanRequest): Chain {
+  const candidates = collectCandidates(request, closeProducts(request));
+  return { request, candidates, makeableIds: findMakeableItems(candidates) };
+}
+
+/** True if the chain can make its demands, limits aside. */
+export function isFeasible({ request: { demands }, candidates, makeableIds }: Chain): boolean {
+  if (demands.every(({ itemId }) => makeableIds.has(itemId))) return true;
+  const columns = candidates.map(({ inputs, outputs }) => ({ inputs, outputs, cost: 1 }));
+  return solveProgram({ columns, demands, exactItemIds: new Set() }) !== null;
+}
