@@ -36,8 +36,15 @@ function getObjectiveValue(game: GameData, objective: Objective, { steps, totals
   return sumBy(steps.filter(isMachineStep), ({ powerMW, batch }) => powerMW * (batch?.durationMin ?? 1));
 }
 
-function getOutput({ power, targets }: SolvedPlan): number {
+export function getOutput({ power, targets }: SolvedPlan): number {
   return power?.grossMW ?? sumBy(targets, ({ amount }) => amount);
+}
+
+/** The fraction of the objective that `improved` saves; for a maximised plan, the fraction that its output grows by. */
+export function measureGain(game: GameData, objective: Objective, current: SolvedPlan, improved: SolvedPlan): number {
+  if (current.limitingItemIds.length > 0) return getOutput(improved) / getOutput(current) - 1;
+  const currentValue = getObjectiveValue(game, objective, current);
+  return currentValue > 0 ? 1 - getObjectiveValue(game, objective, improved) / currentValue : 0;
 }
 
 /** What a fresh selection would gain over the kept recipes; null if that is less than 1%. */
@@ -47,10 +54,8 @@ export function findImprovement(context: PlanContext, definition: PlanDefinition
   const improved = solvePlan(context, clearSelection(definition));
   if (current.status !== "solved" || improved.status !== "solved") return null;
 
-  const getValue = (plan: SolvedPlan): number => getObjectiveValue(context.game, definition.objective, plan);
-  const isMaximized = current.limitingItemIds.length > 0;
-  const gain = isMaximized ? getOutput(improved) / getOutput(current) - 1 : 1 - getValue(improved) / getValue(current);
-  if (!(gain >= MIN_GAIN)) return null;
-  const measure = isMaximized ? "output" : MEASURES_BY_OBJECTIVE[definition.objective];
+  const gain = measureGain(context.game, definition.objective, current, improved);
+  if (gain < MIN_GAIN) return null;
+  const measure = current.limitingItemIds.length > 0 ? "output" : MEASURES_BY_OBJECTIVE[definition.objective];
   return { measure, gain, current, improved, definition: keepRecipes(definition, improved) };
 }
