@@ -12,6 +12,7 @@ import { toWorld } from "./mapCamera";
 import { PlayerPin, SelectionPin } from "./MapPins";
 import { MarkerLayer } from "./MarkerLayer";
 import { TileLayer } from "./TileLayer";
+import { usePointMarks } from "./usePointMarks";
 
 /** Memoise the arrays: a new one redraws every marker. */
 export interface MapContentProps {
@@ -35,8 +36,7 @@ export function MapContent({
   isPlayerHidden = false,
 }: MapContentProps & { view: PanZoomView; layoutRef: Ref<MarkerLayout> }): ReactElement {
   const { camera, viewport, liveCamera } = view;
-  const collected = useWorldData((data) => data.collected);
-  const claims = useWorldData((data) => data.claims);
+  const marks = usePointMarks();
   const player = useWorldData(getPlayerMarker);
 
   const frame = useMemo(() => getLayerFrame(view), [view]);
@@ -49,12 +49,10 @@ export function MapContent({
   return (
     <>
       <TileLayer tiles={selectTiles(camera.scale, toWorld(getVisibleRect(camera, viewport)), layout.frame.rect)} />
-      <MarkerLayer {...{ frame, layout, collected, claims, highlightedPoints, route, liveCamera }} />
+      <MarkerLayer {...{ frame, layout, marks, highlightedPoints, route, liveCamera }} />
       <LabelLayer layout={layout} liveCamera={liveCamera} />
       {player && !isPlayerHidden && <PlayerPin position={player} liveCamera={liveCamera} />}
-      {selectedPoint && (
-        <SelectionPin point={selectedPoint} layout={layout} marks={{ collected, claims }} liveCamera={liveCamera} />
-      )}
+      {selectedPoint && <SelectionPin point={selectedPoint} layout={layout} marks={marks} liveCamera={liveCamera} />}
     </>
   );
 }

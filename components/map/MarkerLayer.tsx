@@ -12,7 +12,8 @@ import type { Camera } from "@/ui/PanZoom/camera";
 import { useMapPalette } from "./mapPalette";
 import { BadgeShapes, buildMarkerPaths, DotShapes, MergedPath } from "./MarkerShapes";
 
-interface MarkerLayerProps extends PointMarks {
+interface MarkerLayerProps {
+  marks: PointMarks;
   frame: LayerFrame;
   layout: MarkerLayout;
   highlightedPoints: readonly MapPoint[] | undefined;
@@ -26,13 +27,13 @@ const OPACITIES = [0, 1, 1, 0];
 const ROUTE_DASHES = [3 * PATH_UNITS_PER_DP, 6 * PATH_UNITS_PER_DP];
 
 export const MarkerLayer = memo(function MarkerLayer(props: MarkerLayerProps) {
-  const { frame, layout, collected, claims, highlightedPoints, route = [], liveCamera } = props;
+  const { frame, layout, marks, highlightedPoints, route = [], liveCamera } = props;
   const { ink, shadow } = useMapPalette();
   const { scale } = layout.frame;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(liveCamera.get().scale / scale, ZOOM_RATIOS, OPACITIES, Extrapolation.CLAMP),
   }));
-  const paths = buildMarkerPaths(layout, { collected, claims }, highlightedPoints);
+  const paths = buildMarkerPaths(layout, marks, highlightedPoints);
   const routePath = formatPolyline(route.map((vertex) => toFramePoint(layout.frame, vertex)));
   const { width, height } = frame.size;
 

@@ -1,4 +1,5 @@
-import { createPointFilter, DEFAULT_SEARCH_QUERY } from "./searchQuery";
+import { loadBundledMap } from "@/domain/game/bundledData";
+import { changeSearchType, createPointFilter, DEFAULT_SEARCH_QUERY } from "./searchQuery";
 
 const QUERY = { ...DEFAULT_SEARCH_QUERY, resourceId: "Desc_OreIron_C", purity: "pure", slugColour: "blue" } as const;
 
@@ -16,4 +17,8 @@ test("a slug search ignores the resource and the purity", () => {
     purity: undefined,
     slugColour: "blue",
   });
+});
+
+test("changing to wells clears a resource that no well has", () => {
+  expect(changeSearchType(loadBundledMap(), QUERY, "wellCore").resourceId).toBeNull();
 });

@@ -1,7 +1,9 @@
-import type { Purity, SlugColour } from "@/domain/game/types";
+import type { MapData, Purity, SlugColour } from "@/domain/game/types";
 import type { PointFilter } from "./nearestSearch";
 
 export const SEARCH_TYPES = ["node", "wellCore", "geyser", "slug", "somersloop", "sphere", "crashSite"] as const;
+
+export const SLUG_COLOURS: readonly SlugColour[] = ["blue", "yellow", "purple"];
 
 export type SearchType = (typeof SEARCH_TYPES)[number];
 
@@ -42,4 +44,22 @@ export function createPointFilter({ type, resourceId, purity, slugColour, isUnma
     isUncollectedOnly: isUnmarkedOnly,
     isUnclaimedOnly: isUnmarkedOnly,
   };
+}
+
+/** Returns the resources that occur as `type`, the most numerous first. */
+export function listResourceIds({ points }: MapData, type: SearchType): string[] {
+  const countsById = new Map<string, number>();
+  for (const point of points) {
+    if (point.type === type && point.resourceId)
+      countsById.set(point.resourceId, (countsById.get(point.resourceId) ?? 0) + 1);
+  }
+  return [...countsById].sort(([, first], [, second]) => second - first).map(([resourceId]) => resourceId);
+}
+
+/** Clears the resource if `type` offers others, because there is no iron well to find. */
+export function changeSearchType(mapData: MapData, query: SearchQuery, type: SearchType): SearchQuery {
+  const { resourceId } = query;
+  const isUnavailable =
+    getSearchFields(type).hasResource && !listResourceIds(mapData, type).some((id) => id === resourceId);
+  return { ...query, type, resourceId: isUnavailable ? null : resourceId };
 }

@@ -1,5 +1,6 @@
 import places from "@/assets/map/places.json";
 import terrainGrid from "@/assets/map/terrainGrid.json";
+import type { Position } from "@/domain/game/types";
 import { MAP_BOUNDS, MAP_SIZE_M, type Point2D } from "./mapBounds";
 
 /** `x` and `y` are the position of the name's label. */
@@ -38,6 +39,12 @@ function getCell<Cell>(rows: readonly ArrayLike<Cell>[], { x, y }: Point2D): Cel
 /** Median altitude in metres of the ground or water surface in the 29 m cell. A map point has its own, exact `z`. */
 export function getElevationAt(position: Point2D): number {
   return getCell(terrainGrid.elevationRows, position);
+}
+
+/** The point of the surface at `x` and `y`, or at the nearest edge of the map if they lie outside it. */
+export function getSurfacePosition({ x, y }: Point2D): Position {
+  const clampToMap = (value: number, min: number): number => Math.min(min + MAP_SIZE_M, Math.max(min, value));
+  return { x: clampToMap(x, MAP_BOUNDS.x), y: clampToMap(y, MAP_BOUNDS.y), z: getElevationAt({ x, y }) };
 }
 
 /** Sea, void and positions outside the map belong to the nearest region. */

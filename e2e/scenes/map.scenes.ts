@@ -1,0 +1,75 @@
+import type { Page } from "@playwright/test";
+import type { MapPoint } from "@/domain/game/types";
+import { loadBundledMap } from "@/domain/game/bundledData";
+import { getDistance } from "@/domain/map/geometry";
+import { findNearestPureIron, getScreenPoint, readMapView, waitForMap } from "@/e2e/support/map";
+import { expect, tapControl } from "@/e2e/support/preview";
+import { defineScene } from "@/e2e/support/scene";
+import { doubleTap } from "@/e2e/support/touch";
+
+async function zoomIn(page: Page) {
+  const { scale } = (await readMapView(page))!;
+  await tapControl(page, "Zoom in");
+  await expect.poll(async () => (await readMapView(page))?.scale).toBeGreaterThan(scale);
+  await waitForMap(page);
+}
+
+defineScene("map zoom levels", { tab: "map" }, async (page, capture) => {
+  await waitForMap(page);
+  await capture("map-whole");
+  for (const zoomLevel of [1, 2, 3]) {
+    await zoomIn(page);
+    await capture(`map-zoom-${zoomLevel}`);
+  }
+  await findNearestPureIron(page);
+  await capture("map-needs-position");
+});
+
+defineScene("map search and cards", { world: "mid", tab: "map" }, async (page, capture) => {
+  await waitForMap(page);
+  await tapControl(page, "Find nearest");
+  await capture("map-search");
+  await tapControl(page, "Close");
+  await findNearestPureIron(page);
+  await capture("map-nearest-node");
+  await tapControl(page, "Claim");
+  await capture("map-claimed-node");
+
+  await tapControl(page, /^Crash sites: /);
+  await capture("map-crash-site");
+
+  await tapControl(page, "Find nearest");
+  await tapControl(page, "Wells", "radio");
+  await tapControl(page, "Find");
+  await capture("map-well");
+  await zoomIn(page);
+  await zoomIn(page);
+  await capture("map-largest-zoom");
+});
+
+defineScene("map layers", { world: "mid", tab: "map" }, async (page, capture) => {
+  await waitForMap(page);
+  await tapControl(page, "Layers");
+  await capture("map-layers");
+  await tapControl(page, "Show only Iron Ore");
+  await capture("map-layers-resources");
+  await tapControl(page, "Done");
+  await capture("map-one-layer");
+});
+
+defineScene("map chooser", { tab: "map" }, async (page, capture) => {
+  await waitForMap(page);
+  await zoomIn(page);
+  await zoomIn(page);
+  const { centre } = (await readMapView(page))!;
+  const slugs = loadBundledMap().points.filter(({ type }) => type === "slug");
+  const hasNeighbour = (slug: MapPoint) => slugs.some((other) => other !== slug && getDistance(slug, other) < 30);
+  await doubleTap(
+    page,
+    await getScreenPoint(
+      page,
+      slugs.find((slug) => getDistance(slug, centre) < 600 && hasNeighbour(slug))!,
+    ),
+  );
+  await capture("map-chooser");
+});
