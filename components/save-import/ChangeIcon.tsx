@@ -29,15 +29,17 @@ const ICONS = {
   position: positionIcon,
 };
 
-export function ChangeIcon({ kind }: { kind: MarkCategory | keyof typeof ICONS }): ReactElement {
+export function ChangeIcon({ kind }: { kind: MarkCategory | "addedClaims" | keyof typeof ICONS }): ReactElement {
   const styles = useStyles();
   switch (kind) {
     case "slug":
     case "somersloop":
     case "sphere":
     case "crashSite":
+      return <Glyph glyph={getMapPointGlyph({ type: kind })} size={TILE_SIZE} />;
     case "claim":
-      return <Glyph glyph={getMapPointGlyph({ type: kind === "claim" ? "node" : kind })} size={TILE_SIZE} />;
+    case "addedClaims":
+      return <Glyph glyph={getMapPointGlyph({ type: "node" })} size={TILE_SIZE} />;
     default:
       return (
         <View style={styles.tile}>

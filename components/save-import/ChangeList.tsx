@@ -53,8 +53,13 @@ function MarkSection(props: { label: string; groups: MarkGroups; sign: 1 | -1; m
 function OtherChanges({ summary, mapData }: ChangeListProps): ReactNode {
   const { t } = useTranslation("saveImport", { keyPrefix: "changes" });
   const game = useGame();
-  const { updatedClaimIds, deliveries, multipliers, changedNodeCount, marker } = summary;
+  const { addedClaimIds, updatedClaimIds, deliveries, multipliers, changedNodeCount, marker } = summary;
   const expandableRows = [
+    {
+      kind: "addedClaims" as const,
+      entries: addedClaimIds,
+      getLines: () => describeMarks(game, mapData, addedClaimIds),
+    },
     {
       kind: "updatedClaims" as const,
       entries: updatedClaimIds,
@@ -96,13 +101,18 @@ function OtherChanges({ summary, mapData }: ChangeListProps): ReactNode {
   );
 }
 
-export function ChangeList({ summary, mapData }: ChangeListProps): ReactElement {
+/** These stay the same whatever the options are, so they can precede the switches without moving them. */
+export function NewMarks({ summary, mapData }: ChangeListProps): ReactElement {
   const { t } = useTranslation("saveImport", { keyPrefix: "changes" });
-  if (!summary.hasChanges) return <Notice tone="success" title={t("upToDate")} message={t("upToDateMessage")} />;
+  if (summary.marked.length === 0) return <Notice title={t("nothingNew")} message={t("nothingNewMessage")} />;
+  return <MarkSection label={t("marked")} groups={summary.marked} sign={1} mapData={mapData} />;
+}
+
+export function RemainingChanges({ summary, mapData }: ChangeListProps): ReactElement {
+  const { t } = useTranslation("saveImport", { keyPrefix: "changes" });
   return (
     <>
       <MarkSection label={t("unmarked")} groups={summary.unmarked} sign={-1} mapData={mapData} />
-      <MarkSection label={t("marked")} groups={summary.marked} sign={1} mapData={mapData} />
       <OtherChanges summary={summary} mapData={mapData} />
     </>
   );

@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { Badge } from "@/ui/Badge";
 import { CollapsibleSection } from "@/ui/Collapsible";
 import { Text } from "@/ui/Text";
-import { createThemedStyles, radii, spacing } from "@/ui/theme";
+import { spacing } from "@/ui/theme";
 import type { DetailLine } from "./changeWording";
 
 interface ChangeRowProps {
@@ -14,15 +15,16 @@ interface ChangeRowProps {
 }
 
 function DetailLines({ getLines }: Pick<ChangeRowProps, "getLines">): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.lines}>
-      {getLines().map(({ heading, text }) => (
-        <View key={heading} accessible>
+      {getLines().map(({ heading, labels }) => (
+        <View key={heading} accessible style={styles.line}>
           <Text variant="detailStrong">{heading}</Text>
-          <Text variant="detail" color="muted">
-            {text}
-          </Text>
+          <View style={styles.labels}>
+            {labels.map((label) => (
+              <Badge key={label} label={label} />
+            ))}
+          </View>
         </View>
       ))}
     </View>
@@ -44,12 +46,8 @@ export function ChangeRow({ title, count, leading, getLines }: ChangeRowProps): 
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  lines: {
-    gap: spacing.sm,
-    marginBottom: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radii.field,
-    backgroundColor: colors.control,
-  },
-}));
+const styles = StyleSheet.create({
+  lines: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  line: { gap: spacing.xs },
+  labels: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+});

@@ -9,6 +9,11 @@ import { createThemedStyles, radii, spacing } from "@/ui/theme";
 const PLATFORMS = ["windows", "linux", "server"] as const;
 const STEP_NUMBER_SIZE = 30;
 
+/** A zero-width space after each separator lets a path wrap between its segments. */
+function addBreakOpportunities(path: string): string {
+  return path.replace(/[\\/]/g, "$&\u200b");
+}
+
 interface InstructionStepProps {
   number: number;
   title: string;
@@ -40,12 +45,7 @@ export function ImportInstructions(): ReactElement {
   const [platform, setPlatform] = useState<(typeof PLATFORMS)[number]>("windows");
   return (
     <>
-      <View style={styles.introduction}>
-        <Text role="heading" variant="title">
-          {t("heading")}
-        </Text>
-        <Text color="muted">{t("message")}</Text>
-      </View>
+      <Text color="muted">{t("message")}</Text>
       <InstructionStep number={1} title={t("find")}>
         <SegmentedControl
           label={t("platform")}
@@ -57,9 +57,7 @@ export function ImportInstructions(): ReactElement {
           {t(`${platform}.hint`)}
         </Text>
         <View style={styles.path}>
-          <Text selectable variant="detailStrong">
-            {t(`${platform}.path`)}
-          </Text>
+          <Text variant="detailStrong">{addBreakOpportunities(t(`${platform}.path`))}</Text>
         </View>
       </InstructionStep>
       <InstructionStep number={2} title={t("transfer")}>
@@ -77,7 +75,6 @@ export function ImportInstructions(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, getTone }) => ({
-  introduction: { gap: spacing.xs },
   stepHeader: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   stepNumber: {
     minWidth: STEP_NUMBER_SIZE,

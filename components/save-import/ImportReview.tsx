@@ -14,7 +14,7 @@ import { playHaptic } from "@/ui/haptics";
 import { Screen } from "@/ui/Screen";
 import { spacing, useIsWide } from "@/ui/theme";
 import { showToast } from "@/ui/Toast";
-import { ChangeList } from "./ChangeList";
+import { NewMarks, RemainingChanges } from "./ChangeList";
 import { DestinationPicker } from "./DestinationPicker";
 import { ImportOptionRows } from "./ImportOptionRows";
 import { SaveOverview } from "./SaveOverview";
@@ -67,7 +67,8 @@ export function ImportReview({ loadedSave, destinations }: ImportReviewProps): R
       />
     </>
   );
-  const changes = <ChangeList summary={summary} mapData={mapData} />;
+  const newMarks = <NewMarks summary={summary} mapData={mapData} />;
+  const remainingChanges = <RemainingChanges summary={summary} mapData={mapData} />;
   const optionRows = <ImportOptionRows save={save} options={options} onChange={setOptions} />;
   const footer = (
     <View style={[styles.actions, isWide && styles.wideActions]}>
@@ -91,13 +92,17 @@ export function ImportReview({ loadedSave, destinations }: ImportReviewProps): R
             {overview}
             {optionRows}
           </View>
-          <View style={styles.column}>{changes}</View>
+          <View style={styles.column}>
+            {newMarks}
+            {remainingChanges}
+          </View>
         </View>
       ) : (
         <>
           {overview}
-          {changes}
+          {newMarks}
           {optionRows}
+          {remainingChanges}
         </>
       )}
     </Screen>

@@ -10,7 +10,7 @@ import { i18n } from "@/locales/i18n";
 /** One line of an expanded row. */
 export interface DetailLine {
   heading: string;
-  text: string;
+  labels: string[];
 }
 
 interface MarkName {
@@ -47,17 +47,16 @@ export function describeMarks(game: GameData, mapData: MapData, ids: readonly st
   }
   return Array.from(countsByHeading, ([heading, counts]) => ({
     heading,
-    text: [...counts]
+    labels: [...counts]
       .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
-      .map(([name, count]) => (count > 1 ? i18n.t("saveImport:changes.repeatedName", { name, count }) : name))
-      .join(" · "),
+      .map(([name, count]) => (count > 1 ? i18n.t("saveImport:changes.repeatedName", { name, count }) : name)),
   }));
 }
 
 export function describeDeliveries(game: GameData, deliveries: ImportSummary["deliveries"]): DetailLine[] {
   return deliveries.map(({ phaseId, key, before, after }) => ({
     heading: `${getUnlockableName(game, getUnlockable(game, phaseId)).heading} · ${getItem(game, key).name}`,
-    text: i18n.t("saveImport:changes.valueChange", { before: formatNumber(before), after: formatNumber(after) }),
+    labels: [i18n.t("saveImport:changes.valueChange", { before: formatNumber(before), after: formatNumber(after) })],
   }));
 }
 
@@ -65,10 +64,12 @@ export function describeMultipliers(multipliers: ImportSummary["multipliers"]): 
   const formatMultiplier = (value: number): string =>
     i18n.t("saveImport:changes.multiplier", { value: formatNumber(value) });
   return multipliers.map(({ key, before, after }) => ({
-    heading: i18n.t(`saveImport:multiplier.${key}`),
-    text: i18n.t("saveImport:changes.valueChange", {
-      before: formatMultiplier(before),
-      after: formatMultiplier(after),
-    }),
+    heading: i18n.t(`settings:worldSettings.${key}.title`),
+    labels: [
+      i18n.t("saveImport:changes.valueChange", {
+        before: formatMultiplier(before),
+        after: formatMultiplier(after),
+      }),
+    ],
   }));
 }

@@ -18,8 +18,10 @@ export interface ValueChange<Key extends string = string> {
 }
 
 export interface ImportSummary {
+  /** Unlocks and collectibles, which no option affects. */
   marked: MarkGroups;
   unmarked: MarkGroups;
+  addedClaimIds: string[];
   /** Claims that stay, with another miner or clock. */
   updatedClaimIds: string[];
   /** Keyed by item id. */
@@ -28,7 +30,6 @@ export interface ImportSummary {
   changedNodeCount: number;
   /** Where the marker moves to. */
   marker: Position | null;
-  hasChanges: boolean;
 }
 
 export const UNLOCK_CATEGORIES: readonly MarkCategory[] = ["milestone", "research", "alternate", "elevatorPhase"];
@@ -52,8 +53,8 @@ function groupMarks(
     } else if (change.table === "collected" && change[side]) {
       const point = mapData.pointsById.get(change[side].pointId);
       if (point && isCollectible(point)) idsByCategory.get(point.type)?.push(point.id);
-    } else if (change.table === "claims" && change[side] && !(change.before && change.after)) {
-      idsByCategory.get("claim")?.push(change[side].pointId);
+    } else if (change.table === "claims" && side === "before" && change.before && !change.after) {
+      idsByCategory.get("claim")?.push(change.before.pointId);
     }
   }
   for (const { id, kind } of game.unlockables.values()) {
@@ -79,16 +80,15 @@ function listMultiplierChanges(change: RowChange<"worldSettings">): ImportSummar
 export function summarizeImport(data: WorldData, input: ImportInput): ImportSummary {
   // The timestamp is not part of the summary, so any value serves.
   const changes = diffWrites(data, getContentWrites(data, { ...input, importedAt: input.save.savedAt }));
+  const claimChanges = changes.filter((change) => change.table === "claims");
   return {
     marked: groupMarks(changes, "after", input),
     unmarked: groupMarks(changes, "before", input),
-    updatedClaimIds: changes.flatMap((change) =>
-      change.table === "claims" && change.before && change.after ? [change.after.pointId] : [],
-    ),
+    addedClaimIds: claimChanges.flatMap(({ before, after }) => (!before && after ? [after.pointId] : [])),
+    updatedClaimIds: claimChanges.flatMap(({ before, after }) => (before && after ? [after.pointId] : [])),
     deliveries: changes.filter((change) => change.table === "deliveries").flatMap(listDeliveryChanges),
     multipliers: changes.filter((change) => change.table === "worldSettings").flatMap(listMultiplierChanges),
     changedNodeCount: changes.filter(({ table }) => table === "nodeOverrides").length,
     marker: changes.find((change) => change.table === "marker")?.after ?? null,
-    hasChanges: changes.length > 0,
   };
 }

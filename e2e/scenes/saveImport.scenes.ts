@@ -30,11 +30,14 @@ defineScene("import: choosing a file", { tab: "progress" }, async (page, capture
   await pickFile(page, "Choose another file", "SaveGames.zip", "Archive");
   await capture("import-wrong-extension");
 
-  // A stale MD5 makes the parser verify every chunk, and throttling makes that outlast the capture.
-  const devTools = await page.context().newCDPSession(page);
-  const largeSave = buildLargeSave(20_000, [], { md5: "stale" });
-  await pickFile(page, "Choose another file", "Coal Lake_autosave_0.sav", largeSave);
-  await devTools.send("Emulation.setCPUThrottlingRate", { rate: 10 });
+  // Delaying the timers between time slices makes reading outlast the capture.
+  await page.evaluate(() => {
+    const scheduleTimeout = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs = 0) => scheduleTimeout(callback, Math.max(delayMs, 500)),
+    });
+  });
+  await pickFile(page, "Choose another file", "Coal Lake_autosave_0.sav", buildLargeSave(8000, [], { md5: "stale" }));
   await page.getByText(/^[1-9]\d%$/).waitFor();
   await capture("import-reading");
 });
@@ -51,7 +54,7 @@ defineScene("import: summary", { world: "mid", tab: "progress" }, async (page, c
   await scrollTo(page, "Options");
   await capture("import-options");
   await tapControl(page, "Keep my manual marks", "switch");
-  await scrollTo(page, "Modded");
+  await scrollTo(page, "Options");
   await capture("import-summary-unmarked");
   await tapControl(page, "Apply");
   await capture("import-applied");
