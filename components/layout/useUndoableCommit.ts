@@ -11,7 +11,8 @@ export function useUndoableCommit(): UndoableCommit {
   return useCallback(
     async (message, createWrites) => {
       const result = await commit(createWrites);
-      if (result.status === "committed") showToast(message, { onUndo: result.undo });
+      // A repeated press changes nothing, and its toast would replace the one that can undo the first.
+      if (result.status === "committed" && result.changes.length > 0) showToast(message, { onUndo: result.undo });
       return result.status === "committed";
     },
     [commit],

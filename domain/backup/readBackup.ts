@@ -60,9 +60,11 @@ function* validateContent(content: JsonObject, { game, mapData }: BackupContext)
     for (const [index, fileRow] of (fileRows as JsonObject[]).entries()) {
       const parsed = ROW_SCHEMAS[table].safeParse(fileRow);
       if (!parsed.success) return createInvalidData([table, index, ...(parsed.error.issues[0]?.path ?? [])]);
-      const worldRows = rowsByWorldId.get(fileRow.worldId);
+      // The parsed copy has its keys reordered, so the row is kept as the file has it.
+      const { worldId, ...fields } = fileRow;
+      const worldRows = rowsByWorldId.get(worldId);
       if (!worldRows) return createInvalidData([table, index, "worldId"]);
-      const row = filterRow(table, parsed.data);
+      const row = filterRow(table, fields as unknown as typeof parsed.data);
       if (row) (worldRows[table] ??= []).push(row);
       yield;
     }
