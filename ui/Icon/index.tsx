@@ -23,7 +23,7 @@ const DEFAULT_SIZE = 24;
 const shapesByIcon = new WeakMap<IconSource, ReactNode>();
 
 /** The SVG elements of `icon`, parsed once. They are filled with the `color` of their parent. */
-export function getIconShapes(icon: IconSource): ReactNode {
+function getIconShapes(icon: IconSource): ReactNode {
   if (!shapesByIcon.has(icon)) shapesByIcon.set(icon, parse(`<svg>${icon.body}</svg>`)?.children);
   return shapesByIcon.get(icon);
 }

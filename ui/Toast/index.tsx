@@ -1,11 +1,12 @@
 import errorIcon from "@iconify-icons/material-symbols/error-outline-rounded";
 import successIcon from "@iconify-icons/material-symbols/check-circle-outline-rounded";
 import infoIcon from "@iconify-icons/material-symbols/info-outline-rounded";
-import { memo, type ReactElement } from "react";
+import { memo, useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { toast, Toaster } from "sonner-native";
+import { create } from "zustand";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
@@ -58,16 +59,29 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function dismissToast(): void {
+function dismissToast(): void {
   toast.dismiss(TOAST_ID);
+}
+
+const useClearanceStore = create(() => ({ clearance: 0 }));
+
+/** Keeps toasts above a panel whose top edge is `clearance` dp above the bottom of the window. Pass 0 while it is hidden. */
+export function useToastClearance(clearance: number): void {
+  useEffect(() => {
+    if (clearance === 0) return;
+    useClearanceStore.setState({ clearance });
+    return () => useClearanceStore.setState({ clearance: 0 });
+  }, [clearance]);
 }
 
 export const ToastHost = memo(function ToastHost({ position }: { position: "top" | "bottom" }) {
   const insets = useSafeAreaInsets();
+  const { clearance } = useClearanceStore();
+  const bottomOffset = Math.max(insets.bottom + BOTTOM_OFFSET, clearance + spacing.sm);
   return (
     <Toaster
       position={`${position}-center`}
-      offset={position === "top" ? insets.top + spacing.sm : insets.bottom + BOTTOM_OFFSET}
+      offset={position === "top" ? insets.top + spacing.sm : bottomOffset}
       swipeToDismissDirection="left"
       // Sheets and dialogs are ordinary views, and the iOS window overlay would hide the app from VoiceOver.
       fullWindowOverlay={false}
