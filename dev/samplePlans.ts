@@ -70,6 +70,26 @@ export const LATE_GAME_PLANS: readonly SamplePlan[] = [
   ...MID_GAME_PLANS,
 ];
 
+/** One plan with 20 targets, then the late-game plans, then single-target plans up to 500 in all. */
+export function listLargeWorldPlans(): SamplePlan[] {
+  const parts = [...loadBundledGame().items.values()].filter(
+    (item) => !item.isRaw && !item.isHandGathered && !item.isHandCrafted,
+  );
+  const targets = parts.filter((_, index) => index % 6 === 0).map(({ id }) => ({ itemId: id, ratePerMin: 10 }));
+  const partPlans = [10, 20, 30, 60].flatMap((ratePerMin) =>
+    parts.map(({ id, name }) => ({
+      id: `${id}-${ratePerMin}`,
+      name: `${name} ${ratePerMin}`,
+      targets: [{ itemId: id, ratePerMin }],
+    })),
+  );
+  return [
+    { id: "everything", name: "Everything factory", targets: targets.slice(0, 20) },
+    ...LATE_GAME_PLANS,
+    ...partPlans,
+  ].slice(0, 500);
+}
+
 const MS_PER_MINUTE = 60_000;
 
 /** The saved form of `definition`, with the recipes and extractors that the solver selects in `context`. */
@@ -86,7 +106,7 @@ export function createSamplePlans(
   return {
     plans: samplePlans.map(({ id, name, ...fields }, index) => {
       const { overrides, ...definition } = createSavedDefinition({ ...EMPTY_PLAN_DEFINITION, ...fields }, context);
-      const updatedAt = new Date(Date.now() - (2 + 700 * index ** 2) * MS_PER_MINUTE).toISOString();
+      const updatedAt = new Date(Date.now() - (2 + 1500 * index) * MS_PER_MINUTE).toISOString();
       return { ...definition, id, name, createdAt: updatedAt, updatedAt };
     }),
   };

@@ -5,9 +5,15 @@ import { isCollectible } from "@/domain/map/collected";
 import { getDistance } from "@/domain/map/geometry";
 import type { ClaimRow, World } from "@/domain/world/rows";
 import type { RowLists, WorldContent } from "@/domain/world/worldData";
-import { createSamplePlans, LATE_GAME_PLANS, MID_GAME_PLANS, type SamplePlan } from "./samplePlans";
+import {
+  createSamplePlans,
+  LATE_GAME_PLANS,
+  listLargeWorldPlans,
+  MID_GAME_PLANS,
+  type SamplePlan,
+} from "./samplePlans";
 
-const SAMPLE_NAMES = ["fresh", "tier1", "mid", "late"] as const;
+const SAMPLE_NAMES = ["fresh", "tier1", "mid", "late", "large"] as const;
 
 export type SampleName = (typeof SAMPLE_NAMES)[number];
 
@@ -19,6 +25,7 @@ interface SampleProgress {
   minerTier: number;
 }
 
+const LARGE_WORLD_COUNT = 10;
 const STARTED_AT = "2026-11-02T18:00:00.000Z";
 const PLAYER_POSITION = { x: 0, y: -1050, z: 95 };
 const MID_GAME_RESEARCH_TREES = /Caterium|PowerSlugs/;
@@ -95,9 +102,22 @@ const ROW_FACTORIES: Record<SampleName, () => Partial<RowLists>> = {
       claimCount: 70,
       minerTier: 3,
     }),
+  large: () =>
+    createSampleRows({
+      isUnlocked: () => true,
+      plans: listLargeWorldPlans(),
+      collectedCount: Infinity,
+      claimCount: Infinity,
+      minerTier: 3,
+    }),
 };
 
-/** `rows` replaces whole tables of the sample. */
+/** `rows` replaces whole tables of the sample. The "large" sample is ten times a heavy player's data, for timing. */
 export function createSampleWorlds(sampleName: SampleName, rows: Partial<RowLists> = {}): WorldContent[] {
-  return [{ world: createSampleWorld(`sample-${sampleName}`), rows: { ...ROW_FACTORIES[sampleName](), ...rows } }];
+  const sampleRows = { ...ROW_FACTORIES[sampleName](), ...rows };
+  const otherWorlds = Array.from({ length: sampleName === "large" ? LARGE_WORLD_COUNT - 1 : 0 }, (_, index) => ({
+    world: createSampleWorld(`sample-server-${index}`, `Server ${index + 1}`),
+    rows: { ...sampleRows, plans: sampleRows.plans?.slice(0, 50) },
+  }));
+  return [{ world: createSampleWorld(`sample-${sampleName}`), rows: sampleRows }, ...otherWorlds];
 }

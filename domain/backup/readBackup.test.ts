@@ -65,6 +65,8 @@ test.each<[string, (json: string) => string | Buffer]>([
   ["indentation and CRLF line ends", (json) => JSON.stringify(JSON.parse(json), null, "\t").replaceAll("\n", "\r\n")],
   ["reversed keys", (json) => reorderKeys(json, (entries) => entries.reverse())],
   ["a UTF-8 byte order mark", (json) => `\ufeff${json}\n`],
+  ["timestamps in local time", (json) => json.replaceAll("2027-01-05T19:30:00.000Z", "2027-01-05T20:30:00+01:00")],
+  ["decomposed accents", (json) => JSON.stringify(JSON.parse(json)).normalize("NFD")],
   ["UTF-16 encoding", (json) => Buffer.from(`\ufeff${json}`, "utf16le")],
   ["Latin-1 encoding", (json) => Buffer.from(json, "latin1")],
 ])("restores a backup that was saved again with %s", async (_name, resave) => {

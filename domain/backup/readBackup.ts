@@ -81,6 +81,21 @@ function parseJson(text: string): unknown {
   }
 }
 
+/** JSON tools such as PowerShell's rewrite timestamps, and some editors decompose accents. */
+function restoreWrittenForm(key: string, value: unknown): unknown {
+  if (typeof value !== "string") return value;
+  const time = key.endsWith("At") ? Date.parse(value.replace(" ", "T")) : NaN;
+  return Number.isNaN(time) ? value.normalize("NFC") : new Date(time).toISOString();
+}
+
+/** Returns the keys that the checksum covers, or null if it does not match them. */
+async function verifyChecksum(
+  { sha256, ...content }: JsonObject,
+  computeSha256: ComputeSha256,
+): Promise<JsonObject | null> {
+  return sha256 === (await computeChecksum(content, computeSha256)) ? content : null;
+}
+
 export async function readBackup(
   file: { sizeBytes: number; readBytes: () => Promise<Uint8Array> },
   context: BackupContext,
@@ -92,8 +107,11 @@ export async function readBackup(
   if (json === undefined) return { status: text.includes(BACKUP_FORMAT) ? "malformedJson" : "notABackup" };
   const envelope = envelopeSchema.safeParse(json);
   if (!envelope.success) return { status: "notABackup" };
-  const { sha256, ...content } = envelope.data;
-  if (content.version > BACKUP_VERSION) return { status: "newerVersion", version: content.version };
-  if (sha256 !== (await computeChecksum(content, context.computeSha256))) return { status: "checksumMismatch" };
+  const { version } = envelope.data;
+  if (version > BACKUP_VERSION) return { status: "newerVersion", version };
+  const content =
+    (await verifyChecksum(envelope.data, context.computeSha256)) ??
+    (await verifyChecksum(JSON.parse(text, restoreWrittenForm) as JsonObject, context.computeSha256));
+  if (!content) return { status: "checksumMismatch" };
   return completeInTimeSlices(validateContent(content, context));
 }
