@@ -11,11 +11,11 @@ import { listCardShapes, StepCards } from "./StepCards";
 import { StepOverview } from "./StepOverview";
 
 /** Below this scale the text on cards and labels is too small to read, and the overview replaces them. */
-export const MIN_DETAIL_SCALE = 0.55;
+export const MIN_DETAIL_SCALE = 0.5;
 
 const BACKDROP_MAX_SIZE = 720;
 const GRID_PITCH = 24;
-const OVERVIEW_LINE_SCALE = 0.36;
+const OVERVIEW_LINE_SCALE = 0.28;
 
 interface SceneProps {
   scene: NetworkScene;

@@ -61,7 +61,7 @@ function NetworkViewer({
     ({ contentPoint, scale }: PanZoomTouch) => {
       const isDetailed = scale >= MIN_DETAIL_SCALE;
       // A label sits beside one end of its line, so a tap on it follows the line to the other end.
-      const flowId = isDetailed ? findFlowAt(layout, contentPoint, 0) : null;
+      const flowId = isDetailed ? findFlowAt(layout, contentPoint) : null;
       const flow = flows.find((sceneFlow) => sceneFlow.flow.id === flowId)?.flow;
       if (flow) {
         const farStepId = flow.edge?.isLoopBack ? flow.toStepId : flow.fromStepId;

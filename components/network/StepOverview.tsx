@@ -4,7 +4,7 @@ import { getStepGlyphItemId, getStepTitle } from "@/components/editor/stepWordin
 import { doRectanglesIntersect, type Rectangle } from "@/domain/map/mapBounds";
 import { radii, textRoles, useTheme } from "@/ui/theme";
 import { MergedShapes, traceRoundedRectangle } from "./MergedShapes";
-import { listTileShapes, TILE_GLYPH_RATIO, type StepLayerProps } from "./StepCards";
+import { listCardShapes, listTileShapes, TILE_GLYPH_RATIO, type StepLayerProps } from "./StepCards";
 import { FittedText, GlyphShape } from "./SvgParts";
 import { estimateTextWidth } from "./textFitting";
 
@@ -51,31 +51,34 @@ export function StepOverview({
   }));
 
   return (
-    <G transform={[1 / scale, 0, 0, 1 / scale, 0, 0]}>
-      <MergedShapes shapes={[...nameShapes, ...listTileShapes(theme, tiles, tileSize)]} />
-      {highlightedTile && (
-        <Path
-          d={traceRoundedRectangle(highlightedTile.bounds, tileSize / 3)}
-          fill="none"
-          stroke={theme.colors.accent}
-          strokeWidth={2}
-        />
-      )}
-      {tiles.map(({ step, itemId, x, y }) => (
-        <GlyphShape key={step.id} itemId={itemId} x={x} y={y} size={tileSize * TILE_GLYPH_RATIO} />
-      ))}
-      {names.map(({ id, text, x, bounds }) => (
-        <FittedText
-          key={id}
-          x={x}
-          y={bounds.y + NAME_HEIGHT - 4}
-          text={text}
-          variant="caption"
-          color={theme.colors.text}
-          maxWidth={MAX_NAME_WIDTH}
-          isCentred
-        />
-      ))}
-    </G>
+    <>
+      <MergedShapes shapes={listCardShapes(theme, steps, highlightedStepId)} />
+      <G transform={[1 / scale, 0, 0, 1 / scale, 0, 0]}>
+        <MergedShapes shapes={[...nameShapes, ...listTileShapes(theme, tiles, tileSize)]} />
+        {highlightedTile && (
+          <Path
+            d={traceRoundedRectangle(highlightedTile.bounds, tileSize / 3)}
+            fill="none"
+            stroke={theme.colors.accent}
+            strokeWidth={2}
+          />
+        )}
+        {tiles.map(({ step, itemId, x, y }) => (
+          <GlyphShape key={step.id} itemId={itemId} x={x} y={y} size={tileSize * TILE_GLYPH_RATIO} />
+        ))}
+        {names.map(({ id, text, x, bounds }) => (
+          <FittedText
+            key={id}
+            x={x}
+            y={bounds.y + NAME_HEIGHT - 4}
+            text={text}
+            variant="caption"
+            color={theme.colors.text}
+            maxWidth={MAX_NAME_WIDTH}
+            isCentred
+          />
+        ))}
+      </G>
+    </>
   );
 }

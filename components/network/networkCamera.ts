@@ -11,10 +11,10 @@ import type { NetworkScene } from "./networkScene";
 
 export const MAX_SCALE = 2;
 export const MAX_FIT_SCALE = 1.1;
-export const READING_SCALE = 0.8;
+export const READING_SCALE = 0.75;
 
 /** The centre of the last step, which makes the product. */
-export function getProductPoint({ steps }: NetworkScene): Point {
+function getProductPoint({ steps }: NetworkScene): Point {
   const lastStep = steps.at(-1);
   return lastStep ? getRectCentre(lastStep.card) : { x: 0, y: 0 };
 }

@@ -6,7 +6,7 @@ const MIN_FONT_SCALE = 0.75;
 function getAdvance(character: string): number {
   if (NARROW_CHARACTERS.has(character)) return 0.33;
   if (WIDE_CHARACTERS.has(character)) return 0.86;
-  return character >= "a" && character <= "z" ? 0.55 : 0.65;
+  return character >= "a" && character <= "z" ? 0.57 : 0.66;
 }
 
 export function estimateTextWidth(text: string, fontSize: number): number {

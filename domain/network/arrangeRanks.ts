@@ -5,7 +5,7 @@ import { separateSlots, type Slot } from "./separateSlots";
 export interface ArrangedNode extends Slot {
   node: GraphNode;
   rank: number;
-  /** The links whose labels sit in front of this node. */
+  /** The links whose labels sit above this node. */
   inputs: Connection[];
   outputs: Connection[];
 }
@@ -16,9 +16,9 @@ export interface Connection {
   downstream: ArrangedNode;
   /** One lane for each rank that the link passes through, shared with its bundle. */
   lanes: Slot[];
-  /** The cross-axis positions of the line's ends, set by `assignPorts`. */
-  upstreamPort: number;
-  downstreamPort: number;
+  /** The positions of the line's ends, set by `assignPorts`. */
+  upstreamX: number;
+  downstreamX: number;
 }
 
 export interface Arrangement {
@@ -26,27 +26,27 @@ export interface Arrangement {
   connections: Connection[];
 }
 
-/** Dagre's time grows with its edge count; this many take about 50 ms without a JIT. */
+/** Dagre's time grows with its edge count, and each edge beyond one per node only removes a few crossings. */
 const DAGRE_EDGE_BUDGET = 100;
 const LANE_SIZE = 14;
 const LANE_WEIGHT = 0.01;
-const SURPLUS_WEIGHT = 0.1;
+const OPEN_END_WEIGHT = 0.1;
 
 export function isSelfLoop({ upstream, downstream }: Connection): boolean {
   return upstream === downstream;
 }
 
-/** Places each node directly before its earliest consumer, and a surplus directly after its producer. */
+/** Places each node directly before its earliest consumer, and an open end directly after its producer. */
 function assignRanks(nodes: readonly ArrangedNode[]): ArrangedNode[][] {
   for (const entry of nodes.toReversed()) {
     for (const { downstream } of entry.outputs) {
-      if (downstream.node.kind !== "surplus") entry.rank = Math.min(entry.rank, downstream.rank - 1);
+      if (!downstream.node.isOpenEnd) entry.rank = Math.min(entry.rank, downstream.rank - 1);
     }
   }
   const firstRank = Math.min(...nodes.map(({ rank }) => rank));
   const ranks: ArrangedNode[][] = [];
   for (const entry of nodes) {
-    const producer = entry.node.kind === "surplus" ? entry.inputs[0]?.upstream : undefined;
+    const producer = entry.node.isOpenEnd ? entry.inputs[0]?.upstream : undefined;
     entry.rank = producer ? producer.rank + 1 : entry.rank - firstRank;
     (ranks[entry.rank] ??= []).push(entry);
   }
@@ -54,15 +54,15 @@ function assignRanks(nodes: readonly ArrangedNode[]): ArrangedNode[][] {
 }
 
 /**
- * Dagre adds two hidden nodes for every rank that an edge spans, which makes a full plan take five times as long.
+ * Dagre adds two hidden nodes for every rank that an edge spans, which is too slow for a large plan.
  * It therefore orders and positions the nodes from edges between adjacent ranks only, at least one per node.
  */
 function positionNodes(nodes: readonly ArrangedNode[]): void {
   const graph = new Graph<GraphLabel, NodeLabel, EdgeLabel>();
   graph.setGraph({ ranker: "longest-path", nodesep: 0, edgesep: 0 });
-  const placedNodes = nodes.filter(({ node }) => node.kind !== "surplus");
+  const placedNodes = nodes.filter(({ node }) => !node.isOpenEnd);
   const adjacentConnections = placedNodes.map(({ outputs, rank }) =>
-    outputs.filter(({ downstream }) => downstream.rank === rank + 1 && downstream.node.kind !== "surplus"),
+    outputs.filter(({ downstream }) => downstream.rank === rank + 1 && !downstream.node.isOpenEnd),
   );
   const required = adjacentConnections.flatMap((connections) => connections.slice(0, 1));
   const optional = adjacentConnections.flatMap((connections) => connections.slice(1));
@@ -85,7 +85,7 @@ function insertLanes({ ranks, connections }: Arrangement): void {
     const bundles = new Map<string, Connection[]>();
     for (const connection of connections) {
       const { upstream, downstream, link } = connection;
-      if (downstream.rank === rank && downstream.node.kind === "surplus") downstream.centre = upstream.centre + 1;
+      if (downstream.rank === rank && downstream.node.isOpenEnd) downstream.centre = upstream.centre;
       if (upstream.rank >= rank || downstream.rank <= rank) continue;
       bundles.set(link.bundleId, [...(bundles.get(link.bundleId) ?? []), connection]);
     }
@@ -99,10 +99,10 @@ function insertLanes({ ranks, connections }: Arrangement): void {
   });
 }
 
-/** Assigns every node a rank along the flow and a centre across it. `getCrossSize` includes the clearance. */
-export function arrangeRanks(graph: NetworkGraph, getCrossSize: (entry: ArrangedNode) => number): Arrangement {
+/** Assigns every node a rank and a horizontal centre. `getSlotSize` includes the clearance. */
+export function arrangeRanks(graph: NetworkGraph, getSlotSize: (entry: ArrangedNode) => number): Arrangement {
   const nodes = graph.nodes.map((node): ArrangedNode => {
-    const weight = node.kind === "surplus" ? SURPLUS_WEIGHT : 1;
+    const weight = node.isOpenEnd ? OPEN_END_WEIGHT : 1;
     return { node, rank: 0, centre: 0, size: 0, weight, inputs: [], outputs: [] };
   });
   const nodesById = new Map(nodes.map((entry) => [entry.node.id, entry]));
@@ -110,12 +110,12 @@ export function arrangeRanks(graph: NetworkGraph, getCrossSize: (entry: Arranged
     const upstream = nodesById.get(link.upstreamId);
     const downstream = nodesById.get(link.downstreamId);
     if (!upstream || !downstream) throw new Error(`Link "${link.id}" refers to a node that is not in the graph.`);
-    const connection = { link, upstream, downstream, lanes: [], upstreamPort: 0, downstreamPort: 0 };
+    const connection = { link, upstream, downstream, lanes: [], upstreamX: 0, downstreamX: 0 };
     downstream.inputs.push(connection);
     if (!isSelfLoop(connection)) upstream.outputs.push(connection);
     return connection;
   });
-  for (const entry of nodes) entry.size = getCrossSize(entry);
+  for (const entry of nodes) entry.size = getSlotSize(entry);
 
   const arrangement = { ranks: assignRanks(nodes), connections };
   positionNodes(nodes);

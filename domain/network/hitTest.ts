@@ -1,4 +1,4 @@
-import type { Point2D, Rectangle } from "@/domain/map/mapBounds";
+import { containsPoint, type Point2D, type Rectangle } from "@/domain/map/mapBounds";
 import type { NetworkLayout } from "./layoutNetwork";
 
 function getDistanceToRectangle(point: Point2D, { x, y, width, height }: Rectangle): number {
@@ -18,9 +18,9 @@ export function findStepAt(layout: NetworkLayout, point: Point2D, tolerance: num
   return nearestStepId;
 }
 
-export function findFlowAt(layout: NetworkLayout, point: Point2D, tolerance: number): string | null {
+export function findFlowAt(layout: NetworkLayout, point: Point2D): string | null {
   for (const [flowId, { label }] of layout.linksByFlowId) {
-    if (getDistanceToRectangle(point, label) <= tolerance) return flowId;
+    if (containsPoint(label, point)) return flowId;
   }
   return null;
 }

@@ -15,12 +15,12 @@ export interface NetworkFlow {
 
 export interface GraphNode {
   id: string;
-  /** "target" and "surplus" nodes are the open ends of flows and have no card. */
-  kind: "step" | "target" | "surplus";
+  /** The end of a target or surplus flow, which has no card. */
+  isOpenEnd: boolean;
   width: number;
 }
 
-/** A flow oriented from the earlier node to the later one; its label sits in front of the later node. */
+/** A flow oriented from the earlier node to the later one; its label sits above the later node. */
 export interface GraphLink {
   id: string;
   upstreamId: string;
@@ -73,10 +73,10 @@ export function buildNetworkGraph(
   flows: readonly NetworkFlow[],
   measurer: NetworkMeasurer,
 ): NetworkGraph {
-  const nodes = steps.map((step): GraphNode => ({ id: step.id, kind: "step", width: measurer.getCardWidth(step) }));
+  const nodes = steps.map((step): GraphNode => ({ id: step.id, isOpenEnd: false, width: measurer.getCardWidth(step) }));
   const links = flows.map((flow): GraphLink => {
-    const { id, kind, fromStepId, toStepId, itemId } = flow;
-    if (kind !== "internal") nodes.push({ id, kind, width: 0 });
+    const { id, fromStepId, toStepId, itemId } = flow;
+    if (toStepId === null) nodes.push({ id, isOpenEnd: true, width: 0 });
     const isReversed = (flow.edge?.isLoopBack ?? false) && fromStepId !== toStepId;
     const endId = toStepId ?? id;
     const [upstreamId, downstreamId] = isReversed ? [endId, fromStepId] : [fromStepId, endId];

@@ -1,14 +1,13 @@
 import type { Rectangle } from "@/domain/map/mapBounds";
 import { isSelfLoop, type Connection } from "./arrangeRanks";
-import { LABEL_HEIGHT, SELF_LOOP_MARGIN, type Orientation } from "./dimensions";
-import { getCardCrossSize, getNodeCrossSize } from "./ports";
+import { LABEL_HEIGHT, SELF_LOOP_MARGIN } from "./dimensions";
+import { getCardWidth, getNodeWidth } from "./ports";
 
-/** The main-axis positions of one rank: its labels, then its cards. */
+/** The vertical extent of one rank: its labels, then its cards. */
 export interface Band {
-  start: number;
-  labelEnd: number;
-  cardStart: number;
-  end: number;
+  top: number;
+  cardTop: number;
+  bottom: number;
 }
 
 export interface LinkLayout {
@@ -28,64 +27,67 @@ export function getBand(bands: readonly Band[], rank: number): Band {
   return band;
 }
 
-/** Runs straight through each band and curves only between bands, where there are no cards or labels. */
-function traceLine(connection: Connection, bands: readonly Band[], { formatPoint }: Orientation): string {
-  const { upstream, downstream, lanes, link, upstreamPort, downstreamPort } = connection;
-  let main = getBand(bands, upstream.rank).end + (link.isReversed ? ARROW_LENGTH : 0);
-  let cross = upstreamPort;
-  let path = `M${formatPoint(main, cross)}`;
-  const curveTo = (nextMain: number, nextCross: number): void => {
-    const middle = (main + nextMain) / 2;
-    path += `C${formatPoint(middle, cross)} ${formatPoint(middle, nextCross)} ${formatPoint(nextMain, nextCross)}`;
-    cross = nextCross;
-  };
-  lanes.forEach((lane, index) => {
-    const band = getBand(bands, upstream.rank + index + 1);
-    curveTo(band.start, lane.centre);
-    path += `L${formatPoint(band.end, cross)}`;
-    main = band.end;
-  });
-  const arrowRoom = downstream.node.kind === "step" ? 0 : ARROW_LENGTH;
-  curveTo(getBand(bands, downstream.rank).start - arrowRoom, downstreamPort);
-  return path;
+function formatPoint(x: number, y: number): string {
+  return `${Math.round(x)} ${Math.round(y)}`;
 }
 
-/** Leaves the side of the card and returns around its last label. */
-function traceSelfLoop({ upstream, downstreamPort }: Connection, band: Band, orientation: Orientation): string {
-  const { formatPoint } = orientation;
-  const main = (band.cardStart + band.end) / 2;
-  const side = upstream.centre + getNodeCrossSize(upstream, orientation) / 2 + SELF_LOOP_MARGIN;
-  const turn = band.start - 2 * SELF_LOOP_MARGIN;
+function traceCurve(fromX: number, fromY: number, toX: number, toY: number): string {
+  const middleY = (fromY + toY) / 2;
+  return `C${formatPoint(fromX, middleY)} ${formatPoint(toX, middleY)} ${formatPoint(toX, toY)}`;
+}
+
+/** Runs straight through each band and curves only between bands, where there are no cards or labels. */
+function traceLine(
+  { upstream, downstream, lanes, link, upstreamX, downstreamX }: Connection,
+  bands: readonly Band[],
+): string {
+  let x = upstreamX;
+  let y = getBand(bands, upstream.rank).bottom + (link.isReversed ? ARROW_LENGTH : 0);
+  let path = `M${formatPoint(x, y)}`;
+  lanes.forEach(({ centre }, index) => {
+    const { top, bottom } = getBand(bands, upstream.rank + index + 1);
+    path += `${traceCurve(x, y, centre, top)}L${formatPoint(centre, bottom)}`;
+    x = centre;
+    y = bottom;
+  });
+  const arrowRoom = downstream.node.isOpenEnd ? ARROW_LENGTH : 0;
+  return path + traceCurve(x, y, downstreamX, getBand(bands, downstream.rank).top - arrowRoom);
+}
+
+/** Leaves the right side of the card and returns around its last label. */
+function traceSelfLoop({ upstream, downstreamX }: Connection, { top, cardTop, bottom }: Band): string {
+  const y = (cardTop + bottom) / 2;
+  const sideX = upstream.centre + getNodeWidth(upstream) / 2 + SELF_LOOP_MARGIN;
+  const turnY = top - 2 * SELF_LOOP_MARGIN;
   return (
-    `M${formatPoint(main, upstream.centre + getCardCrossSize(upstream, orientation) / 2)}` +
-    `Q${formatPoint(main, side)} ${formatPoint(main - SELF_LOOP_MARGIN, side)}L${formatPoint(band.start, side)}` +
-    `C${formatPoint(turn, side)} ${formatPoint(turn, downstreamPort)} ${formatPoint(band.start, downstreamPort)}`
+    `M${formatPoint(upstream.centre + getCardWidth(upstream) / 2, y)}` +
+    `Q${formatPoint(sideX, y)} ${formatPoint(sideX, y - SELF_LOOP_MARGIN)}L${formatPoint(sideX, top)}` +
+    `C${formatPoint(sideX, turnY)} ${formatPoint(downstreamX, turnY)} ${formatPoint(downstreamX, top)}`
   );
 }
 
-function traceArrow(tip: number, base: number, cross: number, { formatPoint }: Orientation): string {
-  return `M${formatPoint(tip, cross)}L${formatPoint(base, cross - ARROW_HALF_WIDTH)}L${formatPoint(base, cross + ARROW_HALF_WIDTH)}Z`;
+function traceArrow(x: number, tipY: number, baseY: number): string {
+  return `M${formatPoint(x, tipY)}L${formatPoint(x - ARROW_HALF_WIDTH, baseY)}L${formatPoint(x + ARROW_HALF_WIDTH, baseY)}Z`;
 }
 
-export function routeLink(connection: Connection, bands: readonly Band[], orientation: Orientation): LinkLayout {
-  const { link, upstream, downstream, upstreamPort, downstreamPort } = connection;
+export function routeLink(connection: Connection, bands: readonly Band[]): LinkLayout {
+  const { link, upstream, downstream, upstreamX, downstreamX } = connection;
   const band = getBand(bands, downstream.rank);
-  const departure = getBand(bands, upstream.rank).end;
-  const arrival = downstream.node.kind === "step" ? band.cardStart : band.start;
-  const lineEnd = link.isReversed ? arrival : arrival - ARROW_LENGTH + 1;
-  const approach = isSelfLoop(connection)
-    ? traceSelfLoop(connection, band, orientation)
-    : traceLine(connection, bands, orientation);
+  const startY = getBand(bands, upstream.rank).bottom;
+  const endY = downstream.node.isOpenEnd ? band.top : band.cardTop;
+  const approach = isSelfLoop(connection) ? traceSelfLoop(connection, band) : traceLine(connection, bands);
+  // The arrowhead overlaps the line by one unit, so that no seam shows.
+  const arrowSize = ARROW_LENGTH + 1;
   return {
-    linePath: `${approach}L${orientation.formatPoint(lineEnd, downstreamPort)}`,
+    linePath: `${approach}L${formatPoint(downstreamX, link.isReversed ? endY : endY - ARROW_LENGTH)}`,
     arrowPath: link.isReversed
-      ? traceArrow(departure, departure + ARROW_LENGTH + 1, upstreamPort, orientation)
-      : traceArrow(arrival, arrival - ARROW_LENGTH, downstreamPort, orientation),
-    label: orientation.createRectangle(
-      band.start,
-      orientation.getMain(band.labelEnd - band.start, LABEL_HEIGHT),
-      downstreamPort,
-      orientation.getCross(link.labelWidth, LABEL_HEIGHT),
-    ),
+      ? traceArrow(upstreamX, startY, startY + arrowSize)
+      : traceArrow(downstreamX, endY, endY - arrowSize),
+    label: {
+      x: Math.round(downstreamX - link.labelWidth / 2),
+      y: band.top,
+      width: link.labelWidth,
+      height: LABEL_HEIGHT,
+    },
   };
 }

@@ -1,4 +1,4 @@
-/** An interval on the cross axis of one rank. */
+/** A horizontal interval in one rank. */
 export interface Slot {
   centre: number;
   /** Includes the clearance to its neighbours. */

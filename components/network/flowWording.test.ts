@@ -1,0 +1,31 @@
+import { listFlows } from "@/domain/network/networkGraph";
+import type { SolvedPlan } from "@/domain/planner/planResult";
+import { game, solveRate } from "@/test/solvedPlans";
+import { getFlowWording } from "./flowWording";
+
+function getWording(plan: SolvedPlan, itemId: string) {
+  return getFlowWording(
+    game,
+    listFlows(plan).find((flow) => flow.itemId === itemId)!,
+    false,
+  );
+}
+
+test("a belt shows its rate and minimum tier", () => {
+  expect(getWording(solveRate("standard", "Desc_IronPlate_C", 60), "Desc_OreIron_C")).toEqual({
+    rate: "90/min",
+    detail: "Mk.2",
+    substitute: null,
+  });
+});
+
+test("a belt above the best unlocked tier also shows what can be built now", () => {
+  expect(getWording(solveRate("tier1", "Desc_IronPlate_C", 60), "Desc_OreIron_C").substitute).toBe("For now 2 × Mk.1");
+});
+
+test("a flow beyond the highest tier shows its line count", () => {
+  expect(getWording(solveRate("standard", "Desc_Plastic_C", 1000), "Desc_LiquidOil_C")).toMatchObject({
+    rate: "1,500 m³/min",
+    detail: "3 × Mk.2",
+  });
+});

@@ -1,0 +1,62 @@
+import { getMachine } from "@/domain/game/lookups";
+import type { StepOverride } from "@/domain/planner/planDefinition";
+import { game, solveDefinition, solveRate } from "@/test/solvedPlans";
+import { getBuildCost, listBuildEntries } from "./buildSheet";
+
+function listPlateEntries(ratePerMin: number, override: Partial<StepOverride> = {}) {
+  const itemId = "Desc_IronPlate_C";
+  const defaults = {
+    recipeId: "Recipe_IronPlate_C",
+    itemId,
+    isPinned: false,
+    clockPct: 100,
+    somersloops: 0,
+    batchMachineCount: 1,
+  };
+  return listBuildEntries(
+    solveDefinition("tier1", { targets: [{ itemId, ratePerMin }], overrides: [{ ...defaults, ...override }] }),
+  );
+}
+
+test("entries run from ore to product", () => {
+  expect(listPlateEntries(60).map(({ step }) => step.itemId)).toEqual([
+    "Desc_OreIron_C",
+    "Desc_IronIngot_C",
+    "Desc_IronPlate_C",
+  ]);
+});
+
+test("whole machines get the clock that gives the exact rate", () => {
+  const { machines, clockPct } = listPlateEntries(50).at(-1)!.setup!;
+  expect(machines.wholeMachineCount * 20 * (clockPct / 100)).toBeCloseTo(50, 9);
+});
+
+test("shards are counted at the evened-out clock", () => {
+  // 1.2 constructors at 250% become 2 at 150%, which need one shard each.
+  expect(getBuildCost(game, listPlateEntries(60, { clockPct: 250 })).shardCount).toBe(2);
+});
+
+test("Somersloops are counted over whole machines", () => {
+  expect(getBuildCost(game, listPlateEntries(60, { somersloops: 1 })).somersloopCount).toBe(2);
+});
+
+test("the cost sums the parts of every whole machine", () => {
+  const { parts } = getBuildCost(game, listPlateEntries(60));
+  // 2 Miner Mk.1, 3 Smelters and 3 Constructors.
+  expect(Object.fromEntries(parts.map(({ itemId, amount }) => [game.items.get(itemId)!.name, amount]))).toEqual({
+    "Portable Miner": 2,
+    "Iron Plate": 20,
+    Concrete: 20,
+    "Iron Rod": 15,
+    Wire: 24,
+    "Reinforced Iron Plate": 6,
+    Cable: 24,
+  });
+});
+
+test("the cost of a resource well includes its pressurizer", () => {
+  const entries = listBuildEntries(solveRate("standard", "Desc_NitrogenGas_C", 60));
+  const pressurizerParts = getMachine(game, entries[0]!.setup!.pressurizers!.machineId).buildCost;
+  const partIds = getBuildCost(game, entries).parts.map(({ itemId }) => itemId);
+  expect(partIds).toEqual(expect.arrayContaining(pressurizerParts.map(({ itemId }) => itemId)));
+});

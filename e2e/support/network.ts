@@ -1,0 +1,26 @@
+import type { Page } from "@playwright/test";
+import { tapControl } from "./preview";
+
+export function getNetworkText(page: Page, text: string | RegExp) {
+  return page.getByTestId("network").getByText(text, { exact: true }).first();
+}
+
+export async function openNetwork(page: Page, planName: string) {
+  await tapControl(page, new RegExp(`^${planName}`));
+  await page.getByRole("button", { name: "More actions" }).waitFor();
+  // A wide screen shows the network beside the list, without tabs.
+  const tab = page.getByRole("tab", { name: "Network" });
+  if (await tab.isVisible()) await tab.tap();
+  await getNetworkText(page, /./).waitFor();
+}
+
+export async function getNetworkTextCentre(page: Page, text: string | RegExp) {
+  const { x, y, width, height } = (await getNetworkText(page, text).boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** The drawing receives no touches itself, so this taps the position of the text. */
+export async function tapNetworkText(page: Page, text: string | RegExp) {
+  const { x, y } = await getNetworkTextCentre(page, text);
+  await page.touchscreen.tap(x, y);
+}
