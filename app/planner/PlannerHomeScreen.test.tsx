@@ -185,7 +185,7 @@ describe("Network", () => {
     await performAction("increment");
 
     expect(screen.getByRole("adjustable", { name: "Network" })).toHaveAccessibilityValue({
-      text: "Iron Ore, 2× Miner Mk.1. Sends 90/min Iron Ore, Mk.2, For now 2 × Mk.1",
+      text: "Iron Ore, 2× Miner Mk.1. Sends Iron Ore, 90/min, Mk.2, For now 2 × Mk.1",
     });
   });
 

@@ -9,10 +9,11 @@ import { useReducedMotion } from "react-native-reanimated";
 import { getBlockerWording } from "@/components/editor/failureWording";
 import { getStepTitle } from "@/components/editor/stepWording";
 import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
-import { useCommit, useGame, useWorldData } from "@/context/world";
+import { useAvailability, useCommit, useGame, useWorldData } from "@/context/world";
 import { listBuildEntries, type BuildEntry } from "@/domain/build/buildSheet";
 import { getSetBuiltWrites, isStepBuilt } from "@/domain/build/builtSteps";
-import type { SolvedPlan } from "@/domain/planner/planResult";
+import { DEFAULT_CLOCK_PCT } from "@/domain/game/constants";
+import { isMachineStep, type SolvedPlan } from "@/domain/planner/planResult";
 import { Button } from "@/ui/Button";
 import { playHaptic } from "@/ui/haptics";
 import { Notice } from "@/ui/Notice";
@@ -26,8 +27,13 @@ function PlanNotices({ planId, plan }: { planId: string; plan: SolvedPlan }): Re
   const { t } = useTranslation("build");
   const game = useGame();
   const hasDraft = useWorldData(({ drafts }) => drafts.has(planId));
+  const canSetClocks = useAvailability().isUnlocked(game.features.overclocking);
+  const needsClocks = plan.steps
+    .filter(isMachineStep)
+    .some((step) => (step.evenClockPct ?? step.clockPct) !== DEFAULT_CLOCK_PCT);
   return (
     <>
+      {needsClocks && !canSetClocks && <Notice message={t("clockNotice")} style={styles.item} />}
       {hasDraft && <Notice message={t("draftNotice")} style={styles.item} />}
       {plan.notices.length > 0 && <Notice tone="warning" message={t("substituteNotice")} style={styles.item} />}
       {plan.batch?.blockers.map((blocker) => (
@@ -100,6 +106,7 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
             <BuildStepCard
               entry={item}
               titlesByStepId={titlesByStepId}
+              perMinute={plan.mode !== "batch"}
               isBuilt={isStepBuilt(builtSteps, planId, item.step.id)}
               isNext={item === nextEntry}
               onChange={setBuilt}

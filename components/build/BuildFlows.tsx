@@ -10,13 +10,19 @@ import { describeTransport } from "./buildWording";
 
 export interface BuildFlow {
   edge: PlanEdge;
-  /** "from Iron Ingot" or "to Screws". */
-  route: string;
+  /** "from Residual Rubber" or "to Screws"; null when the item's name already says it. */
+  route: string | null;
+}
+
+interface BuildFlowsProps {
+  side: "inputs" | "outputs";
+  flows: readonly BuildFlow[];
+  perMinute: boolean;
 }
 
 const GLYPH_INDENT = 27;
 
-export function BuildFlows({ side, flows }: { side: "inputs" | "outputs"; flows: readonly BuildFlow[] }): ReactNode {
+export function BuildFlows({ side, flows, perMinute }: BuildFlowsProps): ReactNode {
   const { t } = useTranslation("build");
   if (flows.length === 0) return null;
   return (
@@ -25,10 +31,12 @@ export function BuildFlows({ side, flows }: { side: "inputs" | "outputs"; flows:
       {flows.map(({ edge, route }) => (
         <View key={edge.id} style={styles.flow}>
           <View style={styles.item}>
-            <ItemAmount itemId={edge.itemId} amount={edge.ratePerMin} perMinute size="large" />
-            <Text variant="detail" color="muted" style={styles.route}>
-              {route}
-            </Text>
+            <ItemAmount itemId={edge.itemId} amount={edge.amount} perMinute={perMinute} size="large" />
+            {route !== null && (
+              <Text variant="detail" color="muted" style={styles.route}>
+                {route}
+              </Text>
+            )}
           </View>
           <Badge label={describeTransport(edge.transport)} tone={edge.transport.buildable ? undefined : "warning"} />
         </View>

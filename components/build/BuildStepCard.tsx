@@ -7,6 +7,7 @@ import { formatItemAmount } from "@/components/game/gameWording";
 import { ItemGlyph } from "@/components/game/Glyph";
 import { useGame } from "@/context/world";
 import type { BuildEntry } from "@/domain/build/buildSheet";
+import { getItem } from "@/domain/game/lookups";
 import type { PlanEdge } from "@/domain/planner/planResult";
 import { Badge } from "@/ui/Badge";
 import { PressableCard } from "@/ui/Card";
@@ -26,6 +27,8 @@ import {
 interface BuildStepCardProps {
   entry: BuildEntry;
   titlesByStepId: ReadonlyMap<string, string>;
+  /** False in Batch mode, where amounts are totals. */
+  perMinute: boolean;
   isBuilt: boolean;
   isNext: boolean;
   onChange: (stepId: string, isBuilt: boolean) => void;
@@ -35,6 +38,7 @@ interface BuildStepCardProps {
 export const BuildStepCard = memo(function BuildStepCard({
   entry,
   titlesByStepId,
+  perMinute,
   isBuilt,
   isNext,
   onChange,
@@ -47,18 +51,23 @@ export const BuildStepCard = memo(function BuildStepCard({
   const details = listSetupDetails(game, entry);
   const warnings = listBuildWarnings(game, step);
 
+  function describeOrigin({ fromStepId, itemId }: PlanEdge): string | null {
+    const originTitle = titlesByStepId.get(fromStepId);
+    return originTitle === getItem(game, itemId).name ? null : t("from", { step: originTitle });
+  }
   function describeDestination({ toStepId }: PlanEdge): string {
     if (toStepId === null) return t("toStorage");
     return toStepId === step.id ? t("toItself") : t("to", { step: titlesByStepId.get(toStepId) });
   }
   const inputs = entry.incomingEdges.map((edge): BuildFlow => ({
     edge,
-    route: t("from", { step: titlesByStepId.get(edge.fromStepId) }),
+    route: describeOrigin(edge),
   }));
   const outputs = entry.outgoingEdges.map((edge): BuildFlow => ({ edge, route: describeDestination(edge) }));
   const flowTexts = [...inputs, ...outputs].map(({ edge, route }) => {
-    const amount = formatItemAmount(game, { itemId: edge.itemId, amount: edge.ratePerMin }, true);
-    return `${amount} ${route}, ${describeTransport(edge.transport)}`;
+    return [formatItemAmount(game, edge, perMinute), route, describeTransport(edge.transport)]
+      .filter(Boolean)
+      .join(", ");
   });
 
   return (
@@ -107,8 +116,8 @@ export const BuildStepCard = memo(function BuildStepCard({
               ))}
             </View>
           )}
-          <BuildFlows side="inputs" flows={inputs} />
-          <BuildFlows side="outputs" flows={outputs} />
+          <BuildFlows side="inputs" flows={inputs} perMinute={perMinute} />
+          <BuildFlows side="outputs" flows={outputs} perMinute={perMinute} />
           <StepNotes notes={warnings} />
         </>
       )}

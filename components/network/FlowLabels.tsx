@@ -1,5 +1,4 @@
 import { Fragment, type ReactElement } from "react";
-import { getItem } from "@/domain/game/lookups";
 import type { GameData } from "@/domain/game/types";
 import { LABEL_HEIGHT, TALL_LABEL_HEIGHT } from "@/domain/network/dimensions";
 import { radii, textRoles, useTheme } from "@/ui/theme";
@@ -23,6 +22,7 @@ interface FlowLabelsProps {
 }
 
 interface LabelLines {
+  name: string;
   rateLine: string;
   extraLine: string | null;
 }
@@ -33,12 +33,14 @@ const linesByFlow = new WeakMap<SceneFlow, LabelLines>();
 function getLabelLines(game: GameData, sceneFlow: SceneFlow, isBatch: boolean): LabelLines {
   let lines = linesByFlow.get(sceneFlow);
   if (lines) return lines;
-  const { rate, detail, substitute } = getFlowWording(game, sceneFlow.flow, isBatch);
+  const { name, rate, detail, substitute } = getFlowWording(game, sceneFlow.flow, isBatch);
   const rateLine = `${rate} · ${detail}`;
   const isTooWide =
     estimateTextWidth(rateLine, textRoles.captionStrong.fontSize) >
     (sceneFlow.label.width - LABEL_PADDING) * MAX_OVERFLOW_RATIO;
-  lines = isTooWide ? { rateLine: rate, extraLine: substitute ?? detail } : { rateLine, extraLine: substitute };
+  lines = isTooWide
+    ? { name, rateLine: rate, extraLine: substitute ?? detail }
+    : { name, rateLine, extraLine: substitute };
   linesByFlow.set(sceneFlow, lines);
   return lines;
 }
@@ -62,20 +64,14 @@ export function FlowLabels({ game, isBatch, flows, highlightedStepId }: FlowLabe
   return (
     <>
       <MergedShapes shapes={shapes} />
-      {labels.map(({ flow, label, rateLine, extraLine }) => {
+      {labels.map(({ flow, label, name, rateLine, extraLine }) => {
         const lineProps = { x: label.x + label.width / 2, maxWidth: label.width - LABEL_PADDING, isCentred: true };
         const y = label.y + FIRST_BASELINE;
         const nameColor = getTone(TONE_BY_FLOW_KIND[flow.kind]).text;
         const extraColor = flow.edge?.transport.isUnlocked === false ? getTone("warning").text : colors.text;
         return (
           <Fragment key={flow.id}>
-            <FittedText
-              {...lineProps}
-              y={y}
-              text={getItem(game, flow.itemId).name}
-              variant="caption"
-              color={nameColor}
-            />
+            <FittedText {...lineProps} y={y} text={name} variant="caption" color={nameColor} />
             <FittedText
               {...lineProps}
               y={y + LINE_HEIGHT}

@@ -15,7 +15,8 @@ export const MIN_DETAIL_SCALE = 0.5;
 
 const BACKDROP_MAX_SIZE = 720;
 const GRID_PITCH = 24;
-const OVERVIEW_LINE_SCALE = 0.28;
+const MIN_FINE_GRID_SCALE = 0.7;
+const OVERVIEW_LINE_SCALE = 0.24;
 
 interface SceneProps {
   scene: NetworkScene;
@@ -27,16 +28,15 @@ function formatViewBox({ x, y, width, height }: Rectangle): string {
 }
 
 /** Draws each row of dots as one line with zero-length dashes. */
-function DotGrid({ area }: { area: Rectangle }): ReactElement {
-  const left = Math.floor(area.x / GRID_PITCH) * GRID_PITCH;
+function DotGrid({ area, scale }: { area: Rectangle; scale: number }): ReactElement {
+  const pitch = scale < MIN_FINE_GRID_SCALE ? 2 * GRID_PITCH : GRID_PITCH;
+  const left = Math.floor(area.x / pitch) * pitch;
   let path = "";
-  for (let y = Math.floor(area.y / GRID_PITCH) * GRID_PITCH; y < area.y + area.height; y += GRID_PITCH) {
-    path += `M${left} ${y}h${area.width + GRID_PITCH}`;
+  for (let y = Math.floor(area.y / pitch) * pitch; y < area.y + area.height; y += pitch) {
+    path += `M${left} ${y}h${area.width + pitch}`;
   }
   const { border } = useTheme().colors;
-  return (
-    <Path d={path} stroke={border} strokeWidth={2} strokeLinecap="round" strokeDasharray={[0.1, GRID_PITCH - 0.1]} />
-  );
+  return <Path d={path} stroke={border} strokeWidth={2} strokeLinecap="round" strokeDasharray={[0.1, pitch - 0.1]} />;
 }
 
 /** The whole network at low resolution, which shows wherever a gesture outruns the sharp layer. */
@@ -75,7 +75,7 @@ export const NetworkCanvas = memo(function NetworkCanvas({
       <ViewportLayer frame={frame}>
         <Svg {...frame.size} viewBox={formatViewBox(contentRect)}>
           <Rect {...contentRect} fill={colors.background} />
-          {isDetailed && <DotGrid area={contentRect} />}
+          {isDetailed && <DotGrid area={contentRect} scale={scale} />}
           <FlowLines
             flows={flows}
             highlightedStepId={highlightedStepId}

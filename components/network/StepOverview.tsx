@@ -8,9 +8,9 @@ import { listCardShapes, listTileShapes, TILE_GLYPH_RATIO, type StepLayerProps }
 import { FittedText, GlyphShape } from "./SvgParts";
 import { estimateTextWidth } from "./textFitting";
 
-const MIN_TILE_SIZE = 13;
+const MIN_TILE_SIZE = 15;
 const MAX_TILE_SIZE = 30;
-const TILE_SIZE_PER_SCALE = 72;
+const TILE_SIZE_PER_SCALE = 130;
 const NAME_HEIGHT = 15;
 const MAX_NAME_WIDTH = 110;
 

@@ -1,18 +1,19 @@
 import { listFlows } from "@/domain/network/networkGraph";
 import type { SolvedPlan } from "@/domain/planner/planResult";
-import { game, solveRate } from "@/test/solvedPlans";
+import { game, solveDefinition, solveRate } from "@/test/solvedPlans";
 import { getFlowWording } from "./flowWording";
 
 function getWording(plan: SolvedPlan, itemId: string) {
   return getFlowWording(
     game,
     listFlows(plan).find((flow) => flow.itemId === itemId)!,
-    false,
+    plan.mode === "batch",
   );
 }
 
 test("a belt shows its rate and minimum tier", () => {
   expect(getWording(solveRate("standard", "Desc_IronPlate_C", 60), "Desc_OreIron_C")).toEqual({
+    name: "Iron Ore",
     rate: "90/min",
     detail: "Mk.2",
     substitute: null,
@@ -21,6 +22,11 @@ test("a belt shows its rate and minimum tier", () => {
 
 test("a belt above the best unlocked tier also shows what can be built now", () => {
   expect(getWording(solveRate("tier1", "Desc_IronPlate_C", 60), "Desc_OreIron_C").substitute).toBe("For now 2 × Mk.1");
+});
+
+test("a batch flow shows its total quantity", () => {
+  const plan = solveDefinition("tier1", { mode: "batch", targets: [{ itemId: "Desc_IronPlate_C", quantity: 100 }] });
+  expect(getWording(plan, "Desc_IronIngot_C").name).toBe("150 Iron Ingot");
 });
 
 test("a flow beyond the highest tier shows its line count", () => {

@@ -1,4 +1,5 @@
-import { formatQuantity } from "@/components/game/gameWording";
+import { formatItemAmount, formatQuantity } from "@/components/game/gameWording";
+import { getItem } from "@/domain/game/lookups";
 import type { GameData } from "@/domain/game/types";
 import type { NetworkFlow } from "@/domain/network/networkGraph";
 import { formatNumber } from "@/domain/numbers/formatNumber";
@@ -13,6 +14,8 @@ export function formatLines({ tier, lineCount }: Pick<EdgeTransport, "tier" | "l
 }
 
 export interface FlowWording {
+  /** The item, with its total quantity in Batch mode. */
+  name: string;
   rate: string;
   /** The minimum tier, or what becomes of a surplus. */
   detail: string;
@@ -21,12 +24,14 @@ export interface FlowWording {
 }
 
 export function getFlowWording(game: GameData, { itemId, amount, edge }: NetworkFlow, isBatch: boolean): FlowWording {
+  const { name: itemName } = getItem(game, itemId);
   if (!edge) {
     const detail = i18n.t(isBatch ? "network:leftover" : "network:surplus");
-    return { rate: formatQuantity(game, { itemId, amount }, !isBatch), detail, substitute: null };
+    return { name: itemName, rate: formatQuantity(game, { itemId, amount }, !isBatch), detail, substitute: null };
   }
   const { isUnlocked, buildable } = edge.transport;
   const wording = {
+    name: isBatch ? formatItemAmount(game, { itemId, amount }) : itemName,
     rate: formatQuantity(game, { itemId, amount: edge.ratePerMin }, true),
     detail: formatLines(edge.transport),
   };

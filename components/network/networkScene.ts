@@ -37,7 +37,7 @@ export interface NetworkScene {
   flows: readonly SceneFlow[];
 }
 
-function createMeasurer(game: GameData): NetworkMeasurer {
+function createMeasurer(game: GameData, isBatch: boolean): NetworkMeasurer {
   return {
     getCardWidth: (step) => {
       const titleWidth = estimateTextWidth(getStepTitle(game, step), textRoles.bodyStrong.fontSize);
@@ -46,18 +46,20 @@ function createMeasurer(game: GameData): NetworkMeasurer {
     },
     getLabelWidth: ({ itemId }) => {
       const item = getItem(game, itemId);
-      const nameWidth = estimateTextWidth(item.name, textRoles.caption.fontSize) + 2 * LABEL_PADDING;
+      const nameWidth =
+        estimateTextWidth(isBatch ? `000 ${item.name}` : item.name, textRoles.caption.fontSize) + 2 * LABEL_PADDING;
       return Math.min(MAX_LABEL_WIDTH, Math.max(MIN_LABEL_WIDTH[isFluid(item) ? "fluid" : "solid"], nameWidth));
     },
   };
 }
 
 export function createNetworkScene(game: GameData, plan: SolvedPlan): NetworkScene {
+  const isBatch = plan.mode === "batch";
   const flows = listFlows(plan);
-  const layout = layoutNetwork(buildNetworkGraph(plan.steps, flows, createMeasurer(game)));
+  const layout = layoutNetwork(buildNetworkGraph(plan.steps, flows, createMeasurer(game, isBatch)));
   return {
     game,
-    isBatch: plan.mode === "batch",
+    isBatch,
     layout,
     steps: plan.steps.flatMap((step) => {
       const card = layout.cardsByStepId.get(step.id);

@@ -1,5 +1,4 @@
 import { getStepTitle } from "@/components/editor/stepWording";
-import { getItem } from "@/domain/game/lookups";
 import type { PlanStep } from "@/domain/planner/planResult";
 import { i18n } from "@/locales/i18n";
 import { getFlowWording } from "./flowWording";
@@ -11,8 +10,8 @@ export function describeStep({ game, flows, isBatch }: NetworkScene, step: PlanS
   const flowSentences = flows
     .filter(({ flow }) => isFlowOfStep(flow, step.id))
     .map(({ flow }) => {
-      const { rate, detail, substitute } = getFlowWording(game, flow, isBatch);
-      const text = [`${rate} ${getItem(game, flow.itemId).name}`, detail, substitute].filter(Boolean).join(", ");
+      const { name, rate, detail, substitute } = getFlowWording(game, flow, isBatch);
+      const text = [name, rate, detail, substitute].filter(Boolean).join(", ");
       return i18n.t(flow.toStepId === step.id ? "network:flowIn" : "network:flowOut", { flow: text });
     });
   return [`${getStepTitle(game, step)}, ${getMachineLine(game, step)}`, ...flowSentences].join(". ");

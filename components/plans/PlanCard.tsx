@@ -22,18 +22,18 @@ import { SwipeRow, type SwipeAction } from "@/ui/SwipeRow";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
 import { describeGoal, getGoalItemId, getPlanGoal, getPlanName } from "./planWording";
+import { QueuedTask } from "./QueuedTask";
 import type { PlanActions } from "./usePlanActions";
-import { usePlanSummary } from "./usePlanSummary";
+import { usePlanSummary, type PlanSummary } from "./usePlanSummary";
 
 type BadgeProps = ComponentProps<typeof Badge>;
 
 const GLYPH_SIZE = 48;
 const NO_STEP_IDS: readonly string[] = [];
 
-function usePlanBadges(plan: ListedPlan): BadgeProps[] {
+function usePlanBadges(plan: ListedPlan, summary: PlanSummary | null): BadgeProps[] {
   const { t } = useTranslation(["plans", "build"]);
   const planId = getPlanId(plan);
-  const summary = usePlanSummary(plan);
   const stepIds = summary?.status === "solved" ? summary.stepIds : NO_STEP_IDS;
   const builtCount = useWorldData(({ builtSteps }) => countBuiltSteps(builtSteps, planId, stepIds));
   const hasUnsavedChanges = useWorldData(({ drafts }) => isSavedPlan(plan) && drafts.has(planId));
@@ -61,7 +61,8 @@ interface PlanCardProps {
 export const PlanCard = memo(function PlanCard({ plan, actions, onOpenMenu }: PlanCardProps) {
   const { t } = useTranslation("plans");
   const styles = useStyles();
-  const badges = usePlanBadges(plan);
+  const { summary, refreshSummary } = usePlanSummary(plan);
+  const badges = usePlanBadges(plan, summary);
   const name = getPlanName(plan);
   const goal = getPlanGoal(plan);
   const goalText = describeGoal(useGame(), goal);
@@ -118,6 +119,7 @@ export const PlanCard = memo(function PlanCard({ plan, actions, onOpenMenu }: Pl
         onPress={() => onOpenMenu(plan)}
         style={styles.menuButton}
       />
+      {refreshSummary && <QueuedTask task={refreshSummary} />}
     </SwipeRow>
   );
 });

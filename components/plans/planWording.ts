@@ -10,6 +10,9 @@ import { i18n } from "@/locales/i18n";
 
 export type PlanGoal = Pick<PlanDefinition, "mode" | "targets" | "power" | "maximization">;
 
+/** A card has room for the names of more targets, but not for their amounts. */
+const MAX_QUANTIFIED_TARGET_COUNT = 2;
+
 export function getPlanName(plan: ListedPlan): string {
   return isSavedPlan(plan) ? plan.name : (plan.suggestedName ?? i18n.t("plans:untitled"));
 }
@@ -33,14 +36,9 @@ export function describeGoal(game: GameData, { mode, power, targets, maximizatio
   }
   if (targets.length === 0) return i18n.t("plans:goal.none");
   const isRate = mode === "rate";
-  if (isRate && maximization) {
-    return i18n.t("plans:goal.maximum", {
-      items: joinItemNames(
-        game,
-        targets.map(({ itemId }) => itemId),
-      ),
-    });
-  }
+  const itemIds = targets.map(({ itemId }) => itemId);
+  if (isRate && maximization) return i18n.t("plans:goal.maximum", { items: joinItemNames(game, itemIds) });
+  if (targets.length > MAX_QUANTIFIED_TARGET_COUNT) return joinItemNames(game, itemIds);
   return targets
     .map(({ itemId, ratePerMin, quantity }) =>
       formatItemAmount(game, { itemId, amount: (isRate ? ratePerMin : quantity) ?? 0 }, isRate),

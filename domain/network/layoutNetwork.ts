@@ -14,8 +14,8 @@ export interface NetworkLayout {
   linksByFlowId: ReadonlyMap<string, LinkLayout>;
 }
 
-const ARROW_GAP = 8;
-const MIN_RANK_GAP = 30;
+const ARROW_GAP = 11;
+const MIN_RANK_GAP = 28;
 const MAX_RANK_GAP = 220;
 const RANK_GAP_PER_TRAVEL = 0.16;
 

@@ -138,7 +138,8 @@ export function CameraSurface({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      {/* A browser would follow a tap with a click on whatever the tap has opened. */}
+      <View collapsable={false} style={StyleSheet.absoluteFill} onTouchEnd={(event) => event.preventDefault()}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.content, transformStyle]}>
           {children(view)}
         </Animated.View>
