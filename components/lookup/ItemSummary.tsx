@@ -7,7 +7,7 @@ import { ItemGlyph } from "@/components/game/Glyph";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useAvailability, useGame, useMapData } from "@/context/world";
 import { getItem, isFluid } from "@/domain/game/lookups";
-import type { Item } from "@/domain/game/types";
+import type { Item, ItemForm } from "@/domain/game/types";
 import { findItemBlocker } from "@/domain/lookup/itemPlan";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import { Notice } from "@/ui/Notice";
@@ -44,13 +44,31 @@ function BlockerNotice({ itemId }: { itemId: string }): ReactNode {
 }
 
 /** A separate component, so that the map points load only for a resource. */
-function MapCountTiles({ resourceId }: { resourceId: string }): ReactNode {
+function MapCountTile({ resourceId }: { resourceId: string }): ReactElement {
   const { t } = useTranslation("lookup");
   const points = useMapData().points.filter((point) => point.resourceId === resourceId);
-  return (["node", "wellCore"] as const).map((type) => {
-    const count = points.filter((point) => point.type === type).length;
-    return count > 0 && <StatTile key={type} value={formatNumber(count)} label={t(`stat.${type}`, { count })} />;
-  });
+  const nodeCount = points.filter(({ type }) => type === "node").length;
+  const wellCount = points.filter(({ type }) => type === "wellCore").length;
+  if (nodeCount === 0)
+    return <StatTile value={formatNumber(wellCount)} label={t("stat.wells", { count: wellCount })} />;
+  return (
+    <StatTile
+      value={formatNumber(nodeCount)}
+      note={wellCount > 0 ? t("stat.extraWells", { count: wellCount }) : undefined}
+      label={t("stat.nodes", { count: nodeCount })}
+    />
+  );
+}
+
+function getCategory({
+  isRaw,
+  isHandGathered,
+  isHandCrafted,
+  form,
+}: Item): "raw" | "gathered" | "equipment" | ItemForm {
+  if (isRaw) return "raw";
+  if (isHandGathered) return "gathered";
+  return isHandCrafted ? "equipment" : form;
 }
 
 export function ItemSummary({ item }: { item: Item }): ReactElement {
@@ -61,7 +79,7 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
       <View style={styles.hero}>
         <ItemGlyph itemId={item.id} size={GLYPH_SIZE} />
         <View style={styles.titles}>
-          <Text variant="eyebrow">{item.isRaw ? t(`rawForm.${item.form}`) : t(`form.${item.form}`)}</Text>
+          <Text variant="eyebrow">{t(`category.${getCategory(item)}`)}</Text>
           <Text role="heading" variant="title">
             {item.name}
           </Text>
@@ -72,14 +90,14 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
           <StatTile
             value={formatNumber(item.stackSize)}
             note={isFluid(item) ? t("unit.fluid") : undefined}
-            label={t(isFluid(item) ? "stat.buffer" : "stat.stackSize")}
+            label={t("stat.stackSize")}
           />
         )}
         <StatTile
           value={isSinkable ? formatNumber(item.sinkPoints) : t("stat.none")}
           label={t("stat.sinkPoints", { count: isSinkable ? item.sinkPoints : 0 })}
         />
-        {item.isRaw && <MapCountTiles resourceId={item.id} />}
+        {item.isRaw && <MapCountTile resourceId={item.id} />}
       </StatTileGroup>
       <BlockerNotice itemId={item.id} />
     </>

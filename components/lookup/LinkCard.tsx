@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { getRequirementsLabel } from "@/components/game/gameWording";
 import { useGame } from "@/context/world";
 import type { UnlockRequirements } from "@/domain/game/types";
-import { Badge } from "@/ui/Badge";
+
 import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
@@ -45,12 +45,10 @@ export function LinkCard({
       <View style={styles.header}>
         {glyph}
         <View style={styles.titles}>
-          <View style={styles.titleRow}>
-            <Text role="heading" variant="label" style={styles.title}>
-              {title}
-            </Text>
-            {isAlternate && <Badge label={t("alternate")} />}
-          </View>
+          {isAlternate && <Text variant="eyebrow">{t("alternate")}</Text>}
+          <Text role="heading" variant="label">
+            {title}
+          </Text>
           <Text variant="detail" color="muted">
             {detail}
           </Text>
@@ -59,7 +57,7 @@ export function LinkCard({
       {children}
       <View style={styles.unlock}>
         <Icon icon={isLocked ? lockIcon : unlockedIcon} size={17} color={isLocked ? "warning" : "muted"} />
-        <Text variant="detail" color={isLocked ? "warning" : "muted"} style={styles.titles}>
+        <Text variant="detail" color="muted" style={styles.titles}>
           {isLocked
             ? t("needsUnlocks", { unlocks: getRequirementsLabel(game, missingUnlocks) })
             : (unlockNote ?? unlockedLabel)}
@@ -71,15 +69,7 @@ export function LinkCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, marginBottom: spacing.sm },
-  header: { flexDirection: "row", alignItems: "center", gap: 12 },
+  header: { flexDirection: "row", alignItems: "center", gap: 12, marginBottom: spacing.xxs },
   titles: { flex: 1 },
-  titleRow: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: spacing.xs,
-  },
-  title: { flexShrink: 1 },
   unlock: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

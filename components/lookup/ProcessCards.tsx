@@ -91,7 +91,7 @@ export function ExtractionCard({ extractor, resourceId }: { extractor: Machine; 
     <LinkCard
       glyph={<MachineGlyph machineId={extractor.id} />}
       title={extractor.name}
-      detail={t(isWell ? "wellDetail" : "extractorDetail", { power: formatNumber(powerMW) })}
+      detail={t(isWell ? "wellDetail" : "extractorDetail", { unit, power: formatNumber(powerMW) })}
       missingUnlocks={useAvailability().getMissingUnlocks(extractor)}
       unlockedBy={extractor.unlockedBy}
     >
@@ -100,7 +100,7 @@ export function ExtractionCard({ extractor, resourceId }: { extractor: Machine; 
           <StatTile
             key={purity}
             value={formatNumber(getExtractorRatePerMin(extractor, purity))}
-            note={unit}
+
             label={extractor.pointType ? t(`purity.${purity}`) : t("openWater")}
           />
         ))}

@@ -1,0 +1,114 @@
+import closeIcon from "@iconify-icons/material-symbols/close-rounded";
+import lockIcon from "@iconify-icons/material-symbols/lock-outline";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { getRequirementsLabel } from "@/components/game/gameWording";
+import { RecipeFlow } from "@/components/game/RecipeFlow";
+import { useGame } from "@/context/world";
+import { isComplete, type Advice } from "@/domain/adviser/adviser";
+
+import { MEASURES } from "@/domain/adviser/planEffect";
+import { getMeanChanges } from "@/domain/adviser/ranking";
+import { getCraftsPerMin } from "@/domain/game/formulas";
+import { scaleAmounts } from "@/domain/planner/amounts";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { IconButton } from "@/ui/IconButton";
+import { Notice } from "@/ui/Notice";
+import { ProgressBar } from "@/ui/ProgressBar";
+import { StatTile, StatTileGroup } from "@/ui/StatTile";
+import { Text } from "@/ui/Text";
+import { spacing, type Foreground } from "@/ui/theme";
+import { formatPercentChange, getAlternateDetail } from "./adviserWording";
+import { AlternateGlyph } from "./AlternateGlyph";
+import { EffectList } from "./EffectList";
+
+function getChangeColor(change: number): Foreground {
+  if (change === 0) return "muted";
+  return change < 0 ? "success" : "error";
+}
+
+function AdviceSummary({ advice }: { advice: Advice }): ReactElement {
+  const { t } = useTranslation("adviser");
+  const game = useGame();
+
+  if (!isComplete(advice)) {
+    return (
+      <View style={styles.progress}>
+        <Text color="muted">{t("checking")}</Text>
+        <ProgressBar label={t("checking")} fraction={advice.checkedCount / advice.subjectCount} />
+      </View>
+    );
+  }
+  const { missingMachineUnlocks } = advice.alternate;
+  if (advice.effects.length === 0 && missingMachineUnlocks.length > 0) {
+    const unlocks = getRequirementsLabel(game, missingMachineUnlocks);
+    return <Notice icon={lockIcon} title={t("noEffect")} message={t("needsUnlocks", { unlocks })} />;
+  }
+  if (advice.effects.length === 0) return <Notice title={t("noEffect")} />;
+  if (advice.effects.every(({ kind }) => kind === "enabled")) return <Notice tone="success" title={t("onlyEnables")} />;
+
+  const changes = getMeanChanges(advice);
+  return (
+    <StatTileGroup>
+      {MEASURES.map((measure) => (
+        <StatTile
+          key={measure}
+          value={formatPercentChange(changes[measure])}
+          label={t(`measure.${measure}`)}
+          color={getChangeColor(changes[measure])}
+        />
+      ))}
+    </StatTileGroup>
+  );
+}
+
+interface AdviceCardProps {
+  advice: Advice;
+  /** The screen's main button unlocks the winner, so its card has no button. */
+  isWinner: boolean;
+  onUnlock: () => void;
+  onRemove: () => void;
+}
+
+export function AdviceCard({ advice, isWinner, onUnlock, onRemove }: AdviceCardProps): ReactElement {
+  const { t } = useTranslation("adviser");
+  const { alternate, effects } = advice;
+  const { id, name } = alternate.unlockable;
+  return (
+    <Card highlight={isWinner ? "accent" : undefined} testID={`advice-${id}`}>
+      <View style={styles.header}>
+        <AlternateGlyph alternate={alternate} />
+        <View style={styles.titles}>
+          <Text variant="eyebrow" color={isWinner ? "accent" : "muted"}>
+            {isWinner ? t("bestPick") : getAlternateDetail(alternate)}
+          </Text>
+          <Text role="heading" variant="heading">
+            {name}
+          </Text>
+        </View>
+        <IconButton icon={closeIcon} variant="text" label={t("remove", { name })} onPress={onRemove} />
+      </View>
+      <AdviceSummary advice={advice} />
+      {alternate.recipes.map((recipe) => (
+        <View key={recipe.id} style={styles.flow}>
+          <RecipeFlow
+            inputs={scaleAmounts(recipe.inputs, getCraftsPerMin(recipe))}
+            outputs={scaleAmounts(recipe.outputs, getCraftsPerMin(recipe))}
+            perMinute
+          />
+        </View>
+      ))}
+      {effects.length > 0 && <EffectList effects={effects} />}
+      {!isWinner && <Button label={t("unlockThis")} accessibilityLabel={t("unlock", { name })} onPress={onUnlock} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: 12 },
+  titles: { flex: 1 },
+  progress: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  flow: { paddingHorizontal: spacing.xs },
+});

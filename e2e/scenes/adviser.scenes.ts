@@ -1,0 +1,30 @@
+import { compareRecipes, openAdviser, tickRecipes } from "@/e2e/support/adviser";
+import { tapControl } from "@/e2e/support/preview";
+import { defineScene } from "@/e2e/support/scene";
+
+defineScene("comparing and unlocking", { world: "mid", tab: "progress" }, async (page, capture) => {
+  await openAdviser(page);
+  await capture("adviser-empty");
+  await tapControl(page, "Pick recipes");
+  await tickRecipes(page, ["Copper Rotor", "Adhered Iron Plate", "Heavy Oil Residue"]);
+  await capture("adviser-picker");
+  await tapControl(page, "Compare 3 recipes");
+  await capture("adviser-results");
+  await page.getByText("Best pick").waitFor();
+  await page
+    .getByRole("button", { name: /^Unlock / })
+    .last()
+    .tap();
+  await capture("adviser-unlocked");
+});
+
+defineScene("no effect", { world: "mid", tab: "progress" }, async (page, capture) => {
+  await openAdviser(page);
+  await compareRecipes(page, ["Coated Iron Canister", "Diluted Fuel"]);
+  await capture("adviser-no-effect");
+});
+
+defineScene("everything unlocked", { world: "late", tab: "progress" }, async (page, capture) => {
+  await openAdviser(page);
+  await capture("adviser-all-unlocked");
+});

@@ -1,0 +1,21 @@
+import type { Page } from "@playwright/test";
+import { tapControl } from "./preview";
+
+/** Starts on the Progress tab. */
+export async function openAdviser(page: Page) {
+  await tapControl(page, "Alternates", "tab");
+  await tapControl(page, "Hard drive adviser");
+}
+
+export async function tickRecipes(page: Page, recipeNames: string[]) {
+  for (const recipeName of recipeNames) {
+    await page.getByRole("searchbox", { name: "Search recipes or products" }).fill(recipeName);
+    await tapControl(page, recipeName, "checkbox");
+  }
+}
+
+export async function compareRecipes(page: Page, recipeNames: string[]) {
+  await tapControl(page, "Pick recipes");
+  await tickRecipes(page, recipeNames);
+  await tapControl(page, /^(Check|Compare) \d/);
+}

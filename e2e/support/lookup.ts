@@ -1,0 +1,12 @@
+import type { Page } from "@playwright/test";
+import { tapControl } from "./preview";
+
+export async function openItemSearch(page: Page) {
+  await tapControl(page, "Look up an item");
+}
+
+export async function lookUpItem(page: Page, itemName: string) {
+  await openItemSearch(page);
+  await page.getByRole("searchbox").fill(itemName);
+  await tapControl(page, itemName);
+}
