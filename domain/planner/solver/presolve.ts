@@ -1,4 +1,5 @@
 import type { ItemAmount } from "@/domain/game/types";
+import { RELATIVE_TOLERANCE } from "@/domain/planner/amounts";
 
 /** A variable of a linear program. Each unit of it costs `cost`, which must not be negative. */
 export interface ProgramColumn {
@@ -70,6 +71,12 @@ function addInput(column: Column, row: Row, amount: number): void {
   column.outputs.delete(row);
   row.producers = row.producers.filter((producer) => producer !== column);
   if (netAmount < -tolerance) addInput(column, row, -netAmount);
+}
+
+/** A stock that is used up exactly must not be left with a rounding error, which would read as a demand. */
+function addDemand(row: Row, amount: number): void {
+  row.demand += amount;
+  if (Math.abs(row.demand) < amount * RELATIVE_TOLERANCE) row.demand = 0;
 }
 
 function createMatrix(program: LinearProgram): { columns: Column[]; rows: Row[] } {
@@ -148,7 +155,7 @@ function substituteProducer(row: Row, producer: Column): Substitution {
     producer.inputs.forEach((amount, input) => addInput(consumer, input, weight * amount));
     return { consumer, weight };
   });
-  producer.inputs.forEach((amount, input) => (input.demand += constant * amount));
+  producer.inputs.forEach((amount, input) => addDemand(input, constant * amount));
   producer.isRemoved = true;
   return { column: producer, constant, terms };
 }

@@ -14,8 +14,18 @@ export interface RunProblem {
   limitCost?: number;
 }
 
-function solveModel(problem: RunProblem, exactItemIds: ReadonlySet<string>): ProcessRun[] | null {
-  const { request, processes, getCost, limitCost } = problem;
+interface RunModel extends RunProblem {
+  /** The items that may have no surplus. */
+  exactItemIds: ReadonlySet<string>;
+}
+
+interface SolvedModel {
+  model: RunModel;
+  runs: ProcessRun[];
+}
+
+function solveModel(model: RunModel): SolvedModel | null {
+  const { request, processes, getCost, limitCost, exactItemIds } = model;
   // A limit is modelled as a stock of a pseudo-item, named after the process, of which each craft uses one.
   const stocks: ItemAmount[] = [];
   const columns = processes.map((process): ProgramColumn => {
@@ -34,13 +44,13 @@ function solveModel(problem: RunProblem, exactItemIds: ReadonlySet<string>): Pro
 
   const values = solveProgram({ columns, demands, exactItemIds });
   if (!values) return null;
-  return processes
-    .map((process, index) => ({ process, craftCount: values[index] ?? 0 }))
-    .filter(({ craftCount }) => craftCount > 0);
+  const runs = processes.map((process, index) => ({ process, craftCount: values[index] ?? 0 }));
+  return { model, runs: runs.filter(({ craftCount }) => craftCount > 0) };
 }
 
 /** An unpinned recipe that makes more of its main product than is needed, for no by-product that it may run for. */
-function findOverrun(request: PlanRequest, runs: readonly ProcessRun[]): Process | undefined {
+function findOverrun({ model: { request, exactItemIds }, runs }: SolvedModel): Process | undefined {
+  if (request.pinsByItemId.size === 0) return undefined;
   const produced = new Map<string, number>();
   const consumed = new Map(request.demands.map(({ itemId, amount }) => [itemId, amount]));
   for (const { process, craftCount } of runs) {
@@ -54,25 +64,31 @@ function findOverrun(request: PlanRequest, runs: readonly ProcessRun[]): Process
     ({ process }) =>
       process.kind === "recipe" &&
       !isPinnedRecipe(request, process.recipe) &&
+      !exactItemIds.has(process.itemId) &&
       process.outputs.every(({ itemId }) => hasSurplus(itemId) || request.pinsByItemId.has(itemId)),
   )?.process;
 }
 
-/**
- * Solves for the cheapest crafts that meet the demands; null if there are none. A recipe must not run for the sake
- * of a pinned by-product: either it stops or its main product has no surplus. That is not linear, so one of the two
- * is imposed on each recipe that breaks the rule, and the model is solved again.
- */
-export function solveRuns(problem: RunProblem, exactItemIds: ReadonlySet<string> = new Set()): ProcessRun[] | null {
-  const runs = solveModel(problem, exactItemIds);
-  const overrun = runs && problem.request.pinsByItemId.size > 0 ? findOverrun(problem.request, runs) : undefined;
-  if (!runs || !overrun) return runs;
-
-  const withoutOverrun = { ...problem, processes: problem.processes.filter((process) => process !== overrun) };
+/** Either the recipe stops, or its main product has no surplus. Another producer may have a right to a surplus. */
+function resolveOverrun({ model, runs }: SolvedModel, overrun: Process): SolvedModel | null {
+  const stopped = { ...model, processes: model.processes.filter((process) => process !== overrun) };
+  const withoutSurplus = { ...model, exactItemIds: new Set([...model.exactItemIds, overrun.itemId]) };
   const hasOtherProducer = runs.some(({ process }) => process !== overrun && hasItem(process.outputs, overrun.itemId));
-  if (exactItemIds.has(overrun.itemId)) return runs;
-  const withoutSurplus = new Set([...exactItemIds, overrun.itemId]);
   return hasOtherProducer
-    ? (solveRuns(withoutOverrun, exactItemIds) ?? solveRuns(problem, withoutSurplus))
-    : (solveRuns(problem, withoutSurplus) ?? solveRuns(withoutOverrun, exactItemIds));
+    ? (solveModel(stopped) ?? solveModel(withoutSurplus))
+    : (solveModel(withoutSurplus) ?? solveModel(stopped));
+}
+
+/**
+ * Solves for the cheapest crafts that meet the demands; null if there are none. The rule that a recipe must not run
+ * for the sake of a pinned by-product is not linear, so it is imposed on one offending recipe at a time.
+ */
+export function solveRuns(problem: RunProblem): ProcessRun[] | null {
+  let solved = solveModel({ ...problem, exactItemIds: new Set() });
+  while (solved) {
+    const overrun = findOverrun(solved);
+    if (!overrun) return solved.runs;
+    solved = resolveOverrun(solved, overrun);
+  }
+  return null;
 }
