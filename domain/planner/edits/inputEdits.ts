@@ -1,4 +1,5 @@
 import { WATER_ID } from "@/domain/game/constants";
+import { mergeAmounts } from "@/domain/planner/amounts";
 import type { InputLimit, Maximization, PlanDefinition } from "@/domain/planner/planDefinition";
 import { toEditableRate } from "@/domain/planner/planLimits";
 import type { SolvedPlan } from "@/domain/planner/planResult";
@@ -21,9 +22,10 @@ export function setMaximization(definition: PlanDefinition, maximization: Maximi
   return { ...definition, maximization };
 }
 
-/** The limits to start a maximisation from: the resources that the plan uses now, water aside. */
-export function listDefaultInputLimits({ totals }: SolvedPlan): InputLimit[] {
-  return [...totals.raw, ...totals.manual]
-    .filter(({ itemId }) => itemId !== WATER_ID)
+/** The limits to start a maximisation from: what enters the plan now, except water and items that it also makes. */
+export function listDefaultInputLimits({ steps, totals }: SolvedPlan): InputLimit[] {
+  const isMade = (itemId: string): boolean => steps.some((step) => step.kind === "recipe" && step.itemId === itemId);
+  return mergeAmounts([...totals.raw, ...totals.manual, ...totals.supplied])
+    .filter(({ itemId }) => itemId !== WATER_ID && !isMade(itemId))
     .map(({ itemId, amount }) => ({ itemId, ratePerMin: toEditableRate(amount) }));
 }

@@ -51,17 +51,19 @@ function createProcess(request: PlanRequest, recipe: Recipe): Process {
   return createRecipeProcess(request.context.game, recipe, request.somersloopsByRecipeId.get(recipe.id) ?? 0);
 }
 
-function listMakers(request: PlanRequest, isClosed: ClosedItemPredicate, itemId: string): Process[] {
+function listMakers(
+  request: PlanRequest,
+  isClosed: ClosedItemPredicate,
+  itemId: string,
+  extractionLimit: number,
+): Process[] {
   const { game, availability } = request.context;
   const item = getItem(game, itemId);
-  const inputLimit = request.inputLimits?.ratesPerMin.get(itemId);
-  if (inputLimit !== undefined && !item.isRaw) return [createSourceProcess("supplied", itemId, inputLimit)];
-
   const pinnedRecipe = request.pinsByItemId.get(itemId);
   if (pinnedRecipe) return [createProcess(request, pinnedRecipe)];
   if (item.isRaw) {
     const setting = resolveExtractor(request.context, request.extractors, itemId);
-    return setting ? [createExtractionProcess(game, setting, inputLimit ?? Infinity)] : [];
+    return setting ? [createExtractionProcess(game, setting, extractionLimit)] : [];
   }
   if (item.isHandGathered) return [createSourceProcess("handGathered", itemId)];
   if (item.isHandCrafted) return request.isBatch ? [createSourceProcess("handCrafted", itemId)] : [];
@@ -78,13 +80,22 @@ function listMakers(request: PlanRequest, isClosed: ClosedItemPredicate, itemId:
 }
 
 /** The processes that may run for the sake of `itemId`. */
-export function listProducers(request: PlanRequest, isClosed: ClosedItemPredicate, itemId: string): Process[] {
-  const suppliedLimit = request.suppliedLimits.get(itemId);
-  if (suppliedLimit === undefined) return listMakers(request, isClosed, itemId);
-  const supply = createSourceProcess("supplied", itemId, suppliedLimit);
-  // A maximisation limit for the same item has the same process id and comes later, so it replaces the supply.
-  const isFullySupplied = suppliedLimit === Infinity && !request.inputLimits?.ratesPerMin.has(itemId);
-  return isFullySupplied ? [supply] : [supply, ...listMakers(request, isClosed, itemId)];
+function listProducers(request: PlanRequest, isClosed: ClosedItemPredicate, itemId: string): Process[] {
+  const { context, inputLimits, suppliedLimits } = request;
+  const inputLimit = inputLimits?.ratesPerMin.get(itemId) ?? Infinity;
+  if (inputLimit < Infinity && !getItem(context.game, itemId).isRaw)
+    return [createSourceProcess("supplied", itemId, inputLimit)];
+  const suppliedLimit = suppliedLimits.get(itemId);
+  if (suppliedLimit === undefined) return listMakers(request, isClosed, itemId, inputLimit);
+
+  // A listed input is the total of the item, whereas claimed nodes add to what is supplied.
+  const totalLimit = inputLimits?.source === "inputs" ? inputLimit : Infinity;
+  if (suppliedLimit >= totalLimit) return [createSourceProcess("supplied", itemId, totalLimit)];
+  const extractionLimit = Math.min(inputLimit, totalLimit - suppliedLimit);
+  return [
+    createSourceProcess("supplied", itemId, suppliedLimit),
+    ...listMakers(request, isClosed, itemId, extractionLimit),
+  ];
 }
 
 /** Every process that can contribute to the demands, found by walking back from them. */

@@ -1,0 +1,94 @@
+import { getUnlockable } from "@/domain/game/lookups";
+import { convertBatchToRate, createBatchDefinition, finishInHours } from "@/domain/planner/edits/batchEdits";
+import { setBatchMachineCount, setStepClock, setStepSomersloops } from "@/domain/planner/edits/stepEdits";
+import { solvePlan } from "@/domain/planner/solvePlan";
+import {
+  createBatchPlan,
+  createRatePlan,
+  createTierContext,
+  everythingContext,
+  game,
+  getItemId,
+  getItemStep,
+  getRecipeId,
+  getRecipeStep,
+  getSolvedPlan,
+  nameAmounts,
+  standardContext,
+} from "@/test/planFixtures";
+
+const tier2 = createTierContext(2);
+const smartPlating = createBatchPlan({ "Smart Plating": 50 });
+const plan = getSolvedPlan(tier2, smartPlating);
+const rodStep = getRecipeStep(plan, "Iron Rod");
+
+describe("50 Smart Plating", () => {
+  test("takes 463 screw crafts with 2 screws left, 713 rods and 1,163 ore", () => {
+    expect(getRecipeStep(plan, "Screws").batch?.craftCount).toBe(463);
+    expect(nameAmounts(plan.totals.surplus)).toEqual({ Screws: 2 });
+    expect(rodStep.batch?.craftCount).toBe(713);
+    expect(nameAmounts(plan.totals.raw)).toEqual({ "Iron Ore": 1163 });
+  });
+
+  test("has Iron Rod as its slowest step, at 47.53 minutes", () => {
+    expect(plan.batch?.slowestStepId).toBe(getRecipeId("Iron Rod"));
+    expect(plan.batch?.durationMin).toBeCloseTo(47.53);
+  });
+
+  test("divides a step's minutes by its machines and its clock", () => {
+    const edited = setStepClock(setBatchMachineCount(smartPlating, rodStep, 4), rodStep, 200);
+    expect(getRecipeStep(getSolvedPlan(tier2, edited), "Iron Rod").batch?.durationMin).toBeCloseTo(47.53 / 8);
+  });
+
+  test("needs half the crafts of a step with a Somersloop", () => {
+    const edited = setStepSomersloops(smartPlating, rodStep, 1);
+    expect(getRecipeStep(getSolvedPlan(tier2, edited), "Iron Rod").batch?.craftCount).toBe(357);
+  });
+
+  test("finishes in a quarter of an hour with the fewest machines", () => {
+    const faster = getSolvedPlan(tier2, finishInHours(smartPlating, plan, 0.25));
+    expect(faster.batch?.durationMin).toBeLessThanOrEqual(15);
+    expect(getRecipeStep(faster, "Iron Rod").machineCount).toBe(4);
+  });
+
+  test("turns into the rate plan that takes the same time", () => {
+    const ratePlan = getSolvedPlan(tier2, convertBatchToRate(game, smartPlating, plan)!);
+    expect(ratePlan.mode).toBe("rate");
+    expect(ratePlan.targets[0]!.amount * plan.batch!.durationMin).toBeCloseTo(50);
+  });
+});
+
+test("the dark matter loop of the last milestone terminates close to the fractional optimum", () => {
+  const { costs } = getUnlockable(game, "Schematic_9-4_C");
+  const targets = costs.map(({ itemId, amount }) => ({ itemId, ratePerMin: amount }));
+  const optimum = getSolvedPlan(everythingContext, createRatePlan({}, { targets })).totals.rawSum;
+  expect(getSolvedPlan(everythingContext, createBatchDefinition(costs)).totals.rawSum).toBeLessThan(optimum * 1.02);
+});
+
+test("burning rods for their waste is counted in rods", () => {
+  const wastePlan = getSolvedPlan(standardContext, createBatchPlan({ "Uranium Waste": 120 }));
+  expect(getItemStep(wastePlan, "fuelBurning", "Uranium Fuel Rod").batch).toEqual({ craftCount: 3, durationMin: 15 });
+});
+
+test("costs that are gathered or crafted by hand are listed as such", () => {
+  const { steps } = getSolvedPlan(tier2, createBatchPlan({ Mycelia: 5, Chainsaw: 1 }));
+  expect(steps.map(({ kind }) => kind).sort()).toEqual(["handCrafted", "handGathered"]);
+});
+
+test("a locked part is named while the rest is planned", () => {
+  const partial = getSolvedPlan(tier2, createBatchPlan({ "Iron Plate": 10, Plastic: 10 }));
+  expect(nameAmounts(partial.targets)).toEqual({ "Iron Plate": 10 });
+  expect(partial.batch?.blockers).toMatchObject([
+    { targetItemId: getItemId("Plastic"), missingUnlocks: [["Schematic_5-1_C"]] },
+  ]);
+});
+
+test("a batch of locked parts only has no unlocked recipe", () => {
+  expect(solvePlan(tier2, createBatchPlan({ Rubber: 10, Plastic: 10 })).status).toBe("noUnlockedRecipe");
+});
+
+test("a supply that only rounding exceeds is topped up by a recipe", () => {
+  const suppliedInputs = [{ itemId: getItemId("Iron Ingot"), limit: 5 }];
+  const { totals } = getSolvedPlan(tier2, createBatchPlan({ "Iron Plate": 3 }, { suppliedInputs }));
+  expect(nameAmounts([...totals.supplied, ...totals.raw])).toEqual({ "Iron Ingot": 5, "Iron Ore": 1 });
+});
