@@ -67,17 +67,21 @@ test("4 coal generators get their fuel chain", async ({ page }) => {
   await expect(getStep(page, "Power from Coal")).toContainText("60/min Coal180 m³/min Water");
 });
 
-test("a supplied item limits a maximised plan", async ({ page }) => {
+test("supplying an item removes the steps that make it", async ({ page }) => {
   await startPlatePlan(page);
   await tapControl(page, "I already have");
   await tapControl(page, "Add an item");
   await pickItem(page, "Iron Ingot");
   await tapControl(page, "Done");
-  await expect(getStep(page, "Iron Ore")).toBeHidden();
 
+  await expect(page.getByRole("button", { name: "Show totals: 12 MW, 3 machines" })).toBeVisible();
+});
+
+test("a maximised plan grows until its input runs out", async ({ page }) => {
+  await startPlatePlan(page);
   await tapControl(page, "As much as I can");
   await tapControl(page, "My inputs", "radio");
-  await getField(page, "Iron Ingot available").fill("300");
+  await getField(page, "Iron Ore available").fill("300");
   await tapControl(page, "Done");
 
   await expect(getStep(page, "Iron Plate")).toContainText("200/min Iron Plate");

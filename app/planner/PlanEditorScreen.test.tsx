@@ -3,28 +3,25 @@ import { AppState } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { createSampleWorlds, createUnlockRows } from "@/dev/sampleWorlds";
+import { EMPTY_PLAN_DEFINITION, type PlanDefinition } from "@/domain/planner/planDefinition";
 import { advanceTime, enterText, pressControl, renderApp, restartApp } from "@/test/renderApp";
 
 const PLATE_RATE = "Iron Plate per minute";
+const TIER_1 = createUnlockRows(({ tier }) => (tier ?? Infinity) <= 1);
 const STANDARD_TIER_5 = createUnlockRows(({ tier }) => (tier ?? Infinity) <= 5);
 
-async function pickItem(itemName: string) {
-  await enterText("Search items", itemName);
-  await pressControl(new RegExp(`^${itemName}(, locked)?$`));
-}
-
-async function startPlan(itemName: string, mode?: "Batch") {
-  await pressControl("New Plan");
-  if (mode) await pressControl(mode, "radio");
-  await pickItem(itemName);
-}
-
-async function startPlatePlan() {
-  const device = await renderApp({ world: "tier1" });
-  await startPlan("Iron Plate");
-  await enterText(PLATE_RATE, "60");
+/** Starts the app with a draft of `fields` and opens it. */
+async function openDraft(fields: Partial<PlanDefinition>, unlocks = TIER_1) {
+  const definition = { ...EMPTY_PLAN_DEFINITION, ...fields };
+  const draft = { planId: "plan", suggestedName: "Draft", definition, updatedAt: new Date().toISOString() };
+  const device = await renderApp({ rows: { unlocks, drafts: [draft] } });
+  await pressControl(/^Draft,/);
   return device;
 }
+
+const openRateDraft = (itemId: string, ratePerMin: number, unlocks = TIER_1) =>
+  openDraft({ targets: [{ itemId, ratePerMin }] }, unlocks);
+const openPlateDraft = () => openRateDraft("Desc_IronPlate_C", 60);
 
 async function savePlan(name: string) {
   await pressControl("Save");
@@ -44,7 +41,12 @@ async function dragSlider(positions: number[]) {
 
 describe("Rate mode", () => {
   test("60 Iron Plate a minute lists every step with its machines, and the totals", async () => {
-    await startPlatePlan();
+    await renderApp({ world: "tier1" });
+    expect(screen.getByText("No plans yet")).toBeOnTheScreen();
+
+    await pressControl("New Plan");
+    await pressControl("Iron Plate");
+    await enterText(PLATE_RATE, "60");
 
     expect(getStep("Iron Plate")).toHaveTextContent(/Constructor · 100% · 12\sMW3×3\.00/);
     expect(getStep("Iron Ingot")).toHaveTextContent(/Smelter.*3×/);
@@ -53,7 +55,7 @@ describe("Rate mode", () => {
   });
 
   test("a clock of 250% lowers the machine count, raises the power and needs 3 shards", async () => {
-    await startPlatePlan();
+    await openPlateDraft();
     await pressControl("Iron Plate step");
 
     await enterText("Clock speed in percent", "250");
@@ -64,7 +66,7 @@ describe("Rate mode", () => {
   });
 
   test("each slider drag is one undo entry", async () => {
-    await startPlatePlan();
+    await openPlateDraft();
     await pressControl("Iron Plate step");
     await dragSlider([150, 200, 300]);
     await dragSlider([100, 50, 0]);
@@ -76,8 +78,7 @@ describe("Rate mode", () => {
   });
 
   test("a locked target is planned once its milestone is ticked on Progress", async () => {
-    await renderApp({ world: "tier1" });
-    await startPlan("Rotor");
+    await openRateDraft("Desc_Rotor_C", 4);
     expect(screen.getByText("No unlocked recipe for Rotor")).toBeOnTheScreen();
 
     await pressControl("Open Progress");
@@ -88,7 +89,7 @@ describe("Rate mode", () => {
   });
 
   test("supplying an item removes the steps that make it", async () => {
-    await startPlatePlan();
+    await openPlateDraft();
     await pressControl("Iron Ingot step");
 
     await pressControl("I already have");
@@ -98,8 +99,7 @@ describe("Rate mode", () => {
   });
 
   test("choosing a use for a surplus adds its product as a target", async () => {
-    await renderApp({ rows: { unlocks: STANDARD_TIER_5 } });
-    await startPlan("Plastic");
+    await openRateDraft("Desc_Plastic_C", 20, STANDARD_TIER_5);
     await pressControl("Plastic step");
     await pressControl("Use the spare Heavy Oil Residue");
 
@@ -112,7 +112,7 @@ describe("Rate mode", () => {
 
 describe("Recipe compare", () => {
   test("locked alternates are labelled and cannot be chosen", async () => {
-    await startPlatePlan();
+    await openPlateDraft();
     await pressControl("Iron Plate step");
 
     await pressControl("Change recipe");
@@ -123,11 +123,12 @@ describe("Recipe compare", () => {
   });
 
   test("the totals of a row become the plan's when it is chosen", async () => {
-    await renderApp({ world: "mid" });
-    await startPlan("Reinforced Iron Plate");
+    await openRateDraft("Desc_IronPlateReinforced_C", 5, createSampleWorlds("mid")[0]!.rows.unlocks);
     await pressControl("Stitched Iron Plate step");
     await pressControl("Change recipe");
-    expect(screen.getByLabelText("Use Reinforced Iron Plate")).toHaveTextContent(/41\.3 MW.*8 machines.*60\/min Iron Ore/);
+    expect(screen.getByLabelText("Use Reinforced Iron Plate")).toHaveTextContent(
+      /41\.3 MW.*8 machines.*60\/min Iron Ore/,
+    );
 
     await pressControl("Use Reinforced Iron Plate");
 
@@ -135,8 +136,7 @@ describe("Recipe compare", () => {
   });
 
   test("a recipe that closes an unbalanced loop shows the steps of the loop", async () => {
-    await renderApp({ rows: { unlocks: STANDARD_TIER_5 } });
-    await startPlan("Fuel");
+    await openRateDraft("Desc_LiquidFuel_C", 40, STANDARD_TIER_5);
     await pressControl("Fuel step");
     await pressControl("Change recipe");
 
@@ -148,25 +148,23 @@ describe("Recipe compare", () => {
 });
 
 describe("Batch mode", () => {
-  async function startScrewBatch() {
-    await renderApp({ world: "tier1" });
-    await startPlan("Screws", "Batch");
-    await enterText("Screws quantity", "50");
-  }
+  const openScrewBatch = () => openDraft({ mode: "batch", targets: [{ itemId: "Desc_IronScrew_C", quantity: 50 }] });
 
   test("100 of an item shows its crafts, minutes and leftovers", async () => {
-    await renderApp({ world: "tier1" });
-    await startPlan("Cable", "Batch");
+    await openRateDraft("Desc_IronPlateReinforced_C", 5, STANDARD_TIER_5);
+    await pressControl("Batch", "radio");
     await pressControl("Add target");
-    await pickItem("Wire");
-    await enterText("Wire quantity", "1");
+    await enterText("Search items", "Screws");
+    await pressControl("Screws");
 
-    expect(getStep("Cable")).toHaveTextContent(/3\.33 min100 crafts/);
-    expect(getStep("Wire")).toHaveTextContent(/6\.73 min101 crafts.*1 Wire left over/);
+    await enterText("Screws quantity", "1");
+
+    expect(getStep("Reinforced Iron Plate")).toHaveTextContent(/20 min100 crafts/);
+    expect(getStep("Screws")).toHaveTextContent(/30\.1 min301 crafts.*3 Screws left over/);
   });
 
   test("a finish time sets the machine counts", async () => {
-    await startScrewBatch();
+    await openScrewBatch();
     await pressControl("Finish in…");
     await enterText("Finish in", "0.01");
 
@@ -176,7 +174,7 @@ describe("Batch mode", () => {
   });
 
   test("a batch turns into the rate plan that takes the same time", async () => {
-    await startScrewBatch();
+    await openScrewBatch();
     await pressControl("Finish in…");
 
     await pressControl("Turn into a rate plan");
@@ -187,8 +185,7 @@ describe("Batch mode", () => {
 
 describe("Power mode", () => {
   async function startPowerPlan() {
-    await renderApp({ rows: { unlocks: STANDARD_TIER_5 } });
-    await pressControl("New Plan");
+    await openRateDraft("Desc_IronPlate_C", 60, STANDARD_TIER_5);
     await pressControl("Power", "radio");
   }
 
@@ -218,7 +215,7 @@ describe("Power mode", () => {
 
 describe("saving and drafts", () => {
   test("a saved plan reopens after a restart", async () => {
-    const device = await startPlatePlan();
+    const device = await openPlateDraft();
     await savePlan("Plates");
 
     await restartApp(device);
@@ -229,10 +226,10 @@ describe("saving and drafts", () => {
   });
 
   test.each([
-    ["  ", "Enter a name."],
-    ["x".repeat(61), "Use at most 60 characters. This name has 61."],
-  ])("the name %j is refused", async (name, message) => {
-    await startPlatePlan();
+    ["a blank name", "  ", "Enter a name."],
+    ["a name of 61 characters", "x".repeat(61), "Use at most 60 characters. This name has 61."],
+  ])("%s is refused", async (_title, name, message) => {
+    await openPlateDraft();
 
     await savePlan(name);
 
@@ -240,7 +237,7 @@ describe("saving and drafts", () => {
   });
 
   test("a failed save keeps the typed name", async () => {
-    const device = await startPlatePlan();
+    const device = await openPlateDraft();
     device.database.failWritesAfter(0);
 
     await savePlan("Plates");
@@ -249,7 +246,7 @@ describe("saving and drafts", () => {
   });
 
   test("an edit is written at once when the app goes to the background", async () => {
-    const device = await startPlatePlan();
+    const device = await openPlateDraft();
     await fireEvent.changeText(screen.getByLabelText(PLATE_RATE), "4321");
 
     await act(async () => {
@@ -263,32 +260,33 @@ describe("saving and drafts", () => {
   });
 
   test("unsaved work survives a restart", async () => {
-    const device = await startPlatePlan();
+    const device = await openPlateDraft();
+    await enterText(PLATE_RATE, "75");
 
     await restartApp(device);
-    await pressControl(/^Iron Plate,/);
+    await pressControl(/^Draft,/);
 
-    expect(screen.getByLabelText(PLATE_RATE)).toHaveDisplayValue("60");
+    expect(screen.getByLabelText(PLATE_RATE)).toHaveDisplayValue("75");
   });
 
   test("leaving right after an edit keeps it as a draft and says so", async () => {
-    await startPlatePlan();
+    await openPlateDraft();
     await fireEvent.changeText(screen.getByLabelText(PLATE_RATE), "75");
 
     await pressControl("Back");
 
     expect(screen.getByText("Kept as a draft")).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Iron Plate, 75/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Draft, 75/)).toBeOnTheScreen();
   });
 
   test("a saved plan is unchanged by a new alternate, which it offers instead", async () => {
-    await renderApp({ rows: { unlocks: STANDARD_TIER_5 } });
-    await startPlan("Reinforced Iron Plate");
+    await openRateDraft("Desc_IronPlateReinforced_C", 5, STANDARD_TIER_5);
     await savePlan("Plates");
     await pressControl("Back");
     await pressControl("Progress", "tab");
     await pressControl(/^Alternate/, "tab");
-    await enterText(/^Search/, "Stitched");
+    await pressControl("Search alternates");
+    await enterText("Search alternates", "Stitched");
     await pressControl(/^Stitched Iron Plate/, "checkbox");
     await pressControl("Planner", "tab");
 
@@ -312,7 +310,7 @@ describe("saving and drafts", () => {
   });
 
   test("Share sends the plan as it is in the editor", async () => {
-    const device = await startPlatePlan();
+    const device = await openPlateDraft();
     await pressControl("More actions");
 
     await pressControl("Share as text");

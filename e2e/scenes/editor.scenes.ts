@@ -1,5 +1,5 @@
 import { closeSheet, getField, openPlan, openStep, pickItem, startPlan } from "@/e2e/support/editor";
-import { tapControl } from "@/e2e/support/preview";
+import { openTab, tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
 
 defineScene("editor: new plan", { world: "tier1" }, async (page, capture) => {
@@ -69,6 +69,25 @@ defineScene("editor: surplus, supply and maximum", { world: "mid" }, async (page
   await pickItem(page, "Heavy Oil Residue");
   await tapControl(page, "Up to a limit", "radio");
   await capture("editor-supply");
+});
+
+defineScene("editor: loop", { world: "mid" }, async (page, capture) => {
+  await startPlan(page, "Fuel");
+  await openStep(page, "Fuel");
+  await tapControl(page, "Change recipe");
+  await tapControl(page, "Use Unpackage Fuel");
+  await capture("editor-loop");
+});
+
+defineScene("editor: improvement", { world: "mid", tab: "progress" }, async (page, capture) => {
+  await tapControl(page, "Alternates", "tab");
+  await tapControl(page, "Search alternates");
+  await page.getByRole("searchbox").fill("Iron Alloy");
+  await tapControl(page, "Iron Alloy Ingot", "checkbox");
+  await openTab(page, "planner");
+  await openPlan(page, "Plate works");
+  await page.getByText(/^Save \d+%/).waitFor();
+  await capture("editor-improvement");
 });
 
 defineScene("editor: batch", { world: "mid" }, async (page, capture) => {

@@ -26,8 +26,8 @@ export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): Reac
     showToast(t("actions.discarded"));
   }
 
-  const items: (MenuItem | false)[] = [
-    editor.canRedo && { label: t("actions.redo"), icon: redoIcon, onPress: editor.redo },
+  const items: MenuItem[] = [
+    ...(editor.canRedo ? [{ label: t("actions.redo"), icon: redoIcon, onPress: editor.redo }] : []),
     {
       label: t("actions.build"),
       detail: getDetail(t("actions.buildDetail")),
@@ -50,24 +50,30 @@ export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): Reac
         isShareRequested.current = true;
       },
     },
-    isSaved && { label: t("actions.rename"), icon: renameIcon, onPress: () => sheets.open({ kind: "name" }) },
-    hasChanges && {
-      label: t(isSaved ? "actions.discard" : "actions.discardDraft"),
-      icon: discardIcon,
-      destructive: true,
-      onPress: discardChanges,
-    },
+    ...(isSaved
+      ? [{ label: t("actions.rename"), icon: renameIcon, onPress: () => sheets.open({ kind: "name" }) }]
+      : []),
+    ...(hasChanges
+      ? [
+          {
+            label: t(isSaved ? "actions.discard" : "actions.discardDraft"),
+            icon: discardIcon,
+            destructive: true,
+            onPress: discardChanges,
+          },
+        ]
+      : []),
   ];
 
   return (
     <Menu
       isOpen
       title={editor.name}
-      items={items.filter((item) => item !== false)}
+      items={items}
       onClose={onClose}
       // The system share sheet pauses the app, which would freeze the menu's exit animation.
       onClosed={() => {
-        if (isShareRequested.current) void sharePlan(editor.name);
+        if (isShareRequested.current) sharePlan(editor.name);
       }}
     />
   );

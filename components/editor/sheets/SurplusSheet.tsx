@@ -33,7 +33,10 @@ export function SurplusSheet({
   const uses = listSurplusUses(context, editor.definition, plan, surplus);
 
   function selectUse({ definition, product }: SurplusUse): void {
-    if (!definition) return openItemLookup(product.itemId);
+    if (!definition) {
+      openItemLookup(product.itemId);
+      return;
+    }
     editor.applyEdit(() => definition);
     sheets.closeAll();
     showToast(t("surplus.added", { amount: formatItemAmount(game, product, isRate) }));
