@@ -1,0 +1,32 @@
+import { tapControl } from "@/e2e/support/preview";
+import { defineScene } from "@/e2e/support/scene";
+
+defineScene("collecting run", { world: "mid", tab: "map" }, async (page, capture) => {
+  await tapControl(page, "Collecting run");
+  await page.getByRole("button", { name: /^10 stops/ }).waitFor();
+  await capture("run-setup");
+  await tapControl(page, /^Slugs/, "checkbox");
+  await tapControl(page, /^Spheres/, "checkbox");
+  await tapControl(page, /^Somersloops/, "checkbox");
+  await tapControl(page, "5", "radio");
+  await page.getByRole("button", { name: /^5 stops/ }).waitFor();
+  await tapControl(page, "Start run");
+  await capture("run");
+  await tapControl(page, "Packing list");
+  await capture("run-packing-list");
+  await page.getByRole("button", { name: "Close" }).first().dispatchEvent("click");
+  await tapControl(page, "Skip");
+  await tapControl(page, /^4 stops/);
+  await capture("run-stops");
+  await page.getByRole("button", { name: "Close" }).last().tap();
+  for (const stopNumber of [2, 3, 4, 5]) {
+    await page.getByText(`Stop ${stopNumber} of 5`).waitFor();
+    await tapControl(page, "Collected, next");
+  }
+  await capture("run-finished");
+});
+
+defineScene("collecting run without a position", { tab: "map" }, async (page, capture) => {
+  await tapControl(page, "Collecting run");
+  await capture("run-no-position");
+});

@@ -1,0 +1,16 @@
+import { openFindSite } from "@/e2e/support/planActions";
+import { tapControl } from "@/e2e/support/preview";
+import { defineScene } from "@/e2e/support/scene";
+
+defineScene("find a site", { world: "late" }, async (page, capture) => {
+  await openFindSite(page, /^Plutonium plant/);
+  await page.getByRole("radio").nth(2).waitFor();
+  await capture("sites");
+  await tapControl(page, /^Claim \d+ nodes?$/);
+  await capture("sites-claimed");
+  await tapControl(page, "Done");
+  await tapControl(page, "Back");
+  await openFindSite(page, /^Turbo motor megafactory/);
+  await page.getByText("Not enough free nodes").waitFor();
+  await capture("sites-shortage");
+});
