@@ -14,11 +14,11 @@ defineScene("collecting run", { world: "mid", tab: "map" }, async (page, capture
   await capture("run");
   await tapControl(page, "Packing list");
   await capture("run-packing-list");
-  await page.getByRole("button", { name: "Close" }).first().dispatchEvent("click");
+  await tapControl(page, "Close");
   await tapControl(page, "Skip");
   await tapControl(page, /^4 stops/);
   await capture("run-stops");
-  await page.getByRole("button", { name: "Close" }).last().tap();
+  await tapControl(page, "Close");
   for (const stopNumber of [2, 3, 4, 5]) {
     await page.getByText(`Stop ${stopNumber} of 5`).waitFor();
     await tapControl(page, "Collected, next");

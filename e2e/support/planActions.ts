@@ -5,13 +5,13 @@ import { tapControl } from "./preview";
 export async function openFindSite(page: Page, planName: RegExp) {
   await tapControl(page, planName);
   await tapControl(page, "More actions");
-  await tapControl(page, "Find a site", "menuitem");
+  await tapControl(page, "Find a site");
 }
 
 /** Starts and ends on Planner home. */
 export async function buildWholePlan(page: Page, planName: string) {
   await tapControl(page, `Options for ${planName}`);
-  await tapControl(page, "Build view", "menuitem");
+  await tapControl(page, "Build view");
   const tickButton = page.getByRole("button", { name: /^Built: / });
   const progress = page.getByText(/^\d+ of \d+ built$/).last();
   const stepCount = Number(/of (\d+)/.exec(await progress.innerText())![1]);
