@@ -21,13 +21,19 @@ export function SupplyRow({ resourceId, nodes, supplyPerMin, demandPerMin }: Res
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="bodyStrong">{getItem(game, resourceId).name}</Text>
-          <Text variant="bodyStrong">{formatRate(supplyPerMin)}</Text>
+          <Text variant="bodyStrong" style={styles.figure}>
+            {formatRate(supplyPerMin)}
+          </Text>
         </View>
         <View style={styles.line}>
           <Text variant="detail" color="muted">
             {nodes.length > 0 ? getNodeKindsLabel(nodes) : t("noFreeNodes")}
           </Text>
-          <Text variant="detail" color={coversDemand(supplyPerMin, demandPerMin) ? "muted" : "error"}>
+          <Text
+            variant="detail"
+            color={coversDemand(supplyPerMin, demandPerMin) ? "muted" : "error"}
+            style={styles.figure}
+          >
             {t("needed", { rate: formatRate(demandPerMin) })}
           </Text>
         </View>
@@ -39,5 +45,6 @@ export function SupplyRow({ resourceId, nodes, supplyPerMin, demandPerMin }: Res
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   lines: { flex: 1 },
-  line: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.sm },
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  figure: { marginLeft: "auto" },
 });

@@ -7,7 +7,10 @@ defineScene("claimed nodes", { world: "mid" }, async (page, capture) => {
   await openTab(page, "map");
   await tapControl(page, /^Extraction/);
   await capture("claims");
-  await page.getByRole("button", { name: /Miner Mk\.2/ }).first().tap();
+  await page
+    .getByRole("button", { name: /Miner Mk\.2/ })
+    .first()
+    .tap();
   await capture("claims-sheet");
   await tapControl(page, "Mk.3", "radio");
   await page.getByLabel("Clock speed in percent").fill("250");
