@@ -11,6 +11,7 @@ import { useAppNavigation } from "@/context/useAppNavigation";
 import { useClaimTotals } from "@/context/useClaims";
 import type { MapPoint } from "@/domain/game/types";
 import type { ClaimedPoint } from "@/domain/map/claimTotals";
+import { formatNumber } from "@/domain/numbers/formatNumber";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
@@ -80,7 +81,12 @@ export function ClaimedNodesScreen(): ReactElement {
   );
 
   return (
-    <Screen fullWidth={isWide} title={t("screen.title")} eyebrow={t("screen.eyebrow")} onBack={navigation.goBack}>
+    <Screen
+      fullWidth={isWide}
+      title={t("screen.title")}
+      eyebrow={t("screen.eyebrow", { amount: formatNumber(totals.ratePerMin) })}
+      onBack={navigation.goBack}
+    >
       {isEmpty ? <NoClaims /> : panes}
       {sheet && <ClaimSheet {...sheet} onClose={closeSheet} onShowOnMap={() => showOnMap(sheet.point)} />}
     </Screen>

@@ -53,9 +53,7 @@ export function RunSetup(): ReactElement {
 
   return (
     <MapPanelLayout
-      map={
-        <FittedMap testID="run-map" points={candidates} highlightedPoints={points} route={route} fitPositions={route} />
-      }
+      map={<FittedMap testID="run-map" points={points} highlightedPoints={points} route={route} fitPositions={route} />}
       actions={
         <Button
           size="large"

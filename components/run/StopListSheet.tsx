@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatHeightDifference, formatOffset } from "@/components/claims/offsetWording";
 import { PointGlyph } from "@/components/claims/PointGlyph";
 import { getPointName } from "@/components/claims/pointWording";
@@ -9,7 +9,8 @@ import { getOffset } from "@/domain/map/geometry";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import type { RunStop } from "@/domain/run/collectingRun";
 import { Row } from "@/ui/Row";
-import { ListSheet } from "@/ui/Sheet";
+import { Sheet } from "@/ui/Sheet";
+import { spacing } from "@/ui/theme";
 
 interface StopListSheetProps {
   stops: readonly RunStop[];
@@ -31,22 +32,21 @@ export function StopListSheet({ stops, ...sheetProps }: StopListSheetProps): Rea
   }
 
   return (
-    <ListSheet
-      {...sheetProps}
-      title={t("stops.title")}
-      data={stops}
-      keyExtractor={({ point }) => point.id}
-      renderItem={({ item: stop, index }) => (
-        <Row
-          leading={<PointGlyph point={stop.point} muted={stop.status !== "pending"} />}
-          title={t("stops.numbered", { number: index + 1, name: getPointName(game, stop.point) })}
-          detail={getStopDetail(stop, index)}
-          color={stop.status === "pending" ? undefined : "muted"}
-          style={styles.row}
-        />
-      )}
-    />
+    <Sheet {...sheetProps} title={t("stops.title")}>
+      <View>
+        {stops.map((stop, index) => (
+          <Row
+            key={stop.point.id}
+            leading={<PointGlyph point={stop.point} muted={stop.status !== "pending"} />}
+            title={t("stops.numbered", { number: index + 1, name: getPointName(game, stop.point) })}
+            detail={getStopDetail(stop, index)}
+            color={stop.status === "pending" ? undefined : "muted"}
+            style={styles.row}
+          />
+        ))}
+      </View>
+    </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ row: { paddingHorizontal: 0, paddingVertical: spacing.xs } });
