@@ -34,10 +34,12 @@ const EXPECTED_LIBRARY_WARNINGS = [
   "Some of the callbacks in the gesture are worklets",
 ];
 
-const printWarning = console.warn;
-console.warn = (...messages: unknown[]) => {
-  if (!EXPECTED_LIBRARY_WARNINGS.some((warning) => String(messages[0]).includes(warning))) printWarning(...messages);
-};
+for (const level of ["warn", "error"] as const) {
+  const printMessages = console[level];
+  console[level] = (...messages: unknown[]) => {
+    if (!EXPECTED_LIBRARY_WARNINGS.some((warning) => String(messages[0]).includes(warning))) printMessages(...messages);
+  };
+}
 
 configure({ asyncUtilTimeout: 20_000 });
 
