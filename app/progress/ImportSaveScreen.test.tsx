@@ -123,7 +123,7 @@ it("keeps the summary for another try when the write fails", async () => {
   device.database.failWritesAfter(Infinity);
   await pressControl("Apply");
 
-  expect(screen.getByText("Imported Coal Lake")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Undo import" })).toBeOnTheScreen();
 });
 
 it("warns of a file that was already imported", async () => {
@@ -138,7 +138,7 @@ it("adds a save from another world as a new world, which Undo removes", async ()
   await chooseFile(device, buildServerSave({ sessionName: "Server" }));
 
   await pressControl("Add as a new world");
-  expect(screen.getByText("Imported Server")).toBeOnTheScreen();
+  expect(screen.getByText("Server")).toBeOnTheScreen();
   await pressControl("Undo import");
 
   expect(device.database.dumpTables()).toEqual(expectedTables);

@@ -5,9 +5,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { COLLECTIBLE_TYPES } from "@/domain/map/collected";
-import { formatSignedNumber } from "@/domain/numbers/formatNumber";
+import { formatNumber, formatSignedNumber } from "@/domain/numbers/formatNumber";
 import type { LoadedSave } from "@/domain/save-file/readSaveFile";
-import { countMarks, UNLOCK_CATEGORIES, type ImportSummary } from "@/domain/save-import/importSummary";
+import {
+  countMarks,
+  UNLOCK_CATEGORIES,
+  type ImportSummary,
+  type MarkCategory,
+} from "@/domain/save-import/importSummary";
 import { formatDateTime, formatDuration } from "@/locales/formatTime";
 import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
@@ -25,7 +30,8 @@ export function SaveOverview({
 }): ReactElement {
   const { t } = useTranslation("saveImport");
   const { save, fileName } = loadedSave;
-  const unlockCount = countMarks(summary.marked, UNLOCK_CATEGORIES);
+  const formatAdded = (categories: readonly MarkCategory[]): string =>
+    t("totals.added", { amount: formatNumber(countMarks(summary.marked, categories)) });
   const unmarkedCount = countMarks(summary.unmarked);
   return (
     <Card>
@@ -43,11 +49,8 @@ export function SaveOverview({
         {save.isModded && <Badge icon={modIcon} label={t("save.modded")} />}
       </View>
       <StatTileGroup>
-        <StatTile value={formatSignedNumber(unlockCount)} label={t("totals.unlocks", { count: unlockCount })} />
-        <StatTile
-          value={formatSignedNumber(countMarks(summary.marked, COLLECTIBLE_TYPES))}
-          label={t("totals.collectibles")}
-        />
+        <StatTile value={formatAdded(UNLOCK_CATEGORIES)} label={t("totals.unlocks")} />
+        <StatTile value={formatAdded(COLLECTIBLE_TYPES)} label={t("totals.collectibles")} />
         <StatTile
           value={formatSignedNumber(-unmarkedCount)}
           label={t("totals.unmarked")}

@@ -1,17 +1,18 @@
-import importedIcon from "@iconify-icons/material-symbols/task-outline-rounded";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { StyleProp, ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSaveImportActions } from "@/context/saveImport";
 import { useWorldData } from "@/context/world";
 import { getUndoableImport } from "@/domain/save-import/snapshot";
-import { formatDateTime } from "@/locales/formatTime";
-import { Notice } from "@/ui/Notice";
+import { formatRelativeTime } from "@/locales/formatTime";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
 import { getSessionTitle } from "./sessionTitle";
 
 /** Renders nothing unless the active world's last import can be undone. */
-export function UndoImportBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function UndoImportBanner(): ReactNode {
   const { t } = useTranslation("saveImport", { keyPrefix: "banner" });
   const snapshot = useWorldData(getUndoableImport);
   const { undoImport } = useSaveImportActions();
@@ -25,13 +26,23 @@ export function UndoImportBanner({ style }: { style?: StyleProp<ViewStyle> }): R
     if (outcome !== "failed") showToast(t(outcome));
   }
 
+  // The banner stays until the next import, so it is kept to one row.
   return (
-    <Notice
-      icon={importedIcon}
-      title={t("title", { sessionName: getSessionTitle(snapshot.sessionName) })}
-      message={formatDateTime(snapshot.importedAt)}
-      action={{ label: t("undo"), busy: isUndoing, onPress: () => void undoAndReport() }}
-      style={style}
-    />
+    <Card variant="filled" style={styles.banner}>
+      <View accessible style={styles.lines}>
+        <Text variant="detailStrong" numberOfLines={1}>
+          {getSessionTitle(snapshot.sessionName)}
+        </Text>
+        <Text variant="detail" color="muted">
+          {t("importedAt", { time: formatRelativeTime(snapshot.importedAt) })}
+        </Text>
+      </View>
+      <Button label={t("undo")} variant="raised" busy={isUndoing} onPress={() => void undoAndReport()} />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingVertical: 8, paddingRight: 8 },
+  lines: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});
