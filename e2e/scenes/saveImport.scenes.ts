@@ -9,6 +9,7 @@ async function openSummary(page: Page, fileName: string, bytes: Uint8Array) {
   await tapControl(page, "Import save");
   await pickFile(page, "Choose save file", fileName, bytes);
   await page.getByText(/ played$/).waitFor();
+  await page.getByText("Save imported").waitFor({ state: "hidden" });
 }
 
 async function scrollTo(page: Page, text: string) {
@@ -32,7 +33,7 @@ defineScene("import: choosing a file", { tab: "progress" }, async (page, capture
 
   // Delaying the timers between time slices makes reading outlast the capture.
   await page.evaluate(() => {
-    const scheduleTimeout = window.setTimeout;
+    const scheduleTimeout = window.setTimeout.bind(window);
     Object.assign(window, {
       setTimeout: (callback: () => void, delayMs = 0) => scheduleTimeout(callback, Math.max(delayMs, 500)),
     });
