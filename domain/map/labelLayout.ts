@@ -31,8 +31,9 @@ const UPPERCASE_WIDTH = 0.68;
 const LOWERCASE_WIDTH = 0.54;
 const LABEL_PADDING = 2;
 
+const MAX_OFFSET = 64;
 /** Tried in order, in dp. A label must stay on the area that it names, so the overview allows only the first few. */
-const OFFSETS = [0, 10, 22, 40, 64].flatMap((distance) => [
+const OFFSETS = [0, 10, 22, 40, MAX_OFFSET].flatMap((distance) => [
   { x: 0, y: -distance },
   { x: 0, y: distance },
   { x: -distance, y: 0 },
@@ -79,10 +80,12 @@ export function layOutLabels({ frame, badges }: MarkerLayout): MapLabel[] {
     const width = getMaxLength(lines) * characterWidth + 2 * LABEL_PADDING;
     const height = lines.length * style.lineHeight + 2 * LABEL_PADDING;
     const anchor = toFramePoint(frame, place);
+    const searchArea = createBox(anchor, width + 2 * MAX_OFFSET, height + 2 * MAX_OFFSET);
+    const nearbyObstacles = obstacles.filter((obstacle) => doRectanglesIntersect(obstacle, searchArea));
     for (const offset of offsets) {
       const centre = { x: anchor.x + offset.x, y: anchor.y + offset.y };
       const box = createBox(centre, width, height);
-      if (obstacles.some((obstacle) => doRectanglesIntersect(obstacle, box))) continue;
+      if (nearbyObstacles.some((obstacle) => doRectanglesIntersect(obstacle, box))) continue;
       obstacles.push(box);
       labels.push({ name: place.name, lines, style, position: toWorldPoint(frame, centre), box });
       break;
