@@ -14,7 +14,9 @@ export const PLAYER_POSITION = { x: 0, y: -1050 };
 /** The pure iron node nearest to `PLAYER_POSITION`. */
 export const PURE_IRON_NODE = points.find(({ id }) => id.endsWith(".BP_ResourceNode462"))!;
 
-export const ISOLATED_SLUG = points.find((point) => point.slugColour === "blue" && listNeighbours(point, 110).length === 0)!;
+export const ISOLATED_SLUG = points.find(
+  (point) => point.slugColour === "blue" && listNeighbours(point, 110).length === 0,
+)!;
 
 /** A blue slug whose only neighbour is a collectible of another name, 30 m away at most. */
 export const CROWDED_SLUG = points.find((point) => {

@@ -86,7 +86,7 @@ describe("Find nearest", () => {
     await findNearestPureIron();
 
     expect(screen.getByLabelText("529 m north-west")).toBeOnTheScreen();
-    expect(screen.getByText(/^Altitude 80 m/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Northern Forest · Altitude 80 m/)).toBeOnTheScreen();
     expect((await getScreenPoint(device, PURE_IRON_NODE)).x).toBeCloseTo(195);
   });
 
@@ -132,6 +132,12 @@ test("the card of a tapped slug collects it", async () => {
   await pressControl("Collected");
 
   expectSlugCount(1);
+});
+
+test.each([0.055, 0.2, 0.3, 0.6])("the map has at most 300 native views at scale %f", async (scale) => {
+  await openMap({ centre: { x: 300, y: -400 }, scale }, { world: "late" });
+
+  expect(screen.getByTestId("map").queryAll(() => true).length).toBeLessThanOrEqual(300);
 });
 
 test("a screen reader can set the position without a gesture", async () => {

@@ -7,7 +7,7 @@ import { LayerSheet } from "@/components/map/LayerSheet";
 import { MapButtons } from "@/components/map/MapButtons";
 import type { MapCanvasHandle } from "@/components/map/MapCanvas";
 import { MapLayout } from "@/components/map/MapLayout";
-import { MAP_LAYERS_PREFERENCE, MAP_VIEW_PREFERENCE } from "@/components/map/mapPreferences";
+import { MAP_LAYERS_PREFERENCE } from "@/components/map/mapPreferences";
 import { MapTopBar } from "@/components/map/MapTopBar";
 import { SearchSheet } from "@/components/map/SearchSheet";
 import { SelectionCanvas } from "@/components/map/SelectionCanvas";
@@ -16,7 +16,7 @@ import { useMapSelection } from "@/components/map/useMapSelection";
 import { useSetPlayerMarker } from "@/components/map/useSetPlayerMarker";
 import { useToggleCollected } from "@/components/map/useToggleCollected";
 import { RunChip } from "@/components/run/RunChip";
-import { TAB_PREFERENCE, usePreference, useStoredPreference } from "@/context/preferences";
+import { TAB_PREFERENCE, usePreference } from "@/context/preferences";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
@@ -26,7 +26,6 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
   const navigation = useAppNavigation();
   const player = useWorldData(getPlayerMarker);
   const [{ hiddenLayerIds, hiddenPurities }] = usePreference(MAP_LAYERS_PREFERENCE);
-  const storedView = useStoredPreference(MAP_VIEW_PREFERENCE);
   const toggleCollected = useToggleCollected();
   const setPlayerMarker = useSetPlayerMarker();
   const selectionState = useMapSelection(route?.params.focus);
@@ -58,8 +57,8 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
   );
 
   function movePlayerToCentre(): void {
-    const view = storedView.read();
-    if (view) setPlayerMarker(view.centre);
+    const centre = canvasRef.current?.getCentre();
+    if (centre) setPlayerMarker(centre);
   }
 
   return (

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 import { layOutLabels } from "@/domain/map/labelLayout";
+import type { Point2D } from "@/domain/map/mapBounds";
 import type { MarkerLayout } from "@/domain/map/markerLayout";
 import type { Camera } from "@/ui/PanZoom/camera";
 import { fontFamilies } from "@/ui/theme";
@@ -10,17 +11,18 @@ import { useMapPalette } from "./mapPalette";
 
 interface LabelLayerProps {
   layout: MarkerLayout;
+  player: Point2D | null;
   liveCamera: SharedValue<Camera>;
 }
 
 /** Keeps a name that is wider than its estimate from wrapping. */
 const EXTRA_WIDTH = 40;
 /** Text has one shadow, which is too faint over markers; stacked copies make it a halo. */
-const HALO_RADII = [4, 2, 1.2];
+const HALO_RADII = [4, 1.5];
 
-export const LabelLayer = memo(function LabelLayer({ layout, liveCamera }: LabelLayerProps) {
+export const LabelLayer = memo(function LabelLayer({ layout, player, liveCamera }: LabelLayerProps) {
   const { ink, softInk, halo } = useMapPalette();
-  return layOutLabels(layout).map(({ name, lines, position, box, style: { isRegion, ...metrics } }) => (
+  return layOutLabels(layout, player).map(({ name, lines, position, box, style: { isRegion, ...metrics } }) => (
     <MapAnchor
       key={name}
       position={position}

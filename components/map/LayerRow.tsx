@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { formatNumber } from "@/domain/numbers/formatNumber";
 import { Button } from "@/ui/Button";
 import { CheckboxRow } from "@/ui/Checkbox";
 import { spacing } from "@/ui/theme";
 
 interface LayerRowProps {
   title: string;
+  count?: number;
   detail: string;
   symbol: ReactNode;
   isVisible: boolean;
@@ -27,11 +29,20 @@ export function OnlyButton({ name, onPress }: { name: string; onPress: () => voi
   );
 }
 
-export function LayerRow({ title, detail, symbol, isVisible, onToggle, onIsolate }: LayerRowProps): ReactElement {
+export function LayerRow({
+  title,
+  count,
+  detail,
+  symbol,
+  isVisible,
+  onToggle,
+  onIsolate,
+}: LayerRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <CheckboxRow
-        title={title}
+        label={title}
+        title={count === undefined ? title : `${title} · ${formatNumber(count)}`}
         detail={detail}
         leading={symbol}
         checked={isVisible}

@@ -21,7 +21,6 @@ import {
 } from "@/domain/map/layers";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import { getRegionAt } from "@/domain/map/terrain";
-import { formatNumber } from "@/domain/numbers/formatNumber";
 import { Button } from "@/ui/Button";
 import { Chip, ChipGroup } from "@/ui/Chip";
 import { Icon } from "@/ui/Icon";
@@ -29,7 +28,7 @@ import { RowGroup } from "@/ui/Row";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/Switch";
-import { spacing } from "@/ui/theme";
+import { radii, spacing, useTheme } from "@/ui/theme";
 import { LayerRow, OnlyButton } from "./LayerRow";
 import { PlayerSymbol } from "./MapPins";
 import { MAP_LAYERS_PREFERENCE } from "./mapPreferences";
@@ -41,12 +40,23 @@ const SECTIONS: readonly { name: "resources" | "collectibles"; types: readonly M
   { name: "collectibles", types: ["slug", "somersloop", "sphere", "crashSite"] },
   { name: "resources", types: ["node", "wellCore", "geyser"] },
 ];
-const PURITY_PIP = "•";
+
+/** The dots under a marker, which show its purity. */
+function PurityPips({ count }: { count: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.pips}>
+      {PURITIES.slice(0, count).map((purity) => (
+        <View key={purity} style={[styles.pip, { backgroundColor: colors.text }]} />
+      ))}
+    </View>
+  );
+}
 
 function LayerList({ layers }: { layers: readonly PointLayer[] }): ReactElement {
   const { t } = useTranslation("map");
   const game = useGame();
-  const { points, satellitesByWellId } = useMapData();
+  const { satellitesByWellId } = useMapData();
   const { collected, claims } = usePointMarks();
   const player = useWorldData(getPlayerMarker);
   const [settings, setSettings] = usePreference(MAP_LAYERS_PREFERENCE);
@@ -63,14 +73,13 @@ function LayerList({ layers }: { layers: readonly PointLayer[] }): ReactElement 
   }
 
   function getDetail({ samplePoint, points: layerPoints }: PointLayer): string {
-    const total = formatNumber(layerPoints.length);
     if (isCollectible(samplePoint)) {
-      return t("layers.collectedCount", { collected: layerPoints.filter(({ id }) => collected.has(id)).length, total });
+      return t("layers.collectedCount", { count: layerPoints.filter(({ id }) => collected.has(id)).length });
     }
     if (samplePoint.type === "wellCore") {
-      return t("layers.wellCount", { total, satelliteCount: [...satellitesByWellId.values()].flat().length });
+      return t("layers.satelliteCount", { count: [...satellitesByWellId.values()].flat().length });
     }
-    return t("layers.nodeCount", { total, purities: formatPurityCounts(layerPoints) });
+    return formatPurityCounts(layerPoints);
   }
 
   const purityChips = (
@@ -79,8 +88,7 @@ function LayerList({ layers }: { layers: readonly PointLayer[] }): ReactElement 
         <Chip
           key={purity}
           label={getPurityLabel(purity)}
-          value={PURITY_PIP.repeat(index + 1)}
-          accessibilityLabel={getPurityLabel(purity)}
+          leading={<PurityPips count={index + 1} />}
           selected={!settings.hiddenPurities.includes(purity)}
           onPress={() => setSettings(togglePurity(settings, purity))}
         />
@@ -105,6 +113,7 @@ function LayerList({ layers }: { layers: readonly PointLayer[] }): ReactElement 
                 <LayerRow
                   key={layer.id}
                   title={getTitle(layer)}
+                  count={layer.points.length}
                   detail={getDetail(layer)}
                   symbol={<MarkerBadge point={{ ...layer.samplePoint, purity: undefined }} magnification={1.15} />}
                   onIsolate={() => isolate([layer.id])}
@@ -125,7 +134,7 @@ function LayerList({ layers }: { layers: readonly PointLayer[] }): ReactElement 
       <RowGroup label={t("layers.sections.yours")}>
         <LayerRow
           title={t("layers.claimed")}
-          detail={t("layers.claimedCount", { count: points.filter(({ id }) => claims.has(id)).length })}
+          detail={t("layers.claimedCount", { count: claims.size })}
           symbol={
             <View style={styles.symbol}>
               <Icon icon={flagIcon} color="accent" />
@@ -179,5 +188,7 @@ export function LayerSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () =
 
 const styles = StyleSheet.create({
   purities: { paddingBottom: spacing.xs },
+  pips: { flexDirection: "row", gap: spacing.xxs },
+  pip: { width: 5, height: 5, borderRadius: radii.pill },
   symbol: { width: LEGEND_BADGE_SIZE, alignItems: "center" },
 });

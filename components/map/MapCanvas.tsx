@@ -8,7 +8,7 @@ import { MAP_BOUNDS, type Point2D } from "@/domain/map/mapBounds";
 import type { MarkerLayout } from "@/domain/map/markerLayout";
 import { getRegionAt } from "@/domain/map/terrain";
 import { PanZoom, type PanZoomHandle, type PanZoomTouch, type PanZoomView } from "@/ui/PanZoom";
-import { getViewportCentre, toViewportPoint, ZERO_INSETS, type Insets } from "@/ui/PanZoom/camera";
+import { getViewportCentre, toContentPoint, toViewportPoint, ZERO_INSETS, type Insets } from "@/ui/PanZoom/camera";
 import { useTheme } from "@/ui/theme";
 import {
   addFitMargin,
@@ -33,6 +33,8 @@ export interface MapCanvasHandle {
   fitPoints: (positions: readonly Point2D[]) => void;
   /** Pans only if `position` is covered or outside the viewport. */
   bringIntoView: (position: Point2D) => void;
+  /** The position in the middle of the uncovered area. */
+  getCentre: () => Point2D | null;
   zoomIn: () => void;
   zoomOut: () => void;
 }
@@ -76,7 +78,7 @@ export function MapCanvas({
   const layoutRef = useRef<MarkerLayout>(null);
   const [view, setView] = useState<PanZoomView | null>(null);
   const viewport = view?.viewport ?? windowSize;
-  const mapView = view && getMapView(view.camera, viewport);
+  const centre = view && toWorld(toContentPoint(view.camera, getViewportCentre(viewport, insets)));
 
   const zoomBy = (factor: number): void => panZoomRef.current?.zoomBy(factor, getViewportCentre(viewport, insets));
 
@@ -97,10 +99,11 @@ export function MapCanvas({
     bringIntoView: (position) => {
       if (!view) return;
       const { x, y } = toViewportPoint(view.liveCamera.get(), toContent(position));
-      const isUncovered =
-        x > insets.left && x < viewport.width - insets.right && y > insets.top && y < viewport.height - insets.bottom;
+      const { top, right, bottom, left } = addFitMargin(insets);
+      const isUncovered = x > left && x < viewport.width - right && y > top && y < viewport.height - bottom;
       if (!isUncovered) panZoomRef.current?.centreOn(toContent(position), { insets });
     },
+    getCentre: () => centre,
     zoomIn: () => zoomBy(ZOOM_STEP),
     zoomOut: () => zoomBy(1 / ZOOM_STEP),
   }));
@@ -131,13 +134,12 @@ export function MapCanvas({
   }
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
-    if (!mapView) return;
-    const { centre, scale } = mapView;
+    if (!view || !centre) return;
     const direction = DIRECTION_NAMES.find((name) => name === actionName);
     if (direction) {
       const [east, south] = PAN_DIRECTIONS[direction];
-      const stepM = viewport.width / 2 / scale;
-      panZoomRef.current?.centreOn(toContent({ x: centre.x + east * stepM, y: centre.y + south * stepM }));
+      const stepM = viewport.width / 2 / view.camera.scale;
+      panZoomRef.current?.centreOn(toContent({ x: centre.x + east * stepM, y: centre.y + south * stepM }), { insets });
     } else if (actionName === "setPosition") {
       onLongPress?.(centre);
     } else {
@@ -156,7 +158,7 @@ export function MapCanvas({
     <View
       accessible
       role="img"
-      aria-label={mapView ? t("canvas.centredOn", { region: getRegionAt(mapView.centre).name }) : t("canvas.label")}
+      aria-label={centre ? t("canvas.centredOn", { region: getRegionAt(centre).name }) : t("canvas.label")}
       accessibilityActions={actionNames.map((name) => ({ name, label: t(`canvas.${name}`) }))}
       onAccessibilityAction={handleAccessibilityAction}
       style={[styles.canvas, { backgroundColor }]}

@@ -37,7 +37,7 @@ export function MapContent({
 }: MapContentProps & { view: PanZoomView; layoutRef: Ref<MarkerLayout> }): ReactElement {
   const { camera, viewport, liveCamera } = view;
   const marks = usePointMarks();
-  const player = useWorldData(getPlayerMarker);
+  const player = useWorldData((data) => (isPlayerHidden ? null : getPlayerMarker(data)));
 
   const frame = useMemo(() => getLayerFrame(view), [view]);
   const layout = useMemo(
@@ -50,8 +50,8 @@ export function MapContent({
     <>
       <TileLayer tiles={selectTiles(camera.scale, toWorld(getVisibleRect(camera, viewport)), layout.frame.rect)} />
       <MarkerLayer {...{ frame, layout, marks, highlightedPoints, route, liveCamera }} />
-      <LabelLayer layout={layout} liveCamera={liveCamera} />
-      {player && !isPlayerHidden && <PlayerPin position={player} liveCamera={liveCamera} />}
+      <LabelLayer layout={layout} player={player} liveCamera={liveCamera} />
+      {player && <PlayerPin position={player} liveCamera={liveCamera} />}
       {selectedPoint && <SelectionPin point={selectedPoint} layout={layout} marks={marks} liveCamera={liveCamera} />}
     </>
   );

@@ -90,6 +90,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sideCard: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
   handle: { alignSelf: "center", justifyContent: "center", height: HANDLE_HEIGHT, paddingHorizontal: spacing.lg },
   grabber: { width: 50, height: 5, borderRadius: radii.pill, backgroundColor: colors.track },
-  content: { gap: 12, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   closeButton: { alignSelf: "flex-end", marginTop: spacing.sm },
 }));

@@ -1,6 +1,4 @@
 import editIcon from "@iconify-icons/material-symbols/edit-outline-rounded";
-import altitudeIcon from "@iconify-icons/material-symbols/landscape-outline-rounded";
-import regionIcon from "@iconify-icons/material-symbols/map-outline-rounded";
 import arrowIcon from "@iconify-icons/material-symbols/navigation-rounded";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -77,6 +75,7 @@ export function MarkerCard(props: MarkerActionsProps): ReactElement {
 
   const claimState = claimablePoint && (claims.has(claimablePoint.id) ? "claimed" : "unclaimed");
   const state = claimState ?? (collected.has(point.id) ? "collected" : "uncollected");
+  const hasBadges = claimablePoint !== null || point.type === "crashSite" || point.hazards !== undefined;
   const altitude = t("card.altitude", { altitude: formatNumber(point.z, 0) });
 
   const announcement = offset ? `${name}, ${formatOffset(offset)}` : name;
@@ -96,15 +95,19 @@ export function MarkerCard(props: MarkerActionsProps): ReactElement {
         </View>
         {offset && <OffsetFigure offset={offset} />}
       </View>
-      <PointBadges point={point}>
-        <Badge
-          icon={altitudeIcon}
-          label={offset ? `${altitude} · ${formatHeightDifference(offset.heightDifferenceM)}` : altitude}
-        />
-        <Badge icon={regionIcon} label={getRegionAt(point).name} />
-        {claimablePoint && <ExtractionBadges point={claimablePoint} />}
-        {point.resourceId && <EditNodeBadge point={point} />}
-      </PointBadges>
+      <Text variant="chip" style={styles.location}>
+        {[
+          getRegionAt(point).name,
+          altitude,
+          ...(offset ? [formatHeightDifference(offset.heightDifferenceM)] : []),
+        ].join(" · ")}
+      </Text>
+      {hasBadges && (
+        <PointBadges point={point}>
+          {claimablePoint && <ExtractionBadges point={claimablePoint} />}
+          {point.resourceId && <EditNodeBadge point={point} />}
+        </PointBadges>
+      )}
       <MarkerActions {...props} />
     </>
   );
@@ -113,6 +116,7 @@ export function MarkerCard(props: MarkerActionsProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   titles: { flex: 1 },
+  location: { paddingHorizontal: spacing.xxs },
   offset: { alignItems: "flex-end" },
   direction: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
 });

@@ -12,7 +12,9 @@ export const buildMarkerPaths = createMarkerPathBuilder((point) => getMapPointGl
 const COLLECTED_OPACITY = 0.38;
 /** A diamond with this side has about the area of a disc of diameter 1. */
 const DIAMOND_SIDE = 0.86;
-const DOT_OUTLINE_PER_RADIUS = 0.36;
+/** Slugs and satellites are over half of all points, and at full size would hide the nodes. */
+const MINOR_DOT_SIZE = 0.74;
+const DOT_OUTLINE_PER_RADIUS = 0.34;
 
 /** `width` is the stroke width in dp. An empty path costs no native view. */
 export function MergedPath({ d, width = 0, ...pathProps }: PathProps & { width?: number }): ReactNode {
@@ -32,9 +34,10 @@ export function MergedPath({ d, width = 0, ...pathProps }: PathProps & { width?:
 /** Collectibles are diamonds and resources are discs, because some of them share a colour. */
 function getDotProps({ samplePoint, isCollected, dots }: MarkerGroup, radius: number): PathProps & { width: number } {
   const isDiamond = isCollectible(samplePoint);
+  const isMinor = samplePoint.type === "slug" || samplePoint.type === "wellSatellite";
   return {
     d: dots,
-    width: 2 * radius * (isDiamond ? DIAMOND_SIDE : 1),
+    width: 2 * radius * (isDiamond ? DIAMOND_SIDE : 1) * (isMinor ? MINOR_DOT_SIZE : 1),
     strokeLinecap: isDiamond ? "square" : "round",
     strokeOpacity: isCollected ? COLLECTED_OPACITY : 1,
   };

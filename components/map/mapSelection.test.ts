@@ -19,7 +19,11 @@ test("the next result differs from the earlier one", () => {
 });
 
 test("moving the marker makes the skipped results eligible again", () => {
-  const selection = { status: "found", pointId: "second", search: { ...search, resultIds: ["first", "second"] } } as const;
+  const selection = {
+    status: "found",
+    pointId: "second",
+    search: { ...search, resultIds: ["first", "second"] },
+  } as const;
   expect(selectAfterPlayerMove(mapData, data, selection)).toMatchObject({ search: { resultIds: ["second"] } });
 });
 

@@ -32,13 +32,17 @@ function isOverlapping(disc: Disc, x: number, y: number, radius: number): boolea
  * Returns a function that reserves the free position nearest to `target` for a disc of at most `maxRadius`, or
  * returns null if there is none within `maxShift`.
  */
-export function createDiscPlacer(maxRadius: number, maxShift: number): (target: Point2D, radius: number) => Point2D | null {
+export function createDiscPlacer(
+  maxRadius: number,
+  maxShift: number,
+): (target: Point2D, radius: number) => Point2D | null {
   const shifts = listShifts(maxShift);
   const reach = 2 * maxRadius + maxShift;
   const cellSize = 2 * reach;
   // A disc is listed in all four cells within its reach, so a search reads only the cell of its target.
   const discsByCell = new Map<number, Disc[]>();
-  const getCellKey = (x: number, y: number): number => Math.floor(y / cellSize) * GRID_STRIDE + Math.floor(x / cellSize);
+  const getCellKey = (x: number, y: number): number =>
+    Math.floor(y / cellSize) * GRID_STRIDE + Math.floor(x / cellSize);
 
   function addDisc(disc: Disc): void {
     const firstKey = getCellKey(disc.x - reach, disc.y - reach);

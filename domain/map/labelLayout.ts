@@ -30,6 +30,7 @@ const MAX_LINE_LENGTH = 10;
 const UPPERCASE_WIDTH = 0.68;
 const LOWERCASE_WIDTH = 0.54;
 const LABEL_PADDING = 2;
+const PLAYER_DIAMETER = 22;
 
 const MAX_OFFSET = 64;
 /** Tried in order, in dp. A label must stay on the area that it names, so the overview allows only the first few. */
@@ -59,8 +60,8 @@ function createBox({ x, y }: Point2D, width: number, height: number): Rectangle 
   return { x: x - width / 2, y: y - height / 2, width, height };
 }
 
-/** Positions the names in the frame, the largest region first, and drops those that would touch a label or badge. */
-export function layOutLabels({ frame, badges }: MarkerLayout): MapLabel[] {
+/** Positions the names in the frame, the largest region first, and drops those that would touch a label or marker. */
+export function layOutLabels({ frame, badges }: MarkerLayout, player: Point2D | null = null): MapLabel[] {
   const regionStyle = frame.scale > MAX_OVERVIEW_SCALE ? REGION_STYLE : OVERVIEW_REGION_STYLE;
   const regions = [...getRegions()].sort((first, second) => second.landAreaKm2 - first.landAreaKm2);
   const places = [
@@ -72,6 +73,7 @@ export function layOutLabels({ frame, badges }: MarkerLayout): MapLabel[] {
     const diameter = 2 * BADGE_RADII[badge.point.type];
     return createBox(badge, diameter, diameter);
   });
+  if (player) obstacles.push(createBox(toFramePoint(frame, player), PLAYER_DIAMETER, PLAYER_DIAMETER));
 
   const labels: MapLabel[] = [];
   for (const { place, style } of places) {

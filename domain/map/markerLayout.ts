@@ -55,7 +55,7 @@ const BADGE_MARGIN = 1.25;
 const MAX_SHIFT = 24;
 const MAX_SHIFT_M = 60;
 const MIN_DOT_RADIUS = 1.1;
-const MAX_DOT_RADIUS = 4.5;
+const MAX_DOT_RADIUS = 5;
 const DOT_RADIUS_PER_SPACING = 0.14;
 
 export function toFramePoint({ rect, scale }: MarkerFrame, { x, y }: Point2D): Point2D {

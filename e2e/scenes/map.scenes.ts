@@ -52,6 +52,7 @@ defineScene("map layers", { world: "mid", tab: "map" }, async (page, capture) =>
   await tapControl(page, "Layers");
   await capture("map-layers");
   await tapControl(page, "Show only Iron Ore");
+  await page.getByRole("checkbox", { name: "My position" }).scrollIntoViewIfNeeded();
   await capture("map-layers-resources");
   await tapControl(page, "Done");
   await capture("map-one-layer");
@@ -71,5 +72,6 @@ defineScene("map chooser", { tab: "map" }, async (page, capture) => {
       slugs.find((slug) => getDistance(slug, centre) < 600 && hasNeighbour(slug))!,
     ),
   );
+  await expect(page.getByText("Which one?")).toBeVisible();
   await capture("map-chooser");
 });
