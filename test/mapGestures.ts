@@ -9,7 +9,11 @@ import { advanceTime } from "./renderApp";
 const VIEWPORT = { width: 390, height: 760 };
 
 export async function layOutMap() {
-  await fireEvent(await screen.findByTestId("map"), "layout", { nativeEvent: { layout: { x: 0, y: 0, ...VIEWPORT } } });
+  for (const testID of ["map-screen", "map"]) {
+    await fireEvent(await screen.findByTestId(testID), "layout", {
+      nativeEvent: { layout: { x: 0, y: 0, ...VIEWPORT } },
+    });
+  }
   await advanceTime();
 }
 

@@ -35,9 +35,11 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
   const [choices, setChoices] = useState<readonly MapPoint[]>([]);
   const isPanelOpen = selection.status !== "none";
 
-  // On the tab, Back closes the panel first. A pushed map goes straight back to the screen that linked to it.
   const [selectedTab] = usePreference(TAB_PREFERENCE);
-  const isBackIntercepted = useIsFocused() && isPanelOpen && !route && selectedTab === "map";
+  const isVisible = useIsFocused() && (route !== undefined || selectedTab === "map");
+
+  // On the tab, Back closes the panel first. A pushed map goes straight back to the screen that linked to it.
+  const isBackIntercepted = isVisible && isPanelOpen && !route;
   useEffect(() => {
     if (!isBackIntercepted) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -98,6 +100,7 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
             />
           ) : null
         }
+        isVisible={isVisible}
         onClosePanel={() => selectPoint(null)}
       />
       <SearchSheet isOpen={openSheet === "search"} onClose={() => setOpenSheet(null)} onSubmit={findNearest} />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TILE_SETS } from "@/assets/map/tileSets";
 import type { Insets, Size } from "@/ui/PanZoom/camera";
 import { sizes, spacing, useTheme } from "@/ui/theme";
+import { useToastClearance } from "@/ui/Toast";
 import { BottomPanel, PANEL_MARGIN, SIDE_PANEL_WIDTH, SidePanel } from "./MapPanel";
 
 interface MapLayoutProps {
@@ -17,6 +18,8 @@ interface MapLayoutProps {
   /** Null closes the panel. */
   panelContent: ReactNode;
   onClosePanel: () => void;
+  /** False while another tab or screen is in front. */
+  isVisible: boolean;
 }
 
 const MIN_SIDE_PANEL_CONTAINER_WIDTH = 720;
@@ -27,7 +30,7 @@ const MAX_PANEL_HEIGHT_FRACTION = 0.55;
 
 /** Floats the controls over the map, and the panel over its bottom edge or, given the width, at its side. */
 export function MapLayout(props: MapLayoutProps): ReactElement {
-  const { renderCanvas, topBar, cornerAction, buttons, panelContent, onClosePanel } = props;
+  const { renderCanvas, topBar, cornerAction, buttons, panelContent, onClosePanel, isVisible } = props;
   const safeArea = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const { backgroundColor } = TILE_SETS[useTheme().colorScheme];
@@ -37,6 +40,9 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
   const hasSidePanel = panelContent !== null && width >= MIN_SIDE_PANEL_CONTAINER_WIDTH;
   const hasBottomPanel = panelContent !== null && !hasSidePanel;
   const controlsBottom = safeArea.bottom + (hasBottomPanel ? panelHeight + PANEL_MARGIN : 0);
+  const tabBarHeight = Math.max(0, windowSize.height - height);
+  useToastClearance(isVisible && hasBottomPanel ? tabBarHeight + controlsBottom : 0);
+
   const insets = {
     top: safeArea.top + TOP_BAR_HEIGHT,
     right: safeArea.right,
@@ -52,7 +58,11 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
 
   return (
     // A hidden tab reports an empty layout.
-    <View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}>
+    <View
+      testID="map-screen"
+      style={styles.fill}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
       {renderCanvas(insets)}
       <LinearGradient
         colors={[`${backgroundColor}d9`, `${backgroundColor}00`]}
