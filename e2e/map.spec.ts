@@ -42,7 +42,7 @@ test("a pinch zooms about the point between the fingers", async ({ page }) => {
   await openMap(page, "fresh", { centre: PLAYER_POSITION, scale: 0.2 });
   const focus = await getScreenPoint(page, PURE_IRON_NODE);
 
-  await pinchTouch(page, focus, 40, 100);
+  await pinchTouch(page, focus, 20, 100);
 
   await expect.poll(async () => (await readMapView(page))?.scale).toBeGreaterThan(0.3);
   const { x, y } = await getScreenPoint(page, PURE_IRON_NODE);

@@ -4,7 +4,6 @@ import { BackHandler } from "react-native";
 import type { ScreenProps } from "@/app/screenProps";
 import { CollectibleChooser } from "@/components/map/CollectibleChooser";
 import { LayerSheet } from "@/components/map/LayerSheet";
-import { MapButtons } from "@/components/map/MapButtons";
 import type { MapCanvasHandle } from "@/components/map/MapCanvas";
 import { MapLayout } from "@/components/map/MapLayout";
 import { MAP_LAYERS_PREFERENCE } from "@/components/map/mapPreferences";
@@ -84,13 +83,11 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
           />
         }
         cornerAction={<RunChip />}
-        buttons={
-          <MapButtons
-            onZoomIn={() => canvasRef.current?.zoomIn()}
-            onZoomOut={() => canvasRef.current?.zoomOut()}
-            onShowPlayer={player && !isPanelOpen ? () => canvasRef.current?.centreOn(player) : undefined}
-          />
-        }
+        buttonActions={{
+          onZoomIn: () => canvasRef.current?.zoomIn(),
+          onZoomOut: () => canvasRef.current?.zoomOut(),
+          onShowPlayer: player ? () => canvasRef.current?.centreOn(player) : undefined,
+        }}
         panelContent={
           isPanelOpen ? (
             <SelectionDetails

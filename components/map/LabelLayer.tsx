@@ -18,7 +18,7 @@ interface LabelLayerProps {
 /** Keeps a name that is wider than its estimate from wrapping. */
 const EXTRA_WIDTH = 40;
 /** Text has one shadow, which is too faint over markers; stacked copies make it a halo. */
-const HALO_RADII = [4, 1.5];
+const HALO_RADII = [4, 2.5, 1.5];
 
 export const LabelLayer = memo(function LabelLayer({ layout, player, liveCamera }: LabelLayerProps) {
   const { ink, softInk, halo } = useMapPalette();

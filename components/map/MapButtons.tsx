@@ -5,23 +5,32 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/ui/IconButton";
-import { createThemedStyles, floatingShadow, radii, spacing } from "@/ui/theme";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
 
-interface MapButtonsProps {
+export interface MapButtonActions {
   onZoomIn: () => void;
   onZoomOut: () => void;
   onShowPlayer?: () => void;
 }
 
-export function MapButtons({ onZoomIn, onZoomOut, onShowPlayer }: MapButtonsProps): ReactElement {
+interface MapButtonsProps extends MapButtonActions {
+  /** Puts the buttons in a row, which covers less of the map above a card. */
+  isCompact: boolean;
+}
+
+export function getMapButtonsHeight(isCompact: boolean): number {
+  return isCompact ? sizes.touchTarget : 3 * sizes.touchTarget + spacing.sm;
+}
+
+export function MapButtons({ onZoomIn, onZoomOut, onShowPlayer, isCompact }: MapButtonsProps): ReactElement {
   const { t } = useTranslation("map");
   const styles = useStyles();
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isCompact && styles.row]}>
       {onShowPlayer && (
         <IconButton icon={locationIcon} label={t("showPlayer")} onPress={onShowPlayer} style={floatingShadow} />
       )}
-      <View style={styles.zoomGroup}>
+      <View style={[styles.zoomGroup, isCompact && styles.row]}>
         <IconButton icon={addIcon} label={t("canvas.zoomIn")} onPress={onZoomIn} />
         <IconButton icon={removeIcon} label={t("canvas.zoomOut")} onPress={onZoomOut} />
       </View>
@@ -31,5 +40,6 @@ export function MapButtons({ onZoomIn, onZoomOut, onShowPlayer }: MapButtonsProp
 
 const useStyles = createThemedStyles(({ colors }) => ({
   column: { gap: spacing.sm, pointerEvents: "box-none" },
+  row: { flexDirection: "row-reverse" },
   zoomGroup: { borderRadius: radii.pill, backgroundColor: colors.control, ...floatingShadow },
 }));

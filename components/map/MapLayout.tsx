@@ -6,6 +6,7 @@ import { TILE_SETS } from "@/assets/map/tileSets";
 import type { Insets, Size } from "@/ui/PanZoom/camera";
 import { sizes, spacing, useTheme } from "@/ui/theme";
 import { useToastClearance } from "@/ui/Toast";
+import { getMapButtonsHeight, MapButtons, type MapButtonActions } from "./MapButtons";
 import { BottomPanel, PANEL_MARGIN, SIDE_PANEL_WIDTH, SidePanel } from "./MapPanel";
 
 interface MapLayoutProps {
@@ -14,7 +15,7 @@ interface MapLayoutProps {
   topBar: ReactNode;
   /** In the bottom left corner, unless the panel is there. */
   cornerAction: ReactNode;
-  buttons: ReactNode;
+  buttonActions: MapButtonActions;
   /** Null closes the panel. */
   panelContent: ReactNode;
   onClosePanel: () => void;
@@ -30,7 +31,7 @@ const MAX_PANEL_HEIGHT_FRACTION = 0.55;
 
 /** Floats the controls over the map, and the panel over its bottom edge or, given the width, at its side. */
 export function MapLayout(props: MapLayoutProps): ReactElement {
-  const { renderCanvas, topBar, cornerAction, buttons, panelContent, onClosePanel, isVisible } = props;
+  const { renderCanvas, topBar, cornerAction, buttonActions, panelContent, onClosePanel, isVisible } = props;
   const safeArea = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const { backgroundColor } = TILE_SETS[useTheme().colorScheme];
@@ -41,7 +42,7 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
   const hasBottomPanel = panelContent !== null && !hasSidePanel;
   const controlsBottom = safeArea.bottom + (hasBottomPanel ? panelHeight + PANEL_MARGIN : 0);
   const tabBarHeight = Math.max(0, windowSize.height - height);
-  useToastClearance(isVisible && hasBottomPanel ? tabBarHeight + controlsBottom : 0);
+  useToastClearance(isVisible ? tabBarHeight + controlsBottom + spacing.sm + getMapButtonsHeight(hasBottomPanel) : 0);
 
   const insets = {
     top: safeArea.top + TOP_BAR_HEIGHT,
@@ -75,7 +76,7 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
             {panelContent === null && cornerAction}
             {hasSidePanel && <SidePanel onClose={onClosePanel}>{panelContent}</SidePanel>}
           </View>
-          {buttons}
+          <MapButtons {...buttonActions} isCompact={hasBottomPanel} />
         </View>
       </View>
       {hasBottomPanel && (

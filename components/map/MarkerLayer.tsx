@@ -28,7 +28,7 @@ const ROUTE_DASHES = [3 * PATH_UNITS_PER_DP, 6 * PATH_UNITS_PER_DP];
 
 export const MarkerLayer = memo(function MarkerLayer(props: MarkerLayerProps) {
   const { frame, layout, marks, highlightedPoints, route = [], liveCamera } = props;
-  const { ink, shadow } = useMapPalette();
+  const { ink, halo } = useMapPalette();
   const { scale } = layout.frame;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(liveCamera.get().scale / scale, ZOOM_RATIOS, OPACITIES, Extrapolation.CLAMP),
@@ -42,7 +42,7 @@ export const MarkerLayer = memo(function MarkerLayer(props: MarkerLayerProps) {
       <Animated.View style={fadeStyle}>
         <Svg width={width} height={height} viewBox={`0 0 ${width * PATH_UNITS_PER_DP} ${height * PATH_UNITS_PER_DP}`}>
           <DotShapes paths={paths} radius={layout.dotRadius} />
-          <MergedPath d={routePath} stroke={shadow} width={5.5} />
+          <MergedPath d={routePath} stroke={halo} strokeOpacity={0.6} width={5.5} />
           <MergedPath d={routePath} stroke={ink} width={2.4} strokeDasharray={ROUTE_DASHES} />
           <BadgeShapes paths={paths} />
         </Svg>

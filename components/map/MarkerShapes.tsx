@@ -14,7 +14,7 @@ const COLLECTED_OPACITY = 0.38;
 const DIAMOND_SIDE = 0.86;
 /** Slugs and satellites are over half of all points, and at full size would hide the nodes. */
 const MINOR_DOT_SIZE = 0.74;
-const DOT_OUTLINE_PER_RADIUS = 0.34;
+const DOT_OUTLINE_PER_RADIUS = 0.28;
 
 /** `width` is the stroke width in dp. An empty path costs no native view. */
 export function MergedPath({ d, width = 0, ...pathProps }: PathProps & { width?: number }): ReactNode {
@@ -45,14 +45,19 @@ function getDotProps({ samplePoint, isCollected, dots }: MarkerGroup, radius: nu
 
 export function DotShapes({ paths, radius }: { paths: MarkerPaths; radius: number }): ReactElement {
   const { colorScheme, colors } = useTheme();
-  const { halo } = useMapPalette();
   const outlineRadius = radius * (1 + DOT_OUTLINE_PER_RADIUS);
   return (
     <>
       <MergedPath d={paths.claimedDots} stroke={colors.accent} width={2 * outlineRadius + 3.5} />
       {paths.groups.map(
         (group) =>
-          !group.isCollected && <MergedPath key={group.key} {...getDotProps(group, outlineRadius)} stroke={halo} />,
+          !group.isCollected && (
+            <MergedPath
+              key={group.key}
+              {...getDotProps(group, outlineRadius)}
+              stroke={getMarkerColors(group.samplePoint, colorScheme).dotOutline}
+            />
+          ),
       )}
       {paths.groups.map((group) => (
         <MergedPath

@@ -21,6 +21,7 @@ export function useMapPalette(): MapPalette {
 
 export interface MarkerColors {
   dot: string;
+  dotOutline: string;
   fill: string;
   ring: string;
   glyph: string;
@@ -29,6 +30,6 @@ export interface MarkerColors {
 export function getMarkerColors(point: MapPoint, colorScheme: ColorScheme): MarkerColors {
   const scale = getColorScale(getMapPointGlyph(point).hue, colorScheme);
   return colorScheme === "dark"
-    ? { dot: scale[11], fill: scale[3], ring: scale[10], glyph: scale[11] }
-    : { dot: scale[10], fill: scale[1], ring: scale[10], glyph: scale[11] };
+    ? { dot: scale[11], dotOutline: MAP_PALETTES.dark.halo, fill: scale[3], ring: scale[10], glyph: scale[11] }
+    : { dot: scale[9], dotOutline: scale[12], fill: scale[1], ring: scale[10], glyph: scale[11] };
 }

@@ -21,7 +21,7 @@ export function useMapSelection(focus: MapFocus | undefined): MapSelectionState 
   const worldStore = useWorldStore();
   const layers = useStoredPreference(MAP_LAYERS_PREFERENCE);
   const [selection, setSelection] = useState(() => selectFocus(mapData, worldStore.getState().data, focus));
-  const selectedPoint = ("pointId" in selection && mapData.pointsById.get(selection.pointId)) || null;
+  const selectedPoint = "pointId" in selection ? (mapData.pointsById.get(selection.pointId) ?? null) : null;
 
   const player = useWorldData(getPlayerMarker);
   const [previousPlayer, setPreviousPlayer] = useState(player);
