@@ -14,6 +14,8 @@ const COLLECTED_OPACITY = 0.38;
 const DIAMOND_SIDE = 0.86;
 /** Slugs and satellites are over half of all points, and at full size would hide the nodes. */
 const MINOR_DOT_SIZE = 0.74;
+/** Below this radius collectibles lose their outline, so that the nodes and the terrain stand out. */
+const MAX_OVERVIEW_DOT_RADIUS = 2.2;
 const DOT_OUTLINE_PER_RADIUS = 0.28;
 
 /** `width` is the stroke width in dp. An empty path costs no native view. */
@@ -45,13 +47,15 @@ function getDotProps({ samplePoint, isCollected, dots }: MarkerGroup, radius: nu
 
 export function DotShapes({ paths, radius }: { paths: MarkerPaths; radius: number }): ReactElement {
   const { colorScheme, colors } = useTheme();
+  const isOverview = radius < MAX_OVERVIEW_DOT_RADIUS;
   const outlineRadius = radius * (1 + DOT_OUTLINE_PER_RADIUS);
   return (
     <>
       <MergedPath d={paths.claimedDots} stroke={colors.accent} width={2 * outlineRadius + 3.5} />
       {paths.groups.map(
         (group) =>
-          !group.isCollected && (
+          !group.isCollected &&
+          !(isOverview && isCollectible(group.samplePoint)) && (
             <MergedPath
               key={group.key}
               {...getDotProps(group, outlineRadius)}

@@ -6,7 +6,7 @@ import { filterVisiblePoints, PLAYER_LAYER_ID, showLayers } from "@/domain/map/l
 import type { Point2D } from "@/domain/map/mapBounds";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import type { Insets } from "@/ui/PanZoom/camera";
-import type { MapView } from "./mapCamera";
+import { NODE_SCALE, type InitialMapView, type MapView } from "./mapCamera";
 import { MapCanvas, type MapCanvasHandle } from "./MapCanvas";
 import { MAP_LAYERS_PREFERENCE, MAP_VIEW_PREFERENCE } from "./mapPreferences";
 import type { MapSelectionState } from "./useMapSelection";
@@ -34,7 +34,10 @@ export function SelectionCanvas({
   const player = useWorldData(getPlayerMarker);
   const [layers, setLayers] = usePreference(MAP_LAYERS_PREFERENCE);
   const storedView = useStoredPreference(MAP_VIEW_PREFERENCE);
-  const [initialView] = useState(() => (selectedPoint ? { fit: [selectedPoint] } : storedView.read()));
+  const [initialView] = useState((): InitialMapView => {
+    if (selectedPoint) return { fit: [selectedPoint] };
+    return storedView.read() ?? (player ? { centre: player, scale: NODE_SCALE } : "cover");
+  });
   const [isMeasured, setIsMeasured] = useState(false);
 
   const points = useMemo(() => filterVisiblePoints(mapData.points, marks, layers), [mapData, marks, layers]);

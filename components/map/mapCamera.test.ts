@@ -23,6 +23,10 @@ describe.each([0.05, 0.1, 0.2, 0.4, MAX_MAP_SCALE])("at scale %f", (scale) => {
   });
 });
 
+test("the covering view fills the height of a phone with land", () => {
+  expect(createInitialCamera("cover", VIEWPORT, ZERO_INSETS).scale).toBeCloseTo(VIEWPORT.height / LAND_BOUNDS.height);
+});
+
 test("the default view fits the land to the width of a phone", () => {
   expect(createInitialCamera(null, VIEWPORT, ZERO_INSETS).scale).toBeCloseTo(VIEWPORT.width / LAND_BOUNDS.width);
 });

@@ -4,6 +4,7 @@ import {
   centreCamera,
   fitCamera,
   getFitScale,
+  getRectCentre,
   getViewportCentre,
   toContentPoint,
   ZERO_INSETS,
@@ -21,13 +22,14 @@ export interface MapView {
   scale: number;
 }
 
-export type InitialMapView = MapView | { fit: readonly Point2D[] };
+/** "cover" fills the viewport with land. */
+export type InitialMapView = MapView | { fit: readonly Point2D[] } | "cover";
 
 /** Every kind of marker is a badge at this scale. */
 export const DETAIL_SCALE = 0.6;
 
 /** Nodes are badges at this scale. */
-const MIN_CENTRED_SCALE = 0.28;
+export const NODE_SCALE = 0.28;
 const FIT_MARGIN = 34;
 const MIN_SCALE_FRACTION = 0.72;
 
@@ -66,12 +68,16 @@ export function addFitMargin({ top, right, bottom, left }: Insets): Insets {
 /** The scale that shows `companion` when `centre` is centred, within the range where markers are readable. */
 export function getCompanionScale(centre: Point2D, companion: Point2D, viewport: Size, insets: Insets): number {
   const size = { width: 2 * Math.abs(companion.x - centre.x), height: 2 * Math.abs(companion.y - centre.y) };
-  return Math.min(DETAIL_SCALE, Math.max(MIN_CENTRED_SCALE, getFitScale(size, viewport, addFitMargin(insets))));
+  return Math.min(DETAIL_SCALE, Math.max(NODE_SCALE, getFitScale(size, viewport, addFitMargin(insets))));
 }
 
 /** Shows all the land when `view` is null or has no points to fit. */
 export function createInitialCamera(view: InitialMapView | null, viewport: Size, insets: Insets): Camera {
   const bounds = { viewport, content: MAP_BOUNDS, ...getCameraLimits(viewport) };
+  if (view === "cover") {
+    const scale = Math.max(viewport.width / LAND_BOUNDS.width, viewport.height / LAND_BOUNDS.height);
+    return centreCamera(toContent(getRectCentre(LAND_BOUNDS)), scale, ZERO_INSETS, bounds);
+  }
   if (view && "centre" in view) return centreCamera(toContent(view.centre), view.scale, ZERO_INSETS, bounds);
   if (view?.fit.length) return fitCamera(getContentBounds(view.fit), addFitMargin(insets), bounds, DETAIL_SCALE);
   return fitCamera(toContent(LAND_BOUNDS), insets, bounds);

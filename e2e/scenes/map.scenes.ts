@@ -7,18 +7,21 @@ import { expect, tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
 import { doubleTap } from "@/e2e/support/touch";
 
-async function zoomIn(page: Page) {
+async function zoom(page: Page, direction: "in" | "out") {
   const { scale } = (await readMapView(page))!;
-  await tapControl(page, "Zoom in");
-  await expect.poll(async () => (await readMapView(page))?.scale).toBeGreaterThan(scale);
+  await tapControl(page, `Zoom ${direction}`);
+  await expect.poll(async () => (await readMapView(page))?.scale).not.toBe(scale);
   await waitForMap(page);
 }
 
 defineScene("map zoom levels", { tab: "map" }, async (page, capture) => {
   await waitForMap(page);
+  await capture("map-first-view");
+  await zoom(page, "out");
   await capture("map-whole");
+  await zoom(page, "in");
   for (const zoomLevel of [1, 2, 3]) {
-    await zoomIn(page);
+    await zoom(page, "in");
     await capture(`map-zoom-${zoomLevel}`);
   }
   await findNearestPureIron(page);
@@ -27,6 +30,7 @@ defineScene("map zoom levels", { tab: "map" }, async (page, capture) => {
 
 defineScene("map search and cards", { world: "mid", tab: "map" }, async (page, capture) => {
   await waitForMap(page);
+  await capture("map-at-player");
   await tapControl(page, "Find nearest");
   await capture("map-search");
   await tapControl(page, "Close");
@@ -42,9 +46,8 @@ defineScene("map search and cards", { world: "mid", tab: "map" }, async (page, c
   await tapControl(page, "Wells", "radio");
   await tapControl(page, "Find");
   await capture("map-well");
-  await zoomIn(page);
-  await zoomIn(page);
-  await capture("map-largest-zoom");
+  await zoom(page, "in");
+  await capture("map-well-satellites");
 });
 
 defineScene("map layers", { world: "mid", tab: "map" }, async (page, capture) => {
@@ -60,8 +63,7 @@ defineScene("map layers", { world: "mid", tab: "map" }, async (page, capture) =>
 
 defineScene("map chooser", { tab: "map" }, async (page, capture) => {
   await waitForMap(page);
-  await zoomIn(page);
-  await zoomIn(page);
+  await zoom(page, "in");
   const { centre } = (await readMapView(page))!;
   const slugs = loadBundledMap().points.filter(({ type }) => type === "slug");
   const hasNeighbour = (slug: MapPoint) => slugs.some((other) => other !== slug && getDistance(slug, other) < 30);
