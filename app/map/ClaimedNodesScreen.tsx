@@ -1,6 +1,6 @@
 import flagIcon from "@iconify-icons/material-symbols/flag-outline-rounded";
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useState, type ReactElement } from "react";
+import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { ClaimCard } from "@/components/claims/ClaimCard";
@@ -9,8 +9,9 @@ import { ClaimTotalsCard } from "@/components/claims/ClaimTotalsCard";
 import { useClaimBalances } from "@/components/claims/useClaimBalances";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useClaimTotals } from "@/context/useClaims";
+import { useGame } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
-import type { ClaimedPoint } from "@/domain/map/claimTotals";
+import { sortClaimedPoints, type ClaimedPoint } from "@/domain/map/claimTotals";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
@@ -32,7 +33,9 @@ export function ClaimedNodesScreen(): ReactElement {
   const { t } = useTranslation("claims");
   const navigation = useAppNavigation();
   const isWide = useIsWide();
+  const game = useGame();
   const totals = useClaimTotals();
+  const claimedPoints = useMemo(() => sortClaimedPoints(game, totals.claimedPoints), [game, totals]);
   const balancesState = useClaimBalances(totals);
   const [sheet, setSheet] = useState<{ point: MapPoint; isOpen: boolean } | null>(null);
   const renderClaim = useCallback(
@@ -51,7 +54,7 @@ export function ClaimedNodesScreen(): ReactElement {
     navigation.push("Map", { focus: { pointId: point.id } });
   }
 
-  const claimCount = totals.claimedPoints.length;
+  const claimCount = claimedPoints.length;
   const isEmpty = claimCount === 0 && balancesState.builtPlanCount === 0;
   const totalsCard = <ClaimTotalsCard {...balancesState} />;
   const panes = (
@@ -63,7 +66,7 @@ export function ClaimedNodesScreen(): ReactElement {
       )}
       <View style={styles.pane}>
         <FlashList
-          data={totals.claimedPoints}
+          data={claimedPoints}
           keyExtractor={({ point }) => point.id}
           renderItem={renderClaim}
           maintainVisibleContentPosition={{ disabled: true }}

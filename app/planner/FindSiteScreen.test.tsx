@@ -18,7 +18,7 @@ async function openFindSite(ratePerMin: number, rows: Partial<RowLists> = {}, pl
 
 test("three sites are listed with their distance from the player", async () => {
   await openFindSite(60, { marker: [{ x: 0, y: -1050, z: 95, setAt: NOW }] });
-  expect(screen.getAllByRole("radio", { name: /2 nodes within \d+ m, [\d.]+ k?m, [a-z-]+$/ })).toHaveLength(3);
+  expect(screen.getAllByRole("radio", { name: /2 nodes within \d+\sm, [\d.]+ k?m, [a-z-]+$/ })).toHaveLength(3);
 });
 
 test("one press claims every node of a site", async () => {

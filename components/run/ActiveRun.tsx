@@ -10,8 +10,10 @@ import type { RunProgress } from "@/domain/run/collectingRun";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { StatTile, StatTileGroup } from "@/ui/StatTile";
+import { useIsWide } from "@/ui/theme";
 import { NextStopCard } from "./NextStopCard";
 import { RouteChips } from "./RouteChips";
+import { StopList } from "./StopList";
 import { useRunActions } from "./useRunActions";
 
 /** The player and the next two stops. */
@@ -21,6 +23,7 @@ const FITTED_POSITION_COUNT = 3;
 export function ActiveRun({ stops, pendingPoints, collectedCount, skippedCount }: RunProgress): ReactElement {
   const { t } = useTranslation("run");
   const { collectStop, skipStop, retrySkipped, endRun } = useRunActions();
+  const isWide = useIsWide();
   const player = useWorldData(getPlayerMarker);
   const [nextPoint] = pendingPoints;
   const points = useMemo(() => stops.map(({ point }) => point), [stops]);
@@ -56,6 +59,7 @@ export function ActiveRun({ stops, pendingPoints, collectedCount, skippedCount }
           <StatTile value={String(collectedCount)} label={t("finished.collected")} />
           <StatTile value={String(skippedCount)} label={t("finished.skipped")} />
         </StatTileGroup>
+        {isWide && <StopList stops={stops} />}
       </MapPanelLayout>
     );
   }
@@ -77,6 +81,7 @@ export function ActiveRun({ stops, pendingPoints, collectedCount, skippedCount }
     <MapPanelLayout panelPosition="above" map={map} actions={actions}>
       <NextStopCard point={nextPoint} />
       <RouteChips stops={stops} />
+      {isWide && <StopList stops={stops} />}
     </MapPanelLayout>
   );
 }

@@ -8,8 +8,9 @@ import { getPlayerMarker } from "@/domain/map/playerMarker";
 import type { RunStop } from "@/domain/run/collectingRun";
 import { getRouteLength } from "@/domain/run/findRoute";
 import { Chip, ChipGroup } from "@/ui/Chip";
+import { Sheet } from "@/ui/Sheet";
 import { PackingListSheet } from "./PackingListSheet";
-import { StopListSheet } from "./StopListSheet";
+import { StopList } from "./StopList";
 
 /** The length of the remaining route. The chips open its stops and its packing list. */
 export function RouteChips({ stops }: { stops: readonly RunStop[] }): ReactElement {
@@ -27,7 +28,9 @@ export function RouteChips({ stops }: { stops: readonly RunStop[] }): ReactEleme
         onPress={() => setOpenSheet("stops")}
       />
       <Chip icon={backpackIcon} label={t("packing.title")} onPress={() => setOpenSheet("packing")} />
-      <StopListSheet stops={stops} isOpen={openSheet === "stops"} onClose={closeSheet} />
+      <Sheet title={t("stops.title")} isOpen={openSheet === "stops"} onClose={closeSheet}>
+        <StopList stops={stops} />
+      </Sheet>
       <PackingListSheet points={points} isOpen={openSheet === "packing"} onClose={closeSheet} />
     </ChipGroup>
   );

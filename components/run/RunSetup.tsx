@@ -11,12 +11,14 @@ import type { MapPoint } from "@/domain/game/types";
 import { COLLECTIBLE_TYPES } from "@/domain/map/collected";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import { filterPoints } from "@/domain/map/nearestSearch";
-import { getStartRunWrites } from "@/domain/run/collectingRun";
+import { getStartRunWrites, type RunStop } from "@/domain/run/collectingRun";
 import { findRoute } from "@/domain/run/findRoute";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
+import { useIsWide } from "@/ui/theme";
 import { RouteChips } from "./RouteChips";
 import { RunOptionsForm, type RunOptions } from "./RunOptionsForm";
+import { StopList } from "./StopList";
 
 const RUN_OPTIONS_PREFERENCE: Preference<RunOptions> = {
   key: "runOptions",
@@ -27,6 +29,7 @@ const NO_POINTS: readonly MapPoint[] = [];
 /** Previews the route for the chosen options, and starts it. */
 export function RunSetup(): ReactElement {
   const { t } = useTranslation("run");
+  const isWide = useIsWide();
   const commit = useCommit();
   const mapData = useMapData();
   const player = useWorldData(getPlayerMarker);
@@ -43,6 +46,7 @@ export function RunSetup(): ReactElement {
     useCallback(() => (player ? findRoute(player, candidates, stopCount) : NO_POINTS), [candidates, player, stopCount]),
   );
   const route = useMemo(() => (player ? [player, ...points] : NO_POINTS), [player, points]);
+  const stops = points.map((point): RunStop => ({ point, status: "pending" }));
 
   function getBlockingMessage(): string | null {
     if (!player) return t("setup.noPosition");
@@ -67,12 +71,9 @@ export function RunSetup(): ReactElement {
         />
       }
     >
-      {blockingMessage ? (
-        <Notice tone="accent" title={blockingMessage} />
-      ) : (
-        <RouteChips stops={points.map((point) => ({ point, status: "pending" }))} />
-      )}
+      {blockingMessage ? <Notice tone="accent" title={blockingMessage} /> : <RouteChips stops={stops} />}
       <RunOptionsForm options={options} onChange={setOptions} />
+      {isWide && <StopList stops={stops} />}
     </MapPanelLayout>
   );
 }

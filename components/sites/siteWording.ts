@@ -1,4 +1,4 @@
-import { formatDistance } from "@/components/claims/offsetWording";
+import { formatDistanceParts } from "@/components/claims/offsetWording";
 import { formatPercent } from "@/components/claims/pointWording";
 import { DEFAULT_CLOCK_PCT, PURITIES } from "@/domain/game/constants";
 import type { Site, SiteNode } from "@/domain/sites/siteSelection";
@@ -7,7 +7,7 @@ import { i18n } from "@/locales/i18n";
 /** "4 nodes within 120 m". */
 export function getSiteSizeLabel({ nodes, radiusM }: Site): string {
   if (nodes.length === 1) return i18n.t("sites:singleNode");
-  return i18n.t("sites:nodeCount", { count: nodes.length, radius: formatDistance(radiusM) });
+  return i18n.t("sites:nodeCount", { count: nodes.length, ...formatDistanceParts(radiusM) });
 }
 
 /** "2 pure, 1 normal" or "1 well at 150%", for the nodes of one resource. */

@@ -1,6 +1,7 @@
-import type { MapPoint } from "@/domain/game/types";
+import { getItem } from "@/domain/game/lookups";
+import type { GameData, MapPoint } from "@/domain/game/types";
 import type { ClaimRow } from "@/domain/world/rows";
-import type { WorldData } from "@/domain/world/worldData";
+import { joinKey, type WorldData } from "@/domain/world/worldData";
 import { getClaimablePoint, getClaimOutput, type ClaimContext, type ClaimOutput } from "./claims";
 
 export interface ClaimedPoint {
@@ -10,7 +11,6 @@ export interface ClaimedPoint {
 }
 
 export interface ClaimTotals {
-  /** The most recent claim first. */
   claimedPoints: readonly ClaimedPoint[];
   /** The claimed supply of each resource, largest first. */
   ratePerMinByResourceId: ReadonlyMap<string, number>;
@@ -35,12 +35,22 @@ export function getClaimTotals(context: ClaimContext, claims: WorldData["claims"
     ratePerMin += output.ratePerMin;
     generatedMW += output.generatedMW;
   }
-  // The id breaks ties, so that the order survives an undo and a restart.
-  const getSortKey = ({ claim }: ClaimedPoint): string => claim.claimedAt + claim.pointId;
   return {
-    claimedPoints: claimedPoints.sort((a, b) => (getSortKey(a) < getSortKey(b) ? 1 : -1)),
+    claimedPoints,
     ratePerMinByResourceId: new Map([...rates].sort(([, rateA], [, rateB]) => rateB - rateA)),
     ratePerMin,
     generatedMW,
   };
+}
+
+/** Sorts by resource name, then by time of claim, with geysers last. The order does not change when a claim is edited. */
+export function sortClaimedPoints(game: GameData, claimedPoints: readonly ClaimedPoint[]): ClaimedPoint[] {
+  return claimedPoints
+    .map((entry) => {
+      const { resourceId, id } = entry.point;
+      const group = resourceId ? `0${getItem(game, resourceId).name}` : "1";
+      return { entry, sortKey: joinKey(group, entry.claim.claimedAt, id) };
+    })
+    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
+    .map(({ entry }) => entry);
 }

@@ -11,7 +11,7 @@ import {
   NOW,
 } from "@/test/mapFixtures";
 import { getClaimablePoint, getClaimOutput, getClaimWrites, getDefaultClaimSettings } from "./claims";
-import { getClaimTotals } from "./claimTotals";
+import { getClaimTotals, sortClaimedPoints } from "./claimTotals";
 
 const context = createContextAtTier(9);
 const pureIron = findPoint({ resourceId: IRON_ORE_ID, purity: "pure" });
@@ -107,4 +107,10 @@ describe("getClaimTotals", () => {
     const { claims } = createWorldData({ claims: points.map((point) => createClaimRow(point)) });
     expect(getClaimTotals(context, claims).claimedPoints).toEqual([]);
   });
+});
+
+test("claims are sorted by resource name, with geysers last", () => {
+  const { claims } = createWorldData({ claims: [pureGeyser, pureIron, pureOil].map((point) => createClaimRow(point)) });
+  const sortedPoints = sortClaimedPoints(context.game, getClaimTotals(context, claims).claimedPoints);
+  expect(sortedPoints.map(({ point }) => point)).toEqual([pureOil, pureIron, pureGeyser]);
 });

@@ -9,16 +9,10 @@ import { getOffset } from "@/domain/map/geometry";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import type { RunStop } from "@/domain/run/collectingRun";
 import { Row } from "@/ui/Row";
-import { Sheet } from "@/ui/Sheet";
 import { spacing } from "@/ui/theme";
 
-interface StopListSheetProps {
-  stops: readonly RunStop[];
-  isOpen: boolean;
-  onClose: () => void;
-}
-
-export function StopListSheet({ stops, ...sheetProps }: StopListSheetProps): ReactElement {
+/** A pending stop shows its offset from the pending stop before it, or from the player. */
+export function StopList({ stops }: { stops: readonly RunStop[] }): ReactElement {
   const { t } = useTranslation("run");
   const game = useGame();
   const player = useWorldData(getPlayerMarker);
@@ -32,20 +26,18 @@ export function StopListSheet({ stops, ...sheetProps }: StopListSheetProps): Rea
   }
 
   return (
-    <Sheet {...sheetProps} title={t("stops.title")}>
-      <View>
-        {stops.map((stop, index) => (
-          <Row
-            key={stop.point.id}
-            leading={<PointGlyph point={stop.point} muted={stop.status !== "pending"} />}
-            title={t("stops.numbered", { number: index + 1, name: getPointName(game, stop.point) })}
-            detail={getStopDetail(stop, index)}
-            color={stop.status === "pending" ? undefined : "muted"}
-            style={styles.row}
-          />
-        ))}
-      </View>
-    </Sheet>
+    <View>
+      {stops.map((stop, index) => (
+        <Row
+          key={stop.point.id}
+          leading={<PointGlyph point={stop.point} muted={stop.status !== "pending"} />}
+          title={t("stops.numbered", { number: index + 1, name: getPointName(game, stop.point) })}
+          detail={getStopDetail(stop, index)}
+          color={stop.status === "pending" ? undefined : "muted"}
+          style={styles.row}
+        />
+      ))}
+    </View>
   );
 }
 
