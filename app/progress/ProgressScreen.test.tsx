@@ -82,6 +82,14 @@ describe("milestones", () => {
   });
 });
 
+test("lists only the unlockable that the Up next card links to", async () => {
+  await renderApp({ world: "tier1" });
+
+  await pressControl(/^Up next/, "link");
+
+  expect(getCheckboxNames()).toEqual(["Part Assembly"]);
+});
+
 test("counts ticked research in its tree", async () => {
   await openSegment("MAM research");
 

@@ -20,7 +20,7 @@ const MAINTAIN_POSITION = { disabled: true };
 interface ChecklistProps<Item> {
   segment: ProgressSegment;
   summary: ReactNode;
-  /** Between the summary and the rows; hidden while searching. */
+  /** Between the summary and the rows; hidden while the player types a search, but kept beside a row that a link revealed. */
   actions?: ReactNode;
   filters?: ReactNode;
   query: string;
@@ -68,16 +68,14 @@ export function Checklist<Item>({
 
   const header = (
     <View style={styles.header}>
+      {!wasSearchOpened && <UndoImportBanner />}
       {!isSearching && (
-        <>
-          <UndoImportBanner />
-          <Card style={styles.row}>
-            {summary}
-            <IconButton icon={searchIcon} label={searchLabel} onPress={() => setWasSearchOpened(true)} />
-          </Card>
-          {actions}
-        </>
+        <Card style={styles.row}>
+          {summary}
+          <IconButton icon={searchIcon} label={searchLabel} onPress={() => setWasSearchOpened(true)} />
+        </Card>
       )}
+      {!wasSearchOpened && actions}
       {filters}
     </View>
   );

@@ -35,3 +35,8 @@ defineScene("progress segments", { world: "mid", tab: "progress" }, async (page,
   await tapControl(page, "Any requirement");
   await capture("progress-crash-site-filter");
 });
+
+defineScene("progress from a link", { world: "mid" }, async (page, capture) => {
+  await tapControl(page, /^Up next:/, "link");
+  await capture("progress-revealed");
+});

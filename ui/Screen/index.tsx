@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
+import { EdgeFade } from "@/ui/EdgeFade";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing, useTheme } from "@/ui/theme";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
 export { ScreenHeader };
@@ -35,11 +36,15 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
+  // Without a footer, the content scrolls under the home indicator and ends above it.
+  const contentInset = scroll && !footer ? insets.bottom : 0;
+  const contentPaddingBottom = contentInset + (floatingAction ? FLOATING_ACTION_CLEARANCE : spacing.lg);
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: extendsToBottom ? 0 : insets.bottom,
+    paddingBottom: extendsToBottom ? 0 : insets.bottom - contentInset,
   };
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need the padding.
@@ -51,16 +56,23 @@ export function Screen({
             {scroll ? (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.scrollContent, Boolean(floatingAction) && styles.floatingClearance]}
+                contentContainerStyle={[styles.scrollContent, { paddingBottom: contentPaddingBottom }]}
               >
                 {children}
               </ScrollView>
             ) : (
               children
             )}
-            {Boolean(floatingAction) && <View style={styles.floatingAction}>{floatingAction}</View>}
+            {Boolean(floatingAction) && (
+              <View style={[styles.floatingAction, { bottom: contentInset + spacing.lg }]}>{floatingAction}</View>
+            )}
           </View>
-          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          {Boolean(footer) && (
+            <View style={styles.footer}>
+              <EdgeFade color={colors.background} />
+              {footer}
+            </View>
+          )}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -77,13 +89,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     paddingHorizontal: sizes.gutter,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
   },
-  floatingClearance: { paddingBottom: FLOATING_ACTION_CLEARANCE },
   floatingAction: {
     position: "absolute",
     right: sizes.gutter,
-    bottom: spacing.lg,
     borderRadius: radii.pill,
     ...floatingShadow,
   },

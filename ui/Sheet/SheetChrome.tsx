@@ -5,9 +5,10 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { Extrapolation, interpolate, useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { EDGE_FADE_HEIGHT, EdgeFade } from "@/ui/EdgeFade";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
-import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
+import { createThemedStyles, radii, sizes, spacing, useTheme } from "@/ui/theme";
 
 export interface SheetChromeProps {
   title: string;
@@ -93,6 +94,7 @@ export function SheetHeader(): ReactElement {
 export function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
   const { footer, onFooterHeightChange } = useSheetChrome();
   return (
     <BottomSheetFooter {...footerProps}>
@@ -100,6 +102,7 @@ export function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
         style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
         onLayout={({ nativeEvent }) => onFooterHeightChange(nativeEvent.layout.height)}
       >
+        <EdgeFade color={colors.surface} />
         {footer}
       </View>
     </BottomSheetFooter>
@@ -110,7 +113,7 @@ export function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
 export function SheetBottomSpacer(): ReactElement {
   const insets = useSafeAreaInsets();
   const { footer, footerHeight } = useSheetChrome();
-  return <View style={{ height: footer ? footerHeight + spacing.xs : insets.bottom + spacing.lg }} />;
+  return <View style={{ height: footer ? footerHeight + EDGE_FADE_HEIGHT : insets.bottom + spacing.lg }} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -127,5 +130,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   titleRow: { flexDirection: "row", alignItems: "center", gap: 12 },
   titles: { flex: 1 },
   headerContent: { gap: spacing.xs, paddingTop: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingTop: spacing.sm, backgroundColor: colors.surface },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingTop: spacing.xs, backgroundColor: colors.surface },
 }));
