@@ -1,5 +1,5 @@
 import importIcon from "@iconify-icons/material-symbols/upload-file-outline-rounded";
-import { useState, type ComponentType, type ReactElement } from "react";
+import { useDeferredValue, useState, type ComponentType, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { ScreenProps } from "@/app/screenProps";
@@ -35,7 +35,9 @@ export function ProgressScreen({ route }: Partial<ScreenProps<"Progress">>): Rea
   const revealed = useGame().unlockables.get(route?.params.unlockableId ?? "");
   const revealedSegment = revealed && SEGMENT_BY_KIND[revealed.kind];
   const [segment, setSegment] = useState(revealedSegment ?? route?.params.segment ?? "milestones");
-  const SegmentChecklist = CHECKLIST_BY_SEGMENT[segment];
+  // The tapped tab is highlighted at once, and its list renders without blocking further taps.
+  const shownSegment = useDeferredValue(segment);
+  const SegmentChecklist = CHECKLIST_BY_SEGMENT[shownSegment];
 
   return (
     <Screen
@@ -55,7 +57,7 @@ export function ProgressScreen({ route }: Partial<ScreenProps<"Progress">>): Rea
             onChange={setSegment}
           />
         )}
-        <SegmentChecklist revealed={segment === revealedSegment ? revealed : undefined} />
+        <SegmentChecklist revealed={shownSegment === revealedSegment ? revealed : undefined} />
       </View>
     </Screen>
   );
