@@ -1,6 +1,6 @@
 import type { Foreground, Theme } from "@/ui/theme";
 
-export type ButtonVariant = "primary" | "tonal" | "raised" | "outlined" | "text" | "destructive";
+export type ButtonVariant = "primary" | "tonal" | "raised" | "text" | "destructive";
 
 interface ButtonAppearance {
   fill: string;
@@ -22,8 +22,6 @@ export function getButtonAppearance(theme: Theme, variant: ButtonVariant, isDisa
       return { fill: colors.control, pressedFill: colors.controlPressed, foreground: "default" };
     case "raised":
       return { fill: colors.controlPressed, pressedFill: colors.selected, foreground: "default" };
-    case "outlined":
-      return { fill: "transparent", pressedFill: colors.control, foreground: "default", borderColor: colors.selected };
     case "text":
       return { fill: "transparent", pressedFill: colors.controlPressed, foreground: "accent" };
     case "destructive": {

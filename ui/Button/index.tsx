@@ -21,7 +21,6 @@ export interface ButtonProps {
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Button({
@@ -34,7 +33,6 @@ export function Button({
   disabled = false,
   accessibilityLabel = label,
   style,
-  testID,
 }: ButtonProps): ReactElement {
   const { fill, pressedFill, foreground, borderColor } = getButtonAppearance(useTheme(), variant, disabled);
   return (
@@ -44,7 +42,6 @@ export function Button({
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      testID={testID}
       style={[styles.button, styles[size], { backgroundColor: fill, borderColor: borderColor ?? "transparent" }, style]}
       pressedStyle={{ backgroundColor: pressedFill }}
     >

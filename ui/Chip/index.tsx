@@ -22,7 +22,6 @@ interface ChipProps {
   raised?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
-  testID?: string;
 }
 
 export function Chip({

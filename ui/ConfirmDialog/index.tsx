@@ -19,7 +19,6 @@ interface DialogContentProps {
   busy?: boolean;
   /** A third choice, between confirming and cancelling. */
   secondaryAction?: Pick<ButtonProps, "label" | "onPress" | "variant">;
-  cancelLabel?: string;
   onClose: () => void;
   /** A field or a summary under the message. */
   children?: ReactNode;
@@ -34,7 +33,6 @@ function DialogContent({
   confirmDisabled,
   busy,
   secondaryAction,
-  cancelLabel,
   onClose,
   children,
 }: DialogContentProps): ReactElement {
@@ -81,7 +79,7 @@ function DialogContent({
                 busy={busy}
               />
               {secondaryAction && <Button size="large" {...secondaryAction} />}
-              <Button label={cancelLabel ?? t("cancel")} onPress={onClose} size="large" disabled={busy} />
+              <Button label={t("cancel")} onPress={onClose} size="large" disabled={busy} />
             </View>
           </Animated.View>
         </ScrollView>

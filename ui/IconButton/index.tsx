@@ -13,7 +13,6 @@ interface IconButtonProps {
   color?: Foreground;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function IconButton({

@@ -25,7 +25,6 @@ interface NoticeProps {
   message?: string;
   action?: Pick<ButtonProps, "label" | "onPress" | "busy" | "accessibilityLabel">;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   /** Further lines under the message. */
   children?: ReactNode;
 }
@@ -37,7 +36,6 @@ export function Notice({
   message,
   action,
   style,
-  testID,
   children,
 }: NoticeProps): ReactElement {
   const { colors, getTone } = useTheme();
@@ -45,7 +43,6 @@ export function Notice({
   return (
     <View
       role={tone === "error" ? "alert" : undefined}
-      testID={testID}
       style={[styles.notice, { backgroundColor: surface, borderColor: tone === "neutral" ? surface : border }, style]}
     >
       <View style={styles.body}>

@@ -1,5 +1,5 @@
 import checkIcon from "@iconify-icons/material-symbols/check-rounded";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { Icon } from "@/ui/Icon";
@@ -9,11 +9,9 @@ interface ProgressRingProps {
   /** From 0 to 1; at 1 the ring turns green with a tick. Show the count beside it, as screen readers skip the ring. */
   fraction: number;
   size?: number;
-  /** Drawn in the centre until the ring is complete. */
-  children?: ReactNode;
 }
 
-export function ProgressRing({ fraction, size = 30, children }: ProgressRingProps): ReactElement {
+export function ProgressRing({ fraction, size = 30 }: ProgressRingProps): ReactElement {
   const { colors, getTone } = useTheme();
   const isComplete = fraction >= 1;
   const strokeWidth = size / 9;
@@ -34,7 +32,7 @@ export function ProgressRing({ fraction, size = 30, children }: ProgressRingProp
           />
         )}
       </Svg>
-      {isComplete ? <Icon icon={checkIcon} size={size * 0.7} color="success" /> : children}
+      {isComplete && <Icon icon={checkIcon} size={size * 0.7} color="success" />}
     </View>
   );
 }

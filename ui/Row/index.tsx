@@ -8,7 +8,7 @@ import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, spacing, type Foreground } from "@/ui/theme";
 
 export interface RowProps extends Partial<
-  Pick<PressableProps, "role" | "label" | "haptic" | "aria-checked" | "aria-selected" | "testID">
+  Pick<PressableProps, "role" | "label" | "haptic" | "aria-checked" | "aria-selected">
 > {
   title: string;
   detail?: string;
@@ -63,11 +63,7 @@ export function Row({
     </>
   );
   if (!onPress) {
-    return (
-      <View testID={pressableProps.testID} style={[styles.row, style]}>
-        {content}
-      </View>
-    );
+    return <View style={[styles.row, style]}>{content}</View>;
   }
   return (
     <Pressable

@@ -5,8 +5,6 @@ import { EdgeFade } from "@/ui/EdgeFade";
 import { createThemedStyles, floatingShadow, radii, sizes, spacing, useTheme } from "@/ui/theme";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
-export { ScreenHeader };
-
 /** The bottom padding that lets a list scroll clear of `floatingAction`. */
 export const FLOATING_ACTION_CLEARANCE = 95;
 
@@ -21,7 +19,6 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   floatingAction?: ReactNode;
   children: ReactNode;
-  testID?: string;
 }
 
 export function Screen({
@@ -31,7 +28,6 @@ export function Screen({
   footer,
   floatingAction,
   children,
-  testID,
   ...headerProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -48,7 +44,7 @@ export function Screen({
   };
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need the padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.fill, safeAreaPadding]}>
         <View style={[styles.column, !fullWidth && styles.limitedWidth]}>
           <ScreenHeader {...headerProps} />

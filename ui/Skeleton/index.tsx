@@ -1,11 +1,10 @@
 import { useEffect, type ReactElement } from "react";
-import type { DimensionValue } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
 import { radii, useTheme } from "@/ui/theme";
 
 const PULSE_DURATION_MS = 1000;
 
-export function Skeleton({ height, width }: { height: number; width?: DimensionValue }): ReactElement {
+export function Skeleton({ height }: { height: number }): ReactElement {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -17,7 +16,7 @@ export function Skeleton({ height, width }: { height: number; width?: DimensionV
   return (
     <Animated.View
       aria-hidden
-      style={[{ height, width, borderRadius: radii.field, backgroundColor: colors.controlRaised }, pulseStyle]}
+      style={[{ height, borderRadius: radii.field, backgroundColor: colors.controlRaised }, pulseStyle]}
     />
   );
 }

@@ -11,20 +11,17 @@ import { spacing } from "@/ui/theme";
 interface StepperProps {
   label: string;
   value: number;
-  min?: number;
-  max?: number;
+  /** The range is from 0 to `max`. */
+  max: number;
   onChange: (value: number) => void;
-  /** For use on a filled card. */
-  raised?: boolean;
 }
 
-export function Stepper({ label, value, min = 0, max = Infinity, onChange, raised }: StepperProps): ReactElement {
+export function Stepper({ label, value, max, onChange }: StepperProps): ReactElement {
   const { t } = useTranslation();
-  const variant = raised ? "raised" : "tonal";
 
   function changeBy(delta: number): void {
     playHaptic("selection");
-    onChange(Math.min(max, Math.max(min, value + delta)));
+    onChange(Math.min(max, Math.max(0, value + delta)));
   }
 
   return (
@@ -32,20 +29,13 @@ export function Stepper({ label, value, min = 0, max = Infinity, onChange, raise
       <IconButton
         icon={removeIcon}
         label={t("decrease", { label })}
-        variant={variant}
-        disabled={value <= min}
+        disabled={value <= 0}
         onPress={() => changeBy(-1)}
       />
       <Text variant="figure" align="center" aria-live="polite" aria-label={`${label}: ${value}`} style={styles.value}>
         {value}
       </Text>
-      <IconButton
-        icon={addIcon}
-        label={t("increase", { label })}
-        variant={variant}
-        disabled={value >= max}
-        onPress={() => changeBy(1)}
-      />
+      <IconButton icon={addIcon} label={t("increase", { label })} disabled={value >= max} onPress={() => changeBy(1)} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-export const spacing = { xxs: 2, xs: 5, sm: 10, md: 15, lg: 20, xl: 30, xxl: 40 } as const;
+export const spacing = { xxs: 2, xs: 5, sm: 10, md: 15, lg: 20, xl: 30 } as const;
 
 export const radii = { small: 6, chip: 12, field: 15, card: 20, sheet: 25, pill: 999 } as const;
 
