@@ -7,7 +7,7 @@ async function compareRecipes(...recipeNames: string[]) {
   await pressControl("Hard drive adviser");
   await pressControl("Pick recipes");
   for (const recipeName of recipeNames) {
-    await enterText("Search recipes or products", recipeName);
+    await enterText("Search recipes", recipeName);
     await pressControl(recipeName, "checkbox");
   }
   await pressControl(/^(Check|Compare) \d/);
@@ -31,13 +31,13 @@ test("says when a recipe has no effect", async () => {
 
 test("undoing an unlock locks the recipe again and restores the comparison", async () => {
   const { database } = await compareRecipes("Pure Iron Ingot");
-  const tablesBefore = await database.dumpTables();
+  const tablesBefore = database.dumpTables();
   await pressControl("Unlock Pure Iron Ingot");
-  expect(await database.dumpTables()).not.toEqual(tablesBefore);
+  expect(database.dumpTables()).not.toEqual(tablesBefore);
 
   await pressControl("Undo");
 
-  expect(await database.dumpTables()).toEqual(tablesBefore);
+  expect(database.dumpTables()).toEqual(tablesBefore);
   expect(screen.getByText("Best pick")).toBeOnTheScreen();
 });
 

@@ -22,7 +22,7 @@ import { listLockedAlternates } from "@/domain/adviser/alternates";
 import { rankAdvice } from "@/domain/adviser/ranking";
 import { getSetUnlockedWrites } from "@/domain/progress/unlocks";
 import { Button } from "@/ui/Button";
-import { IconButton } from "@/ui/IconButton";
+
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { sizes, spacing, useIsWide } from "@/ui/theme";
@@ -64,6 +64,10 @@ export function HardDriveAdviserScreen(): ReactElement {
     setSelectedIds(unlockableIds);
   }
 
+  function openPicker(): void {
+    setIsPickerOpen(true);
+  }
+
   function renderContent(): ReactNode {
     if (isDriveUsed) return <UnlockConfirmation {...outcome} />;
     if (offered.length === 0) {
@@ -86,11 +90,13 @@ export function HardDriveAdviserScreen(): ReactElement {
             </View>
           ))}
         </View>
+        {winner && (
+          <Button label={t("addRecipe")} icon={addIcon} variant="outlined" onPress={openPicker} style={styles.action} />
+        )}
       </>
     );
   }
 
-  const openPicker = (): void => setIsPickerOpen(true);
   const mainAction = winner
     ? {
         label: t("unlock", { name: winner.alternate.unlockable.name }),
@@ -105,10 +111,8 @@ export function HardDriveAdviserScreen(): ReactElement {
       onBack={navigation.goBack}
       scroll
       fullWidth={isWide && offered.length > 1}
-      actions={winner && <IconButton icon={addIcon} label={t("addRecipe")} onPress={openPicker} />}
-      footer={
-        alternates.length > 0 && <Button {...mainAction} variant="primary" size="large" style={styles.mainAction} />
-      }
+
+      footer={alternates.length > 0 && <Button {...mainAction} variant="primary" size="large" style={styles.action} />}
     >
       {renderContent()}
       <AlternatePickerSheet
@@ -126,5 +130,5 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.sm },
   wideCards: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
   wideCard: { flexGrow: 1, flexBasis: 340 },
-  mainAction: { alignSelf: "center", width: "100%", maxWidth: sizes.maxSheetWidth },
+  action: { alignSelf: "center", width: "100%", maxWidth: sizes.maxSheetWidth },
 });

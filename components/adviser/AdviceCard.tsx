@@ -17,7 +17,7 @@ import { Card } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
 import { ProgressBar } from "@/ui/ProgressBar";
-import { StatTile, StatTileGroup } from "@/ui/StatTile";
+
 import { Text } from "@/ui/Text";
 import { spacing, type Foreground } from "@/ui/theme";
 import { formatPercentChange, getAlternateDetail } from "./adviserWording";
@@ -51,16 +51,18 @@ function AdviceSummary({ advice }: { advice: Advice }): ReactElement {
 
   const changes = getMeanChanges(advice);
   return (
-    <StatTileGroup>
+    <View style={styles.figures}>
       {MEASURES.map((measure) => (
-        <StatTile
-          key={measure}
-          value={formatPercentChange(changes[measure])}
-          label={t(`measure.${measure}`)}
-          color={getChangeColor(changes[measure])}
-        />
+        <View key={measure} accessible style={styles.figure}>
+          <Text variant="figure" color={getChangeColor(changes[measure])}>
+            {formatPercentChange(changes[measure])}
+          </Text>
+          <Text variant="detail" color="muted">
+            {t(`measure.${measure}`)}
+          </Text>
+        </View>
       ))}
-    </StatTileGroup>
+    </View>
   );
 }
 
@@ -110,5 +112,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: 12 },
   titles: { flex: 1 },
   progress: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  figures: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, paddingHorizontal: spacing.xs },
+  figure: { flexGrow: 1 },
   flow: { paddingHorizontal: spacing.xs },
 });

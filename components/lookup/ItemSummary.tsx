@@ -49,15 +49,11 @@ function MapCountTile({ resourceId }: { resourceId: string }): ReactElement {
   const points = useMapData().points.filter((point) => point.resourceId === resourceId);
   const nodeCount = points.filter(({ type }) => type === "node").length;
   const wellCount = points.filter(({ type }) => type === "wellCore").length;
-  if (nodeCount === 0)
-    return <StatTile value={formatNumber(wellCount)} label={t("stat.wells", { count: wellCount })} />;
-  return (
-    <StatTile
-      value={formatNumber(nodeCount)}
-      note={wellCount > 0 ? t("stat.extraWells", { count: wellCount }) : undefined}
-      label={t("stat.nodes", { count: nodeCount })}
-    />
-  );
+  const wells = t("stat.wells", { count: wellCount });
+  if (nodeCount === 0) return <StatTile value={formatNumber(wellCount)} label={wells} />;
+  const nodes = t("stat.nodes", { count: nodeCount });
+  const label = wellCount > 0 ? t("stat.nodesAndWells", { nodes, wellCount, wells }) : nodes;
+  return <StatTile value={formatNumber(nodeCount)} label={label} />;
 }
 
 function getCategory({

@@ -6,7 +6,9 @@ import { listRecipesByOutput } from "@/domain/planner/recipeIndex";
 /** Every item that any selection of usable recipes could need for the plan. A recipe for another item cannot matter. */
 export function findChainItemIds({ game, availability }: PlanContext, definition: PlanDefinition): Set<string> {
   const { mode, targets, power, overrides } = definition;
-  const pinnedRecipes = overrides.flatMap(({ isPinned, recipeId }) => (isPinned && game.recipes.get(recipeId)) || []);
+  const pinnedRecipes = overrides
+    .filter(({ isPinned }) => isPinned)
+    .flatMap(({ recipeId }) => game.recipes.get(recipeId) ?? []);
   const itemIds = new Set([
     ...(mode === "power" && power ? [power.fuelItemId] : targets.map(({ itemId }) => itemId)),
     ...pinnedRecipes.flatMap(({ inputs }) => inputs.map(({ itemId }) => itemId)),

@@ -1,3 +1,6 @@
+import { EMPTY_PLAN_DEFINITION } from "@/domain/planner/planDefinition";
+import { solvePlan } from "@/domain/planner/solvePlan";
+import { createAvailability } from "./availability";
 import { loadBundledGame } from "./bundledData";
 import { getMachine, getRecipe, getUnlockable } from "./lookups";
 import type { ItemAmount, WorldSettings } from "./types";
@@ -24,6 +27,17 @@ describe("recipe cost multiplier", () => {
   });
 
   const doubled = applySettings({ recipeCostMultiplier: 2 });
+
+  test("compounds along a chain: 60 Iron Plate need 360 ore", () => {
+    const context = { game: doubled, availability: createAvailability(doubled, new Set()) };
+
+    const plan = solvePlan(context, {
+      ...EMPTY_PLAN_DEFINITION,
+      targets: [{ itemId: "Desc_IronPlate_C", ratePerMin: 60 }],
+    });
+
+    expect(plan).toMatchObject({ totals: { rawSum: expect.closeTo(360) as number } });
+  });
 
   test("keeps outputs", () => {
     expect(listAmounts(getRecipe(doubled, "Recipe_IronPlate_C").outputs)).toEqual([2]);

@@ -9,7 +9,7 @@ export async function openAdviser(page: Page) {
 
 export async function tickRecipes(page: Page, recipeNames: string[]) {
   for (const recipeName of recipeNames) {
-    await page.getByRole("searchbox", { name: "Search recipes or products" }).fill(recipeName);
+    await page.getByRole("searchbox", { name: "Search recipes" }).fill(recipeName);
     await tapControl(page, recipeName, "checkbox");
   }
 }
