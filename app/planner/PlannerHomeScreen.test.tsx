@@ -67,13 +67,13 @@ describe("Planner home", () => {
 
   test("undo restores a deleted plan with its ticks", async () => {
     const device = await renderPlatePlan({ builtSteps: [{ planId: "plates", stepId: "Recipe_IronPlate_C" }] });
-    const tablesBefore = await device.database.dumpTables();
+    const tablesBefore = device.database.dumpTables();
     await chooseAction("Plates", "Delete");
     expect(screen.getByText("No plans yet")).toBeOnTheScreen();
 
     await pressControl("Undo");
 
-    expect(await device.database.dumpTables()).toEqual(tablesBefore);
+    expect(device.database.dumpTables()).toEqual(tablesBefore);
   });
 
   test("a plan can be renamed", async () => {

@@ -4,12 +4,13 @@ import { useTheme, type Theme } from "@/ui/theme";
 import { MergedShapes, type Shape } from "./MergedShapes";
 import { isFlowOfStep, type SceneFlow } from "./networkScene";
 
-export type LineEmphasis = "normal" | "dimmed" | "highlighted";
+type LineEmphasis = "normal" | "dimmed" | "highlighted";
+type LinePaints = Record<`${"belt" | "pipe"}${"" | "Loop" | "Arrow"}` | "pipeBore", PathProps>;
 
 const LOOP_DASHES = [9, 6];
 
 /** A belt is one line and a pipe is a hollow tube; either is dashed where it closes a loop. */
-export function createLinePaints({ colors, getTone }: Theme, emphasis: LineEmphasis, widthFactor = 1) {
+export function createLinePaints({ colors, getTone }: Theme, emphasis: LineEmphasis, widthFactor = 1): LinePaints {
   const pipeTone = getTone("blue");
   const beltColor = { normal: colors.outline, dimmed: colors.track, highlighted: colors.accent }[emphasis];
   const pipeColor = { normal: pipeTone.solid, dimmed: pipeTone.border, highlighted: colors.accent }[emphasis];
@@ -23,10 +24,10 @@ export function createLinePaints({ colors, getTone }: Theme, emphasis: LineEmpha
     pipeLoop: { ...pipe, strokeDasharray: LOOP_DASHES },
     pipeBore: { fill: "none", stroke: pipeTone.surface, strokeWidth: 3.4 },
     pipeArrow: { fill: pipeColor },
-  } satisfies Record<string, PathProps>;
+  };
 }
 
-function listShapes(flows: readonly SceneFlow[], paints: ReturnType<typeof createLinePaints>): Shape[] {
+function listShapes(flows: readonly SceneFlow[], paints: LinePaints): Shape[] {
   const lines = flows.map(({ flow, linePath, isPipe }) => {
     const kind = isPipe ? "pipe" : "belt";
     return { path: linePath, paint: paints[flow.edge?.isLoopBack ? (`${kind}Loop` as const) : kind] };

@@ -11,11 +11,12 @@ import {
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
 import { useGame } from "@/context/world";
+import { doRectanglesIntersect, type Rectangle } from "@/domain/map/mapBounds";
 import { findFlowAt, findStepAt } from "@/domain/network/hitTest";
 import type { SolvedPlan } from "@/domain/planner/planResult";
 import { playHaptic } from "@/ui/haptics";
 import { PanZoom, type PanZoomHandle, type PanZoomTouch } from "@/ui/PanZoom";
-import { getRectCentre } from "@/ui/PanZoom/camera";
+import { getRectCentre, getVisibleRect } from "@/ui/PanZoom/camera";
 import { Spinner } from "@/ui/Spinner";
 import { spacing } from "@/ui/theme";
 import { getOpeningCamera, MAX_FIT_SCALE, MAX_SCALE, READING_SCALE } from "./networkCamera";
@@ -96,6 +97,13 @@ function NetworkViewer({
   });
   useEffect(() => reframeLayout(), [layout]);
 
+  // On a wide screen the list beside the network can select a step that is out of view.
+  const visibleRect = useRef<Rectangle>(null);
+  useEffect(() => {
+    const card = layout.cardsByStepId.get(selectedStepId ?? "");
+    if (card && visibleRect.current && !doRectanglesIntersect(card, visibleRect.current)) revealStep(selectedStepId);
+  }, [layout, revealStep, selectedStepId]);
+
   return (
     <View style={styles.fill}>
       <View
@@ -120,6 +128,9 @@ function NetworkViewer({
           insets={{ top: spacing.md, left: spacing.xs, right: spacing.xs, bottom: bottomInset + CONTROLS_HEIGHT }}
           maxScale={MAX_SCALE}
           getInitialCamera={(bounds) => getOpeningCamera(scene, bounds)}
+          onCameraSettled={({ camera, viewport }) => {
+            visibleRect.current = getVisibleRect(camera, viewport);
+          }}
           onTap={handleTap}
         >
           {(view) => <NetworkCanvas scene={scene} highlightedStepId={highlightedStepId} view={view} />}

@@ -4,7 +4,7 @@ import { getStepGlyphItemId, getStepTitle } from "@/components/editor/stepWordin
 import { doRectanglesIntersect, type Rectangle } from "@/domain/map/mapBounds";
 import { radii, textRoles, useTheme } from "@/ui/theme";
 import { MergedShapes, traceRoundedRectangle } from "./MergedShapes";
-import { listCardShapes, listTileShapes, TILE_GLYPH_RATIO, type StepLayerProps } from "./StepCards";
+import { listTileShapes, TILE_GLYPH_RATIO, type StepLayerProps } from "./StepCards";
 import { FittedText, GlyphShape } from "./SvgParts";
 import { estimateTextWidth } from "./textFitting";
 
@@ -44,6 +44,8 @@ export function StepOverview({
     occupied.push(bounds);
     return { id: step.id, text, x, bounds };
   });
+  const cardPaint = { fill: theme.colors.controlPressed };
+  const cardShapes = steps.map(({ card }) => ({ path: traceRoundedRectangle(card, radii.field), paint: cardPaint }));
   const namePaint = { fill: theme.colors.background, fillOpacity: 0.85 };
   const nameShapes = names.map(({ bounds }) => ({
     path: traceRoundedRectangle(bounds, radii.small),
@@ -52,7 +54,7 @@ export function StepOverview({
 
   return (
     <>
-      <MergedShapes shapes={listCardShapes(theme, steps, highlightedStepId)} />
+      <MergedShapes shapes={cardShapes} />
       <G transform={[1 / scale, 0, 0, 1 / scale, 0, 0]}>
         <MergedShapes shapes={[...nameShapes, ...listTileShapes(theme, tiles, tileSize)]} />
         {highlightedTile && (

@@ -28,8 +28,7 @@ export const FittedText = memo(function FittedText({
   const fitted = fitText(text, fontSize, maxWidth);
   return (
     <Text
-      x={x}
-      y={y}
+      transform={[1, 0, 0, 1, x, y]}
       fill={color}
       fontFamily={fontFamily}
       fontSize={fitted.fontSize}

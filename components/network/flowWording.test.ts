@@ -1,6 +1,13 @@
 import { listFlows } from "@/domain/network/networkGraph";
 import type { SolvedPlan } from "@/domain/planner/planResult";
-import { game, solveDefinition, solveRate } from "@/test/solvedPlans";
+import {
+  createBatchPlan,
+  createRatePlan,
+  createTierContext,
+  game,
+  getSolvedPlan,
+  standardContext,
+} from "@/test/planFixtures";
 import { getFlowWording } from "./flowWording";
 
 function getWording(plan: SolvedPlan, itemId: string) {
@@ -12,7 +19,7 @@ function getWording(plan: SolvedPlan, itemId: string) {
 }
 
 test("a belt shows its rate and minimum tier", () => {
-  expect(getWording(solveRate("standard", "Desc_IronPlate_C", 60), "Desc_OreIron_C")).toEqual({
+  expect(getWording(getSolvedPlan(standardContext, createRatePlan({ "Iron Plate": 60 })), "Desc_OreIron_C")).toEqual({
     name: "Iron Ore",
     rate: "90/min",
     detail: "Mk.2",
@@ -21,16 +28,20 @@ test("a belt shows its rate and minimum tier", () => {
 });
 
 test("a belt above the best unlocked tier also shows what can be built now", () => {
-  expect(getWording(solveRate("tier1", "Desc_IronPlate_C", 60), "Desc_OreIron_C").substitute).toBe("For now 2 × Mk.1");
+  expect(
+    getWording(getSolvedPlan(createTierContext(1), createRatePlan({ "Iron Plate": 60 })), "Desc_OreIron_C").substitute,
+  ).toBe("For now 2 × Mk.1");
 });
 
 test("a batch flow shows its total quantity", () => {
-  const plan = solveDefinition("tier1", { mode: "batch", targets: [{ itemId: "Desc_IronPlate_C", quantity: 100 }] });
+  const plan = getSolvedPlan(createTierContext(1), createBatchPlan({ "Iron Plate": 100 }));
   expect(getWording(plan, "Desc_IronIngot_C").name).toBe("150 Iron Ingot");
 });
 
 test("a flow beyond the highest tier shows its line count", () => {
-  expect(getWording(solveRate("standard", "Desc_Plastic_C", 1000), "Desc_LiquidOil_C")).toMatchObject({
+  expect(
+    getWording(getSolvedPlan(standardContext, createRatePlan({ Plastic: 1000 })), "Desc_LiquidOil_C"),
+  ).toMatchObject({
     rate: "1,500 m³/min",
     detail: "3 × Mk.2",
   });

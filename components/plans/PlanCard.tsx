@@ -1,56 +1,28 @@
-import powerIcon from "@iconify-icons/material-symbols/bolt-outline-rounded";
-import completeIcon from "@iconify-icons/material-symbols/check-rounded";
-import builtIcon from "@iconify-icons/material-symbols/construction-rounded";
 import duplicateIcon from "@iconify-icons/material-symbols/content-copy-outline-rounded";
 import deleteIcon from "@iconify-icons/material-symbols/delete-outline-rounded";
 import draftIcon from "@iconify-icons/material-symbols/edit-outline-rounded";
 import menuIcon from "@iconify-icons/material-symbols/more-vert";
-import warningIcon from "@iconify-icons/material-symbols/warning-outline-rounded";
-import { memo, type ComponentProps } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ItemGlyph } from "@/components/game/Glyph";
-import { useGame, useWorldData } from "@/context/world";
-import { countBuiltSteps } from "@/domain/build/builtSteps";
+import { useGame } from "@/context/world";
 import { getPlanId, isSavedPlan, type ListedPlan } from "@/domain/world/planList";
-import { formatRelativeTime } from "@/locales/formatTime";
 import { Badge } from "@/ui/Badge";
 import { PressableCard } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
+import { ProgressBar } from "@/ui/ProgressBar";
 import { SwipeRow, type SwipeAction } from "@/ui/SwipeRow";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
 import { describeGoal, getGoalItemId, getPlanGoal, getPlanName } from "./planWording";
 import { QueuedTask } from "./QueuedTask";
 import type { PlanActions } from "./usePlanActions";
-import { usePlanSummary, type PlanSummary } from "./usePlanSummary";
-
-type BadgeProps = ComponentProps<typeof Badge>;
+import { usePlanFacts } from "./usePlanFacts";
+import { usePlanSummary } from "./usePlanSummary";
 
 const GLYPH_SIZE = 48;
-const NO_STEP_IDS: readonly string[] = [];
-
-function usePlanBadges(plan: ListedPlan, summary: PlanSummary | null): BadgeProps[] {
-  const { t } = useTranslation(["plans", "build"]);
-  const planId = getPlanId(plan);
-  const stepIds = summary?.status === "solved" ? summary.stepIds : NO_STEP_IDS;
-  const builtCount = useWorldData(({ builtSteps }) => countBuiltSteps(builtSteps, planId, stepIds));
-  const hasUnsavedChanges = useWorldData(({ drafts }) => isSavedPlan(plan) && drafts.has(planId));
-
-  const badges: BadgeProps[] = [{ label: t(`mode.${getPlanGoal(plan).mode}`) }];
-  if (summary === null) badges.push({ label: t("power", { amount: "…" }), icon: powerIcon });
-  if (summary?.status === "solved") badges.push({ label: summary.powerText, icon: powerIcon, iconColor: "accent" });
-  if (summary?.status === "failed") badges.push({ label: t("needsAttention"), icon: warningIcon, tone: "warning" });
-  if (builtCount > 0) {
-    const label = t("build:progress", { built: builtCount, total: stepIds.length });
-    badges.push(
-      builtCount === stepIds.length ? { label, icon: completeIcon, tone: "success" } : { label, icon: builtIcon },
-    );
-  }
-  if (hasUnsavedChanges) badges.push({ label: t("hasDraft"), icon: draftIcon, tone: "warning" });
-  return badges;
-}
 
 interface PlanCardProps {
   plan: ListedPlan;
@@ -62,12 +34,11 @@ export const PlanCard = memo(function PlanCard({ plan, actions, onOpenMenu }: Pl
   const { t } = useTranslation("plans");
   const styles = useStyles();
   const { summary, refreshSummary } = usePlanSummary(plan);
-  const badges = usePlanBadges(plan, summary);
+  const { badges, progress, editedText } = usePlanFacts(plan, summary);
   const name = getPlanName(plan);
   const goal = getPlanGoal(plan);
   const goalText = describeGoal(useGame(), goal);
   const itemId = getGoalItemId(goal);
-  const editedText = formatRelativeTime(plan.updatedAt);
 
   const deleteAction = { icon: deleteIcon, destructive: true, onPress: () => actions.deletePlan(plan) };
   const swipeActions: SwipeAction[] = isSavedPlan(plan)
@@ -81,7 +52,9 @@ export const PlanCard = memo(function PlanCard({ plan, actions, onOpenMenu }: Pl
     // The key closes a swiped row when the list recycles it for another plan.
     <SwipeRow key={getPlanId(plan)} actions={swipeActions}>
       <PressableCard
-        label={[name, goalText, ...badges.map(({ label }) => label), editedText].join(", ")}
+        label={[name, goalText, ...badges.map(({ label }) => label), progress?.text, editedText]
+          .filter(Boolean)
+          .join(", ")}
         variant={isSavedPlan(plan) ? "outlined" : "dashed"}
         onPress={() => actions.openPlan(plan)}
         onLongPress={() => onOpenMenu(plan)}
@@ -111,6 +84,18 @@ export const PlanCard = memo(function PlanCard({ plan, actions, onOpenMenu }: Pl
             {editedText}
           </Text>
         </View>
+        {progress && (
+          <View style={styles.progress}>
+            <ProgressBar
+              fraction={progress.fraction}
+              tone={progress.fraction === 1 ? "success" : "accent"}
+              style={styles.progressBar}
+            />
+            <Text variant="detailStrong" color={progress.fraction === 1 ? "success" : "default"}>
+              {progress.text}
+            </Text>
+          </View>
+        )}
       </PressableCard>
       <IconButton
         icon={menuIcon}
@@ -137,5 +122,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
   edited: { marginLeft: "auto" },
+  progress: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  progressBar: { flex: 1 },
   menuButton: { position: "absolute", top: spacing.sm, right: spacing.xxs },
 }));

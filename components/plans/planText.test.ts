@@ -1,8 +1,18 @@
-import { game, solveDefinition, solveRate } from "@/test/solvedPlans";
+import {
+  createBatchPlan,
+  createPowerPlan,
+  createRatePlan,
+  createTierContext,
+  game,
+  getSolvedPlan,
+  standardContext,
+} from "@/test/planFixtures";
 import { formatPlanText } from "./planText";
 
 test("a rate plan lists its totals, resources and steps", () => {
-  expect(formatPlanText(game, "Plates", solveRate("tier1", "Desc_IronPlate_C", 60))).toBe(
+  expect(
+    formatPlanText(game, "Plates", getSolvedPlan(createTierContext(1), createRatePlan({ "Iron Plate": 60 }))),
+  ).toBe(
     `Plates
 60/min Iron Plate
 31.5 MW · 8 machines
@@ -25,25 +35,17 @@ Planned with Oreline`,
 });
 
 test("a batch plan gives quantities and leftovers", () => {
-  const plan = solveDefinition("tier1", { mode: "batch", targets: [{ itemId: "Desc_IronScrew_C", quantity: 10 }] });
+  const plan = getSolvedPlan(createTierContext(1), createBatchPlan({ Screws: 10 }));
   expect(formatPlanText(game, "Screws", plan)).toMatch(/^Screws\n10 Screws\n[^]*LEFT OVER\n• 2 Screws/);
 });
 
 test("a power plan gives its net power", () => {
-  const power = {
-    generatorId: "Build_GeneratorCoal_C",
-    fuelItemId: "Desc_Coal_C",
-    basis: "generatorCount",
-    amount: 4,
-    clockPct: 100,
-  } as const;
-  expect(formatPlanText(game, "Coal", solveDefinition("standard", { mode: "power", power }))).toMatch(
-    /^Coal\n\+2\d\d(\.\d)? MW net/,
-  );
+  const plan = getSolvedPlan(standardContext, createPowerPlan("Coal", { amount: 4 }));
+  expect(formatPlanText(game, "Coal", plan)).toMatch(/^Coal\n\+2\d\d(\.\d)? MW net/);
 });
 
 test("a surplus is listed", () => {
-  expect(formatPlanText(game, "Plastic", solveRate("standard", "Desc_Plastic_C", 20))).toContain(
+  expect(formatPlanText(game, "Plastic", getSolvedPlan(standardContext, createRatePlan({ Plastic: 20 })))).toContain(
     "SURPLUS\n• 10 m³/min Heavy Oil Residue",
   );
 });

@@ -1,20 +1,20 @@
 import { getMachine } from "@/domain/game/lookups";
 import type { StepOverride } from "@/domain/planner/planDefinition";
-import { game, solveDefinition, solveRate } from "@/test/solvedPlans";
+import {
+  createPin,
+  createRatePlan,
+  createTierContext,
+  game,
+  getSolvedPlan,
+  nameAmounts,
+  standardContext,
+} from "@/test/planFixtures";
 import { getBuildCost, listBuildEntries } from "./buildSheet";
 
 function listPlateEntries(ratePerMin: number, override: Partial<StepOverride> = {}) {
-  const itemId = "Desc_IronPlate_C";
-  const defaults = {
-    recipeId: "Recipe_IronPlate_C",
-    itemId,
-    isPinned: false,
-    clockPct: 100,
-    somersloops: 0,
-    batchMachineCount: 1,
-  };
+  const overrides = [{ ...createPin("Iron Plate", "Iron Plate"), ...override }];
   return listBuildEntries(
-    solveDefinition("tier1", { targets: [{ itemId, ratePerMin }], overrides: [{ ...defaults, ...override }] }),
+    getSolvedPlan(createTierContext(1), createRatePlan({ "Iron Plate": ratePerMin }, { overrides })),
   );
 }
 
@@ -43,7 +43,7 @@ test("Somersloops are counted over whole machines", () => {
 test("the cost sums the parts of every whole machine", () => {
   const { parts } = getBuildCost(game, listPlateEntries(60));
   // 2 Miner Mk.1, 3 Smelters and 3 Constructors.
-  expect(Object.fromEntries(parts.map(({ itemId, amount }) => [game.items.get(itemId)!.name, amount]))).toEqual({
+  expect(nameAmounts(parts)).toEqual({
     "Portable Miner": 2,
     "Iron Plate": 20,
     Concrete: 20,
@@ -55,7 +55,7 @@ test("the cost sums the parts of every whole machine", () => {
 });
 
 test("the cost of a resource well includes its pressurizer", () => {
-  const entries = listBuildEntries(solveRate("standard", "Desc_NitrogenGas_C", 60));
+  const entries = listBuildEntries(getSolvedPlan(standardContext, createRatePlan({ "Nitrogen Gas": 60 })));
   const pressurizerParts = getMachine(game, entries[0]!.setup!.pressurizers!.machineId).buildCost;
   const partIds = getBuildCost(game, entries).parts.map(({ itemId }) => itemId);
   expect(partIds).toEqual(expect.arrayContaining(pressurizerParts.map(({ itemId }) => itemId)));

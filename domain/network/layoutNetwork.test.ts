@@ -1,7 +1,15 @@
 import { doRectanglesIntersect, type Rectangle } from "@/domain/map/mapBounds";
+import { EMPTY_PLAN_DEFINITION } from "@/domain/planner/planDefinition";
 import type { SolvedPlan } from "@/domain/planner/planResult";
 import { createRandom } from "@/test/random";
-import { game, solveDefinition, solveRate } from "@/test/solvedPlans";
+import {
+  createRatePlan,
+  createTierContext,
+  everythingContext,
+  game,
+  getSolvedPlan,
+  standardContext,
+} from "@/test/planFixtures";
 import { TALL_LABEL_HEIGHT } from "./dimensions";
 import { findFlowAt, findStepAt } from "./hitTest";
 import { layoutNetwork, type NetworkLayout } from "./layoutNetwork";
@@ -39,12 +47,22 @@ function createRandomPlan(seed: number) {
   const targets = Array.from({ length: 1 + (seed % 5) }, () => {
     return { itemId: productIds[Math.floor(random() * productIds.length)]!, ratePerMin: 10, quantity: 50 };
   });
-  return solveDefinition("everything", { mode: seed % 4 === 0 ? "batch" : "rate", targets });
+  return getSolvedPlan(everythingContext, {
+    ...EMPTY_PLAN_DEFINITION,
+    mode: seed % 4 === 0 ? "batch" : "rate",
+    targets,
+  });
 }
 
-const phasePlan = solveDefinition("everything", {
-  targets: [9, 10, 11, 12].map((part) => ({ itemId: `Desc_SpaceElevatorPart_${part}_C`, ratePerMin: 1 })),
-});
+const phasePlan = getSolvedPlan(
+  everythingContext,
+  createRatePlan({
+    "Nuclear Pasta": 5,
+    "Biochemical Sculptor": 5,
+    "AI Expansion Server": 1.28,
+    "Ballistic Warp Drive": 1,
+  }),
+);
 const plans = [phasePlan, ...Array.from({ length: 20 }, (_, seed) => createRandomPlan(seed + 1))];
 const layouts = plans.map(layoutPlan);
 
@@ -107,13 +125,15 @@ test("every arrow, loops included, points at the step that consumes the item", (
 });
 
 test("a change of rate reuses the layout", () => {
-  expect(layoutPlan(solveRate("tier1", "Desc_IronPlate_C", 900))).toBe(
-    layoutPlan(solveRate("tier1", "Desc_IronPlate_C", 60)),
+  expect(layoutPlan(getSolvedPlan(createTierContext(1), createRatePlan({ "Iron Plate": 900 })))).toBe(
+    layoutPlan(getSolvedPlan(createTierContext(1), createRatePlan({ "Iron Plate": 60 }))),
   );
 });
 
 test("a surplus by-product gets a flow of its own", () => {
-  const surplus = listFlows(solveRate("standard", "Desc_Plastic_C", 20)).filter(({ kind }) => kind === "surplus");
+  const surplus = listFlows(getSolvedPlan(standardContext, createRatePlan({ Plastic: 20 }))).filter(
+    ({ kind }) => kind === "surplus",
+  );
   expect(surplus).toMatchObject([{ itemId: "Desc_HeavyOilResidue_C", amount: expect.closeTo(10) as number }]);
 });
 

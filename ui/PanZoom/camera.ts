@@ -77,7 +77,7 @@ export function zoomCamera(camera: Camera, factor: number, focus: Point, bounds:
   return clampTranslation({ x, y, scale }, bounds);
 }
 
-export function getViewportCentre(viewport: Size, insets: Insets = ZERO_INSETS): Point {
+export function getViewportCentre(viewport: Size, insets = ZERO_INSETS): Point {
   return {
     x: (insets.left + viewport.width - insets.right) / 2,
     y: (insets.top + viewport.height - insets.bottom) / 2,
