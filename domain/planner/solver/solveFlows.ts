@@ -69,46 +69,51 @@ function solveAtLimits(request: PlanRequest, processes: readonly Process[]): Flo
   };
 }
 
-function maximizeFlows(request: PlanRequest, candidates: readonly Process[], limits: InputLimits): FlowResult {
-  const isUnlisted = ({ kind, itemId }: Process): boolean =>
-    kind === "extraction" && itemId !== WATER_ID && !limits.ratesPerMin.has(itemId);
-  const unlimitedRuns = solveWithFallbacks(
+/** The crafts for the unscaled demands with all limits lifted, preferring the listed inputs to other resources. */
+function solveWithoutLimits(
+  request: PlanRequest,
+  candidates: readonly Process[],
+  limits: InputLimits,
+): ProcessRun[] | null {
+  return solveWithFallbacks(
     request,
     candidates.map((process) => ({ ...process, limit: Infinity })),
     (process) =>
       getObjectiveCost(request, process) * (limits.ratesPerMin.has(process.itemId) ? LISTED_INPUT_WEIGHT : 1),
   );
-  if (!unlimitedRuns) return null;
+}
 
-  const usedIds = new Set(unlimitedRuns.map(({ process }) => process.id));
-  const isUsed = (process: Process): boolean => usedIds.has(process.id);
-  const usable = dropUnusedFallbacks(request, candidates, unlimitedRuns).filter((process) => process.limit > 0);
-  // Claims are all that the player has. Listed inputs are topped up with the resources that the chain cannot do
-  // without; if those could replace the listed inputs altogether, the recipes that use the listed inputs are kept.
-  const attempts = [usable.filter((process) => !isUnlisted(process))];
-  if (limits.source === "inputs") {
-    attempts.push(
-      usable.filter((process) => !isUnlisted(process) || isUsed(process)),
-      usable.filter(isUsed),
-    );
-  }
+function isUnlisted(limits: InputLimits, { kind, itemId }: Process): boolean {
+  return kind === "extraction" && itemId !== WATER_ID && !limits.ratesPerMin.has(itemId);
+}
 
-  let isUnlimited = false;
-  for (const processes of attempts) {
-    const result = solveAtLimits(request, processes);
-    if (result?.status === "solved") return result;
-    isUnlimited ||= result !== null;
-  }
-  if (isUnlimited) return { status: "unlimited" };
+function maximizeFlows(request: PlanRequest, candidates: readonly Process[], limits: InputLimits): FlowResult {
   const isMissing = (process: Process): boolean =>
-    process.limit <= 0 || (limits.source === "claims" && isUnlisted(process));
-  return {
-    status: "missingInputs",
-    itemIds: candidates
-      .filter(isUsed)
-      .filter(isMissing)
-      .map(({ itemId }) => itemId),
-  };
+    process.limit <= 0 || (limits.source === "claims" && isUnlisted(limits, process));
+  const available = candidates.filter((process) => !isMissing(process));
+  const unlimitedRuns = solveWithoutLimits(request, available, limits);
+  if (!unlimitedRuns) {
+    const neededIds = solveWithoutLimits(request, candidates, limits)?.map(({ process }) => process.id);
+    if (!neededIds) return null;
+    const missing = candidates.filter((process) => isMissing(process) && neededIds.includes(process.id));
+    return { status: "missingInputs", itemIds: missing.map(({ itemId }) => itemId) };
+  }
+
+  // The listed inputs are topped up with the resources that the chain cannot do without. If those could replace the
+  // listed inputs altogether, only the recipes that use the listed inputs remain.
+  const usedIds = new Set(unlimitedRuns.map(({ process }) => process.id));
+  const usable = dropUnusedFallbacks(request, available, unlimitedRuns);
+  const attempts = [
+    usable.filter((process) => !isUnlisted(limits, process)),
+    usable.filter((process) => !isUnlisted(limits, process) || usedIds.has(process.id)),
+    usable.filter((process) => usedIds.has(process.id)),
+  ];
+  let result: FlowResult = null;
+  for (const processes of attempts) {
+    result = solveAtLimits(request, processes) ?? result;
+    if (result?.status === "solved") break;
+  }
+  return result;
 }
 
 /** The one model of both `selectRecipes` and `balanceFlows`, which differ in their `candidates`. */

@@ -4,6 +4,7 @@ import { postsolve, presolve, type Column, type LinearProgram, type Row } from "
 
 /** yalps has one absolute tolerance and rounds its results to it, so demands are scaled to a fixed magnitude. */
 const PRECISION = 1e-9;
+const COARSE_PRECISION = 1e-6;
 const SCALED_DEMAND = 1e3;
 const ABSOLUTE_NOISE = 1e-7;
 const RELATIVE_NOISE = 1e-13;
@@ -42,10 +43,10 @@ function runSimplex(rows: readonly Row[]): boolean {
     return [{ column, unit }, coefficients] as const;
   });
 
-  const solution = solve(
-    { direction: "minimize", objective: COST_KEY, constraints, variables },
-    { precision: PRECISION },
-  );
+  const model = { direction: "minimize", objective: COST_KEY, constraints, variables } as const;
+  let solution = solve(model, { precision: PRECISION });
+  // With demands many orders of magnitude apart, rounding error in the largest can pass for infeasibility.
+  if (solution.status !== "optimal") solution = solve(model, { precision: COARSE_PRECISION });
   if (solution.status !== "optimal") return false;
   const largestValue = Math.max(...solution.variables.map(([, value]) => value));
   const noiseLevel = Math.max(ABSOLUTE_NOISE, largestValue * RELATIVE_NOISE);
