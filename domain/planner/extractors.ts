@@ -5,7 +5,7 @@ import type { GameData, Machine } from "@/domain/game/types";
 import type { PlanContext } from "./planContext";
 import type { ExtractorSetting } from "./planDefinition";
 
-export const SATELLITES_PER_PRESSURIZER = 7;
+const SATELLITES_PER_PRESSURIZER = 7;
 
 /** The machine that draws an extractor's power and holds its shards, and how many of it one extractor needs. */
 export function getPoweredMachine(game: GameData, extractor: Machine): { machine: Machine; share: number } {

@@ -58,7 +58,7 @@ export function listFuelChoices(context: PlanContext, generatorId: string): Fuel
 }
 
 /** The generator's usual fuel if it is unlocked, otherwise its first unlocked one. */
-export function findDefaultFuel(context: PlanContext, generatorId: string): GeneratorFuel | undefined {
+function findDefaultFuel(context: PlanContext, generatorId: string): GeneratorFuel | undefined {
   const fuels = context.game.generatorFuels.filter((fuel) => fuel.generatorId === generatorId);
   return [...fuels.filter(({ fuelItemId }) => PREFERRED_FUEL_IDS.includes(fuelItemId)), ...fuels].find(
     (fuel) => !createFuelChoice(context, fuel).isLocked,

@@ -16,7 +16,7 @@ type PowerPlan = SolvedPlan & { power: PowerDetails };
 const MAX_NET_ITERATION_COUNT = 12;
 const NET_TOLERANCE = 1e-9;
 
-export function findGeneratorFuel(game: GameData, power: PowerTarget): GeneratorFuel | undefined {
+function findGeneratorFuel(game: GameData, power: PowerTarget): GeneratorFuel | undefined {
   return game.generatorFuels.find(
     ({ generatorId, fuelItemId }) => generatorId === power.generatorId && fuelItemId === power.fuelItemId,
   );
