@@ -90,9 +90,7 @@ export function HardDriveAdviserScreen(): ReactElement {
             </View>
           ))}
         </View>
-        {winner && (
-          <Button label={t("addRecipe")} icon={addIcon} variant="outlined" onPress={openPicker} style={styles.action} />
-        )}
+        {winner && <Button label={t("addRecipe")} icon={addIcon} onPress={openPicker} style={styles.action} />}
       </>
     );
   }
