@@ -14,6 +14,7 @@ import type { ProgressSegment } from "@/context/navigation";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useGame } from "@/context/world";
 import { Button } from "@/ui/Button";
+import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { ChipTabs } from "@/ui/Tabs";
 
@@ -38,12 +39,14 @@ export function ProgressScreen({ route }: Partial<ScreenProps<"Progress">>): Rea
   // The tapped tab is highlighted at once, and its list renders without blocking further taps.
   const shownSegment = useDeferredValue(segment);
   const SegmentChecklist = CHECKLIST_BY_SEGMENT[shownSegment];
+  // Beside a back button, the text would leave no room for the title at large font sizes.
+  const ImportButton = route ? IconButton : Button;
 
   return (
     <Screen
       title={t("title")}
       onBack={route && navigation.goBack}
-      actions={<Button label={t("importSave")} icon={importIcon} onPress={() => navigation.push("ImportSave")} />}
+      actions={<ImportButton label={t("importSave")} icon={importIcon} onPress={() => navigation.push("ImportSave")} />}
       fullWidth={hasTwoPanes}
     >
       <View style={[styles.fill, hasTwoPanes && styles.panes]}>

@@ -34,7 +34,7 @@ export interface ThemeColors {
   accent: string;
   accentPressed: string;
   onAccent: string;
-  /** The knob of a slider or switch. */
+  /** The thumb of a switch that is on. */
   thumb: string;
   backdrop: string;
 }
