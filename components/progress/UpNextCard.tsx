@@ -2,7 +2,7 @@ import milestoneIcon from "@iconify-icons/material-symbols/flag-outline-rounded"
 import phaseIcon from "@iconify-icons/material-symbols/rocket-launch-outline-rounded";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { getUnlockableLabel } from "@/components/game/gameWording";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useAvailability, useGame, useWorldData } from "@/context/world";
@@ -16,9 +16,13 @@ import { Text } from "@/ui/Text";
 import { sizes, spacing } from "@/ui/theme";
 import { usePlanUnlockable } from "./usePlanUnlockable";
 
+// At font scale 1. When the name would get less than this, the button wraps to its own line.
+const MIN_GOAL_WIDTH = 160;
+
 function GoalCard({ unlockable }: { unlockable: Unlockable }): ReactElement {
   const { t } = useTranslation("progress");
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const planUnlockable = usePlanUnlockable(unlockable);
   const name = getUnlockableLabel(useGame(), unlockable.id);
   return (
@@ -28,7 +32,7 @@ function GoalCard({ unlockable }: { unlockable: Unlockable }): ReactElement {
         label={t("upNext.open", { name })}
         pressedScale={0.98}
         onPress={() => navigation.push("Progress", { unlockableId: unlockable.id })}
-        style={styles.goal}
+        style={[styles.goal, { flexBasis: MIN_GOAL_WIDTH * fontScale }]}
       >
         <Icon icon={unlockable.kind === "elevatorPhase" ? phaseIcon : milestoneIcon} size={28} color="accent" />
         <View style={styles.lines}>
@@ -56,7 +60,20 @@ export function UpNextCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.sm },
-  goal: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, minHeight: sizes.touchTarget },
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    paddingVertical: spacing.sm,
+  },
+  goal: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: sizes.touchTarget,
+  },
   lines: { flex: 1 },
 });
