@@ -18,6 +18,11 @@ function renderPlatePlan(rows = {}) {
   return renderApp({ world: "tier1", rows: { ...createPlanRows([platePlan]), ...rows } });
 }
 
+function renderLockedPlan() {
+  const targets = [{ itemId: "Desc_Plastic_C", ratePerMin: 1 }];
+  return renderPlatePlan({ plans: createPlanRows([platePlan]).plans.map((plan) => ({ ...plan, targets })) });
+}
+
 async function chooseAction(planName: string, action: string) {
   await pressControl(`Options for ${planName}`);
   await pressControl(action);
@@ -47,12 +52,7 @@ describe("Planner home", () => {
   });
 
   test("a plan that cannot be solved says so", async () => {
-    await renderPlatePlan({
-      plans: createPlanRows([platePlan]).plans.map((plan) => ({
-        ...plan,
-        targets: [{ itemId: "Desc_Plastic_C", ratePerMin: 1 }],
-      })),
-    });
+    await renderLockedPlan();
 
     expect(await screen.findByText("Needs a fix")).toBeOnTheScreen();
   });
@@ -152,6 +152,14 @@ describe("Build view", () => {
     await pressControl("Built: Iron Ore");
 
     expect(screen.getByRole("checkbox", { name: /^Iron Ore/ })).not.toBeChecked();
+  });
+
+  test("a plan that cannot be solved names the cause", async () => {
+    await renderLockedPlan();
+
+    await chooseAction("Plates", "Build view");
+
+    expect(screen.getByText(/^No unlocked recipe for/)).toBeOnTheScreen();
   });
 
   test("the cost sheet totals the machines' parts", async () => {

@@ -92,7 +92,13 @@ export const NetworkCanvas = memo(function NetworkCanvas({
               <StepCards game={game} steps={visibleSteps} highlightedStepId={highlightedStepId} />
             </>
           ) : (
-            <StepOverview game={game} steps={visibleSteps} highlightedStepId={highlightedStepId} scale={scale} />
+            <StepOverview
+              game={game}
+              steps={visibleSteps}
+              highlightedStepId={highlightedStepId}
+              scale={scale}
+              layoutWidth={scene.layout.width}
+            />
           )}
         </Svg>
       </ViewportLayer>

@@ -8,7 +8,7 @@ import { formatNumber } from "@/domain/numbers/formatNumber";
 import { isMachineStep, type PlanStep } from "@/domain/planner/planResult";
 import { radii, useTheme, type Hue, type Theme } from "@/ui/theme";
 import { MergedShapes, traceRoundedRectangle, type Shape } from "./MergedShapes";
-import { CARD_PADDING, CARD_TEXT_OFFSET, CARD_TILE_SIZE, type SceneStep } from "./networkScene";
+import { CARD_END_PADDING, CARD_PADDING, CARD_TEXT_OFFSET, CARD_TILE_SIZE, type SceneStep } from "./networkScene";
 import { FittedText, GlyphShape } from "./SvgParts";
 
 export const TILE_GLYPH_RATIO = 0.68;
@@ -68,7 +68,7 @@ export function StepCards({ game, steps, highlightedStepId }: StepLayerProps): R
         shapes={[...listCardShapes(theme, steps, highlightedStepId), ...listTileShapes(theme, tiles, CARD_TILE_SIZE)]}
       />
       {tiles.map(({ step, card, itemId, x, y }) => {
-        const textProps = { x: card.x + CARD_TEXT_OFFSET, maxWidth: card.width - CARD_TEXT_OFFSET - CARD_PADDING };
+        const textProps = { x: card.x + CARD_TEXT_OFFSET, maxWidth: card.width - CARD_TEXT_OFFSET - CARD_END_PADDING };
         return (
           <Fragment key={step.id}>
             <GlyphShape itemId={itemId} x={x} y={y} size={CARD_TILE_SIZE * TILE_GLYPH_RATIO} />

@@ -14,16 +14,16 @@ const TILE_SIZE_PER_SCALE = 130;
 const NAME_HEIGHT = 15;
 const MAX_NAME_WIDTH = 110;
 
+interface StepOverviewProps extends StepLayerProps {
+  scale: number;
+  layoutWidth: number;
+}
+
 /**
  * The zoomed-out view: a glyph for each step and as many names as fit, at a constant size on screen.
  * Positions are in viewport units, that is layout units × `scale`.
  */
-export function StepOverview({
-  game,
-  steps,
-  highlightedStepId,
-  scale,
-}: StepLayerProps & { scale: number }): ReactElement {
+export function StepOverview({ game, steps, highlightedStepId, scale, layoutWidth }: StepOverviewProps): ReactElement {
   const theme = useTheme();
   const tileSize = Math.min(MAX_TILE_SIZE, Math.max(MIN_TILE_SIZE, TILE_SIZE_PER_SCALE * scale));
   const tiles = steps.map(({ step, card }) => {
@@ -39,10 +39,11 @@ export function StepOverview({
   const names = tiles.toReversed().flatMap(({ step, x, y }) => {
     const text = getStepTitle(game, step);
     const width = Math.min(MAX_NAME_WIDTH, estimateTextWidth(text, textRoles.caption.fontSize)) + 4;
-    const bounds = { x: x - width / 2, y: y + tileSize / 2 + 1, width, height: NAME_HEIGHT };
+    const left = Math.max(0, Math.min(x - width / 2, layoutWidth * scale - width));
+    const bounds = { x: left, y: y + tileSize / 2 + 1, width, height: NAME_HEIGHT };
     if (occupied.some((other) => doRectanglesIntersect(other, bounds))) return [];
     occupied.push(bounds);
-    return { id: step.id, text, x, bounds };
+    return { id: step.id, text, bounds };
   });
   const cardPaint = { fill: theme.colors.controlPressed };
   const cardShapes = steps.map(({ card }) => ({ path: traceRoundedRectangle(card, radii.field), paint: cardPaint }));
@@ -68,10 +69,10 @@ export function StepOverview({
         {tiles.map(({ step, itemId, x, y }) => (
           <GlyphShape key={step.id} itemId={itemId} x={x} y={y} size={tileSize * TILE_GLYPH_RATIO} />
         ))}
-        {names.map(({ id, text, x, bounds }) => (
+        {names.map(({ id, text, bounds }) => (
           <FittedText
             key={id}
-            x={x}
+            x={bounds.x + bounds.width / 2}
             y={bounds.y + NAME_HEIGHT - 4}
             text={text}
             variant="caption"

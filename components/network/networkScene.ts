@@ -12,6 +12,7 @@ import { estimateTextWidth } from "./textFitting";
 export const CARD_TILE_SIZE = 36;
 export const CARD_PADDING = 9;
 export const CARD_TEXT_OFFSET = CARD_TILE_SIZE + 2 * CARD_PADDING;
+export const CARD_END_PADDING = 13;
 export const LABEL_PADDING = 8;
 
 const MAX_CARD_TEXT_WIDTH = 170;
@@ -42,7 +43,7 @@ function createMeasurer(game: GameData, isBatch: boolean): NetworkMeasurer {
     getCardWidth: (step) => {
       const titleWidth = estimateTextWidth(getStepTitle(game, step), textRoles.bodyStrong.fontSize);
       const machineWidth = estimateTextWidth(`0× ${getStepMachineName(game, step)}`, textRoles.detail.fontSize);
-      return CARD_TEXT_OFFSET + Math.min(MAX_CARD_TEXT_WIDTH, Math.max(titleWidth, machineWidth)) + CARD_PADDING;
+      return CARD_TEXT_OFFSET + Math.min(MAX_CARD_TEXT_WIDTH, Math.max(titleWidth, machineWidth)) + CARD_END_PADDING;
     },
     getLabelWidth: ({ itemId }) => {
       const item = getItem(game, itemId);

@@ -63,7 +63,8 @@ const phasePlan = getSolvedPlan(
     "Ballistic Warp Drive": 1,
   }),
 );
-const plans = [phasePlan, ...Array.from({ length: 20 }, (_, seed) => createRandomPlan(seed + 1))];
+const selfLoopPlan = getSolvedPlan(standardContext, createRatePlan({ "Encased Uranium Cell": 25 }));
+const plans = [phasePlan, selfLoopPlan, ...Array.from({ length: 20 }, (_, seed) => createRandomPlan(seed + 1))];
 const layouts = plans.map(layoutPlan);
 
 test("every step has a card and every flow a line", () => {

@@ -1,4 +1,6 @@
+import { dequal } from "dequal/lite";
 import {
+  startTransition,
   useCallback,
   useEffect,
   useEffectEvent,
@@ -85,10 +87,9 @@ export function CameraSurface({
   const liveCamera = useSharedValue(camera);
   const view = useMemo(() => ({ camera, viewport, liveCamera }), [camera, viewport, liveCamera]);
 
+  // A transition lets React interrupt the redraw for a tap.
   const settleCamera = useCallback((next: Camera) => {
-    setCamera((current) =>
-      current.x === next.x && current.y === next.y && current.scale === next.scale ? current : next,
-    );
+    startTransition(() => setCamera((current) => (dequal(current, next) ? current : next)));
   }, []);
   const gesture = useCameraGesture({ ...gestureOptions, camera: liveCamera, bounds, onSettle: settleCamera });
 
