@@ -42,5 +42,5 @@ export function applyWrites(data: WorldData, writes: readonly RowWrite[]) {
 }
 
 export function getRandomPosition(random: () => number) {
-  return { x: -2800 + 6600 * random(), y: -3000 + 6000 * random() };
+  return { x: -2800 + 6600 * random(), y: -3000 + 6000 * random(), z: 400 * random() };
 }

@@ -1,4 +1,4 @@
-import type { Point2D } from "@/domain/map/mapBounds";
+import type { Position } from "@/domain/game/types";
 import { getRandomPosition, listPoints } from "@/test/mapFixtures";
 import { createRandom } from "@/test/random";
 import { findRoute, getRouteLength } from "./findRoute";
@@ -8,11 +8,11 @@ const SEEDS = Array.from({ length: 12 }, (_, index) => index + 1);
 const { sqrt } = Math;
 
 /** Tries every ordered selection of `stopCount` points, except those that already exceed `limit`. */
-function findShortestLength(origin: Point2D, points: Point2D[], stopCount: number, limit: number): number {
+function findShortestLength(origin: Position, points: Position[], stopCount: number, limit: number): number {
   if (stopCount === 0) return 0;
   let shortestLength = limit;
   for (const point of points) {
-    const distance = sqrt((point.x - origin.x) ** 2 + (point.y - origin.y) ** 2);
+    const distance = sqrt((point.x - origin.x) ** 2 + (point.y - origin.y) ** 2 + (point.z - origin.z) ** 2);
     if (distance >= shortestLength) continue;
     const otherPoints = points.filter((other) => other !== point);
     const length = distance + findShortestLength(point, otherPoints, stopCount - 1, shortestLength - distance);
@@ -21,7 +21,7 @@ function findShortestLength(origin: Point2D, points: Point2D[], stopCount: numbe
   return shortestLength;
 }
 
-function getRatioToOptimum(origin: Point2D, points: Point2D[]) {
+function getRatioToOptimum(origin: Position, points: Position[]) {
   const route = findRoute(origin, points, STOP_COUNT);
   expect(new Set(route).size).toBe(STOP_COUNT);
   const length = getRouteLength([origin, ...route]);
@@ -43,25 +43,30 @@ test("8 of the map's crash sites are within 5% of the brute-force optimum", () =
 });
 
 test("a dense cluster is preferred to nearer but scattered points", () => {
-  const cluster = [500, 510, 520].map((x) => ({ x, y: 0 }));
-  const scattered = [-100, -400, -700].map((x) => ({ x, y: 0 }));
-  expect(findRoute({ x: 0, y: 0 }, [...scattered, ...cluster], 3)).toEqual(cluster);
+  const cluster = [500, 510, 520].map((x) => ({ x, y: 0, z: 0 }));
+  const scattered = [-100, -400, -700].map((x) => ({ x, y: 0, z: 0 }));
+  expect(findRoute({ x: 0, y: 0, z: 0 }, [...scattered, ...cluster], 3)).toEqual(cluster);
+});
+
+test("a route finishes one level before it climbs to the next", () => {
+  const points = [10, 20, 30, 40].map((x, index) => ({ x, y: 0, z: (index % 2) * 200 }));
+  expect(findRoute({ x: 0, y: 0, z: 0 }, points, 4).map(({ z }) => z)).toEqual([0, 0, 200, 200]);
 });
 
 test("a route has 30 distinct stops when 30 are requested", () => {
-  expect(new Set(findRoute({ x: 0, y: -1050 }, listPoints({ type: "slug" }), 30)).size).toBe(30);
+  expect(new Set(findRoute({ x: 0, y: -1050, z: 0 }, listPoints({ type: "slug" }), 30)).size).toBe(30);
 });
 
 test("every point is visited when there are fewer than requested, even in distant clusters", () => {
-  const points = Array.from({ length: 28 }, (_, index) => ({ x: (index % 2) * 3000 + index, y: 0 }));
-  expect(new Set(findRoute({ x: 0, y: 0 }, points, 30)).size).toBe(28);
+  const points = Array.from({ length: 28 }, (_, index) => ({ x: (index % 2) * 3000 + index, y: 0, z: 0 }));
+  expect(new Set(findRoute({ x: 0, y: 0, z: 0 }, points, 30)).size).toBe(28);
 });
 
 test("points at one position are separate stops", () => {
-  const points = ["a", "b", "c"].map((id) => ({ id, x: 5, y: 5 }));
-  expect(new Set(findRoute({ x: 5, y: 5 }, points, 3)).size).toBe(3);
+  const points = ["a", "b", "c"].map((id) => ({ id, x: 5, y: 5, z: 0 }));
+  expect(new Set(findRoute({ x: 5, y: 5, z: 0 }, points, 3)).size).toBe(3);
 });
 
 test("the route is empty without points", () => {
-  expect(findRoute({ x: 0, y: 0 }, [], 5)).toEqual([]);
+  expect(findRoute({ x: 0, y: 0, z: 0 }, [], 5)).toEqual([]);
 });

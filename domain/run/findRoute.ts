@@ -1,5 +1,4 @@
-import { getDistance } from "@/domain/map/geometry";
-import type { Point2D } from "@/domain/map/mapBounds";
+import type { Position } from "@/domain/game/types";
 import { getPathLength, improvePath, type DistanceMatrix, type Path } from "./routeImprovement";
 
 const MIN_CANDIDATE_COUNT = 80;
@@ -17,12 +16,17 @@ interface BeamState {
   vertexSetHash: number;
 }
 
+/** Includes altitude, since a cave and the cliff top above it are close only on the map. */
+function getLegLength(from: Position, to: Position): number {
+  return Math.hypot(to.x - from.x, to.y - from.y, to.z - from.z);
+}
+
 function compareByLength(a: BeamState, b: BeamState): number {
   return a.length - b.length;
 }
 
-function createDistanceMatrix(vertices: readonly Point2D[]): DistanceMatrix {
-  return vertices.map((from) => new Float64Array(vertices.map((to) => getDistance(from, to))));
+function createDistanceMatrix(vertices: readonly Position[]): DistanceMatrix {
+  return vertices.map((from) => new Float64Array(vertices.map((to) => getLegLength(from, to))));
 }
 
 /** Returns a function that lists the vertices that a path may continue to: those nearest its last vertex. */
@@ -75,16 +79,16 @@ function searchPaths(distances: DistanceMatrix, stopCount: number): Path[] {
 }
 
 /**
- * Selects and orders `stopCount` of `points`, or all of them if there are fewer, so that the horizontal
+ * Selects and orders `stopCount` of `points`, or all of them if there are fewer, so that the
  * length of the route from `origin` is near the minimum. The route does not return to `origin`.
  */
-export function findRoute<Point extends Point2D>(
-  origin: Point2D,
+export function findRoute<Point extends Position>(
+  origin: Position,
   points: readonly Point[],
   stopCount: number,
 ): Point[] {
   const candidates = points
-    .map((point) => ({ point, distance: getDistance(origin, point) }))
+    .map((point) => ({ point, distance: getLegLength(origin, point) }))
     .sort((a, b) => a.distance - b.distance)
     .slice(0, Math.max(MIN_CANDIDATE_COUNT, stopCount * CANDIDATES_PER_STOP))
     .map(({ point }) => point);
@@ -96,9 +100,9 @@ export function findRoute<Point extends Point2D>(
   return shortestPath.slice(1).flatMap((vertex) => candidates[vertex - 1] ?? []);
 }
 
-export function getRouteLength(positions: readonly Point2D[]): number {
+export function getRouteLength(positions: readonly Position[]): number {
   return positions.reduce(
-    (length, position, index) => length + getDistance(positions[index - 1] ?? position, position),
+    (length, position, index) => length + getLegLength(positions[index - 1] ?? position, position),
     0,
   );
 }

@@ -1,9 +1,11 @@
+import { waitForMap } from "@/e2e/support/map";
 import { tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
 
 defineScene("collecting run", { world: "mid", tab: "map" }, async (page, capture) => {
   await tapControl(page, "Collecting run");
   await page.getByRole("button", { name: /^10 stops/ }).waitFor();
+  await waitForMap(page);
   await capture("run-setup");
   await tapControl(page, /^Slugs/, "checkbox");
   await tapControl(page, /^Spheres/, "checkbox");
@@ -11,6 +13,7 @@ defineScene("collecting run", { world: "mid", tab: "map" }, async (page, capture
   await tapControl(page, "5", "radio");
   await page.getByRole("button", { name: /^5 stops/ }).waitFor();
   await tapControl(page, "Start run");
+  await waitForMap(page);
   await capture("run");
   await tapControl(page, "Packing list");
   await capture("run-packing-list");
@@ -23,10 +26,12 @@ defineScene("collecting run", { world: "mid", tab: "map" }, async (page, capture
     await page.getByText(`Stop ${stopNumber} of 5`).waitFor();
     await tapControl(page, "Collected, next");
   }
+  await waitForMap(page);
   await capture("run-finished");
 });
 
 defineScene("collecting run without a position", { tab: "map" }, async (page, capture) => {
   await tapControl(page, "Collecting run");
+  await waitForMap(page);
   await capture("run-no-position");
 });

@@ -1,10 +1,12 @@
 import { openFindSite } from "@/e2e/support/planActions";
+import { waitForMap } from "@/e2e/support/map";
 import { tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
 
 defineScene("find a site", { world: "late" }, async (page, capture) => {
   await openFindSite(page, /^Plutonium plant/);
   await page.getByRole("radio").nth(2).waitFor();
+  await waitForMap(page);
   await capture("sites");
   await tapControl(page, /^Claim \d+ nodes?$/);
   await capture("sites-claimed");
