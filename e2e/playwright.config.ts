@@ -1,9 +1,11 @@
 import { defineConfig } from "@playwright/test";
-import { CHROMIUM_FLAGS, findChromium } from "./support/browser";
+import { CHROMIUM_FLAGS, findChromium, INTERPRETER_FLAG } from "./support/browser";
 import type { PreviewOptions } from "./support/preview";
 
 const EXPORT_PORT = 8091;
 const PHONE = { width: 390, height: 844 };
+
+const launchOptions = { executablePath: findChromium(), args: CHROMIUM_FLAGS };
 
 const sceneDevices = {
   phone: { viewport: PHONE },
@@ -27,7 +29,7 @@ export default defineConfig<PreviewOptions>({
     isMobile: true,
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },
+    launchOptions,
   },
   // PREVIEW_URL points the tests at a running development server in place of the export.
   webServer: process.env.PREVIEW_URL
@@ -40,6 +42,12 @@ export default defineConfig<PreviewOptions>({
       },
   projects: [
     { name: "browser", testMatch: "*.spec.ts" },
+    {
+      name: "timings",
+      testMatch: "timings/*.timings.ts",
+      timeout: 600_000,
+      use: { actionTimeout: 120_000, launchOptions: { ...launchOptions, args: [...CHROMIUM_FLAGS, INTERPRETER_FLAG] } },
+    },
     ...Object.entries(sceneDevices).flatMap(([deviceName, device]) =>
       (["dark", "light"] as const).map((colorScheme) => ({
         name: `scenes-${deviceName}-${colorScheme}`,

@@ -1,0 +1,23 @@
+import { readFileSync } from "node:fs";
+import { openTab, pickFile } from "@/e2e/support/preview";
+import { defineTiming } from "@/e2e/support/timing";
+
+const LONG_SETTLE_MS = 6000;
+
+defineTiming("start-up and tabs", async (page, { timeAction, timeTap }) => {
+  await timeAction("cold start", () => page.reload(), 3000);
+  for (const visit of ["first visit", "return"]) {
+    for (const name of ["Map", "Progress", "Settings"])
+      await timeTap(`${name} tab, ${visit}`, page.getByRole("tab", { name }));
+  }
+  await timeTap("Planner tab, return", page.getByRole("tab", { name: "Planner" }));
+});
+
+defineTiming("backup and restore", async (page, { timeAction, timeTap }) => {
+  await openTab(page, "settings");
+  const download = page.waitForEvent("download", { timeout: 0 });
+  await timeTap("back up", page.getByRole("button", { name: "Back up" }), LONG_SETTLE_MS);
+  const backup = readFileSync(await (await download).path());
+  await timeAction("read a backup", () => pickFile(page, "Restore", "backup.json", backup), LONG_SETTLE_MS);
+  await timeTap("restore", page.getByRole("button", { name: "Replace my data" }), LONG_SETTLE_MS);
+});
