@@ -4,7 +4,7 @@ import { getPathLength, improvePath, type DistanceMatrix, type Path } from "./ro
 const MIN_CANDIDATE_COUNT = 80;
 const CANDIDATES_PER_STOP = 4;
 /** The approximate number of states over all depths, so a shorter route gets a wider beam. */
-const BEAM_STATE_BUDGET = 4000;
+const BEAM_STATE_BUDGET = 4400;
 const BRANCHING_FACTOR = 12;
 /** The total number of stops over the paths that local search improves. */
 const IMPROVED_STOP_BUDGET = 90;
@@ -59,7 +59,7 @@ function addState(states: BeamState[], state: BeamState, limit: number): void {
  */
 function searchPaths(distances: DistanceMatrix, stopCount: number): Path[] {
   const listSuccessors = createSuccessorLookup(distances);
-  const statesPerVertex = Math.ceil(BEAM_STATE_BUDGET / (distances.length * stopCount));
+  const statesPerVertex = Math.max(1, Math.round(BEAM_STATE_BUDGET / (distances.length * stopCount)));
   let beam: BeamState[] = [{ path: [0], length: 0, vertexSetHash: 0 }];
   for (let depth = 0; depth < stopCount; depth++) {
     const statesByEndVertex = distances.map((): BeamState[] => []);
