@@ -3,6 +3,7 @@ import redoIcon from "@iconify-icons/material-symbols/redo-rounded";
 import undoIcon from "@iconify-icons/material-symbols/undo-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useDebounce } from "use-debounce";
 import type { ScreenProps } from "@/app/screenProps";
 import { EditorBody } from "@/components/editor/EditorBody";
 import { FirstTargetSearch } from "@/components/editor/inputs/FirstTargetSearch";
@@ -14,6 +15,8 @@ import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { useIsWide } from "@/ui/theme";
 
+const BODY_UPDATE_DEBOUNCE_MS = 200;
+
 export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactElement {
   const { t } = useTranslation(["editor", "common"]);
   const navigation = useAppNavigation();
@@ -22,6 +25,9 @@ export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactEle
   const [openSheets, sheets] = useSheetStack();
   const { mode, targets } = editor.definition;
   const needsTarget = mode !== "power" && targets.length === 0;
+  // The list and the network lie under the Step sheet, so they wait for a pause in a slider drag.
+  const [settledEditor] = useDebounce(editor, BODY_UPDATE_DEBOUNCE_MS);
+  const bodyEditor = openSheets.some(({ kind }) => kind === "step") ? settledEditor : editor;
 
   return (
     <Screen
@@ -47,7 +53,7 @@ export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactEle
       {needsTarget ? (
         <FirstTargetSearch editor={editor} />
       ) : (
-        <EditorBody editor={editor} sheets={sheets} openSheets={openSheets} />
+        <EditorBody editor={bodyEditor} sheets={sheets} openSheets={openSheets} />
       )}
       <EditorSheets editor={editor} sheets={sheets} openSheets={openSheets} />
     </Screen>

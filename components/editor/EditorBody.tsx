@@ -1,5 +1,5 @@
 import networkIcon from "@iconify-icons/material-symbols/account-tree-outline-rounded";
-import { useCallback, useState, type ReactElement } from "react";
+import { memo, useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,16 +9,10 @@ import { EmptyState } from "@/ui/EmptyState";
 import { Tabs } from "@/ui/Tabs";
 import { createThemedStyles, radii, sizes, spacing, useIsWide } from "@/ui/theme";
 import type { EditorProps, EditorSheet } from "./editorSheet";
-import { ModeSwitch } from "./inputs/ModeSwitch";
-import { OptionChips } from "./inputs/OptionChips";
-import { PowerInputs } from "./inputs/PowerInputs";
-import { TargetInputs } from "./inputs/TargetInputs";
-import { FailureView } from "./results/FailureView";
-import { ImprovementOffer, useImprovement } from "./results/ImprovementOffer";
-import { ModeFigures } from "./results/ModeFigures";
-import { PlanNotices } from "./results/PlanNotices";
+import { ListHeader } from "./ListHeader";
 import { StepList } from "./results/StepList";
 import { SummaryBar } from "./results/SummaryBar";
+import { useImprovement } from "./useImprovement";
 import { useSaveFlow } from "./useSaveFlow";
 
 const VIEWS = ["list", "network"] as const;
@@ -40,48 +34,36 @@ function MainAction(props: EditorProps): ReactElement {
   );
 }
 
-export function EditorBody({
+export const EditorBody = memo(function EditorBody({
   openSheets,
   ...props
-}: EditorProps & { openSheets: readonly EditorSheet[] }): ReactElement {
+}: EditorProps & { openSheets: readonly EditorSheet[] }) {
   const { t } = useTranslation("editor");
   const styles = useStyles();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   const { editor, sheets } = props;
-  const { definition, result, plan } = editor;
+  const { plan } = editor;
   const [view, setView] = useState<(typeof VIEWS)[number]>("list");
   const improvement = useImprovement(editor, openSheets.length > 0);
   const selectedStepId = openSheets.find((sheet) => sheet.kind === "step")?.stepId ?? null;
   const selectStep = useCallback((stepId: string) => sheets.open({ kind: "step", stepId }), [sheets]);
 
-  const tabs = plan && !isWide && (
-    <Tabs
-      label={t("view.label")}
-      options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
-      value={view}
-      onChange={setView}
-    />
+  const hasTabs = plan !== null && !isWide;
+  const tabs = useMemo(
+    () =>
+      hasTabs && (
+        <Tabs
+          label={t("view.label")}
+          options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      ),
+    [hasTabs, t, view],
   );
   const network = plan && <PlanNetwork plan={plan} selectedStepId={selectedStepId} onSelectStep={selectStep} />;
-  const listHeader = (
-    <View style={styles.listHeader}>
-      <ModeSwitch editor={editor} />
-      <View style={styles.inputs}>
-        {definition.mode === "power" ? (
-          definition.power && <PowerInputs {...props} power={definition.power} />
-        ) : (
-          <TargetInputs {...props} />
-        )}
-        <OptionChips {...props} />
-      </View>
-      {result.status !== "solved" && <FailureView {...props} failure={result} />}
-      {plan && <ModeFigures plan={plan} onSelectStep={selectStep} />}
-      {plan && <PlanNotices {...props} plan={plan} />}
-      {improvement && <ImprovementOffer editor={editor} improvement={improvement} />}
-      {tabs}
-    </View>
-  );
+  const listHeader = <ListHeader {...props} improvement={improvement} tabs={tabs} />;
 
   return (
     <View style={styles.panes}>
@@ -105,7 +87,7 @@ export function EditorBody({
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
@@ -119,7 +101,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  listHeader: { gap: 8, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
-  inputs: { gap: 4, marginBottom: -4 },
   tabs: { paddingHorizontal: sizes.gutter },
 }));

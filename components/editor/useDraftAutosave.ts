@@ -8,7 +8,7 @@ import { useWorldStore, type CommitResult } from "@/context/world";
 import { getDraftWrites } from "@/domain/world/drafts";
 import { showToast } from "@/ui/Toast";
 
-export const DRAFT_DEBOUNCE_MS = 400;
+const DRAFT_DEBOUNCE_MS = 400;
 const DRAFT_MAX_WAIT_MS = 2000;
 
 /** Writes each edit to the drafts table: after a pause, and at once when the screen or the app loses focus. */

@@ -1,15 +1,20 @@
 import removeIcon from "@iconify-icons/material-symbols/close-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { NumberField } from "@/components/fields/NumberField";
 import { ItemGlyph } from "@/components/game/Glyph";
 import { useGame } from "@/context/world";
 import { getItem, isFluid } from "@/domain/game/lookups";
+import { formatNumberInput } from "@/domain/numbers/formatNumber";
 import { QUANTITY_RULES, RATE_RULES } from "@/domain/planner/planLimits";
 import { IconButton } from "@/ui/IconButton";
 import { spacing } from "@/ui/theme";
 import { INPUT_GLYPH_SIZE, InputSubject } from "./InputSubject";
+
+// Beyond these the field would leave the name too little width, so it moves to a line of its own.
+const MAX_INLINE_FONT_SCALE = 1.2;
+const MAX_INLINE_LENGTH = 6;
 
 interface ItemAmountFieldProps {
   itemId: string;
@@ -36,6 +41,7 @@ export function ItemAmountField({
   onRemove,
 }: ItemAmountFieldProps): ReactElement {
   const { t } = useTranslation("editor");
+  const { fontScale } = useWindowDimensions();
   const item = getItem(useGame(), itemId);
   const subject = (
     <InputSubject
@@ -53,34 +59,39 @@ export function ItemAmountField({
       style={styles.remove}
     />
   );
-  if (amount === null) {
-    return (
-      <View style={styles.row}>
-        {subject}
-        {removeButton}
-      </View>
-    );
-  }
+  const subjectRow = (
+    <View style={styles.row}>
+      {subject}
+      {removeButton}
+    </View>
+  );
+  if (amount === null) return subjectRow;
+
+  const isStacked = fontScale > MAX_INLINE_FONT_SCALE || formatNumberInput(amount).length > MAX_INLINE_LENGTH;
   const suffixByUnit = {
     rate: t("unit.perMinute"),
     quantity: isFluid(item) ? t("unit.cubicMetres") : undefined,
     share: t("unit.parts"),
   };
   return (
-    <NumberField
-      {...(unit === "quantity" ? QUANTITY_RULES : RATE_RULES)}
-      variant="compact"
-      label={label ?? t(`target.${unit}`, { item: item.name })}
-      suffix={suffixByUnit[unit]}
-      value={amount}
-      onChange={onChange}
-      leading={subject}
-      trailing={removeButton}
-    />
+    <View>
+      {isStacked && subjectRow}
+      <NumberField
+        {...(unit === "quantity" ? QUANTITY_RULES : RATE_RULES)}
+        variant="compact"
+        label={label ?? t(`target.${unit}`, { item: item.name })}
+        suffix={suffixByUnit[unit]}
+        value={amount}
+        onChange={onChange}
+        leading={isStacked ? <View style={styles.spacer} /> : subject}
+        trailing={!isStacked && removeButton}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  spacer: { flex: 1 },
   remove: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 });

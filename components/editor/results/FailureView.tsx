@@ -114,15 +114,19 @@ export function FailureView({ failure, ...editorProps }: EditorProps & { failure
     );
   }
   return (
-    <EmptyState icon={"missingUnlocks" in failure ? lockIcon : errorIcon} tone="warning" {...wording}>
-      {actions.map((action, index) => (
-        <Button key={action.label} variant={index === 0 ? "primary" : "tonal"} size="large" {...action} />
-      ))}
-    </EmptyState>
+    <View style={styles.message}>
+      <EmptyState icon={"missingUnlocks" in failure ? lockIcon : errorIcon} tone="warning" {...wording}>
+        {actions.map((action, index) => (
+          <Button key={action.label} variant={index === 0 ? "primary" : "tonal"} size="large" {...action} />
+        ))}
+      </EmptyState>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Keeps the action above the summary bar on a small phone.
+  message: { marginTop: -spacing.lg },
   loop: { gap: spacing.sm },
   heading: { flexDirection: "row", alignItems: "center", gap: 12 },
   titles: { flex: 1 },

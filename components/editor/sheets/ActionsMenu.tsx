@@ -1,7 +1,7 @@
 import buildIcon from "@iconify-icons/material-symbols/construction-rounded";
 import renameIcon from "@iconify-icons/material-symbols/edit-outline-rounded";
 import discardIcon from "@iconify-icons/material-symbols/history-rounded";
-import shareIcon from "@iconify-icons/material-symbols/ios-share-rounded";
+import shareIcon from "@iconify-icons/material-symbols/share-outline";
 import siteIcon from "@iconify-icons/material-symbols/location-on-outline-rounded";
 import redoIcon from "@iconify-icons/material-symbols/redo-rounded";
 import { useRef, type ReactElement } from "react";

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CompareSheet } from "@/components/editor/compare/CompareSheet";
 import type { EditorProps, EditorSheet } from "@/components/editor/editorSheet";
@@ -16,7 +16,7 @@ import { SupplySheet } from "./SupplySheet";
 import { SurplusSheet } from "./SurplusSheet";
 import { TargetPicker } from "./TargetPicker";
 
-function OpenSheet({ sheet, ...editorProps }: EditorProps & { sheet: EditorSheet }): ReactNode {
+const OpenSheet = memo(function OpenSheet({ sheet, ...editorProps }: EditorProps & { sheet: EditorSheet }) {
   const { t } = useTranslation("editor");
   const { saveAs } = useSaveFlow(editorProps);
   const { editor, sheets } = editorProps;
@@ -56,7 +56,7 @@ function OpenSheet({ sheet, ...editorProps }: EditorProps & { sheet: EditorSheet
         />
       );
   }
-}
+});
 
 export function EditorSheets({
   openSheets,

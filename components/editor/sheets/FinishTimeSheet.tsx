@@ -46,8 +46,10 @@ function FinishTimeForm({ editor, plan, onClose }: EditorSheetProps & { plan: So
       />
       <StatTileGroup>
         <StatTile value={formatDuration(60 * (timedPlan.batch?.durationMin ?? 0))} label={t("finishTime.duration")} />
-        <StatTile value={formatNumber(wholeMachineCount)} label={t("unit.machines", { count: wholeMachineCount })} />
-        <StatTile value={formatPower(powerMW)} label={t("unit.megawatts")} />
+        <StatTile
+          value={formatNumber(wholeMachineCount)}
+          label={t("finishTime.machines", { count: wholeMachineCount, power: formatPower(powerMW) })}
+        />
       </StatTileGroup>
       <Button
         label={t("finishTime.apply")}
