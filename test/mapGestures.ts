@@ -8,10 +8,10 @@ import { advanceTime } from "./renderApp";
 
 const VIEWPORT = { width: 390, height: 760 };
 
-export async function layOutMap() {
+export async function layOutMap(viewport = VIEWPORT) {
   for (const testID of ["map-screen", "map"]) {
     await fireEvent(await screen.findByTestId(testID), "layout", {
-      nativeEvent: { layout: { x: 0, y: 0, ...VIEWPORT } },
+      nativeEvent: { layout: { x: 0, y: 0, ...viewport } },
     });
   }
   await advanceTime();

@@ -86,7 +86,7 @@ describe("Find nearest", () => {
     await findNearestPureIron();
 
     expect(screen.getByLabelText("529 m north-west")).toBeOnTheScreen();
-    expect(screen.getByText(/^Northern Forest · Altitude 80 m/)).toBeOnTheScreen();
+    expect(screen.getByText("Altitude 80 m")).toBeOnTheScreen();
     expect((await getScreenPoint(device, PURE_IRON_NODE)).x).toBeCloseTo(195);
   });
 
@@ -134,8 +134,9 @@ test("the card of a tapped slug collects it", async () => {
   expectSlugCount(1);
 });
 
-test.each([0.11, 0.2, 0.4])("the map has at most 300 native views at scale %f", async (scale) => {
+test.each([0.11, 0.28, 0.6])("a tablet's map has at most 300 native views at scale %f", async (scale) => {
   await openMap({ centre: { x: 300, y: -400 }, scale }, { world: "late" });
+  await layOutMap({ width: 950, height: 780 });
 
   expect(screen.getByTestId("map").queryAll(() => true).length).toBeLessThanOrEqual(300);
 });

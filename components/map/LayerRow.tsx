@@ -42,7 +42,7 @@ export function LayerRow({
     <View style={styles.row}>
       <CheckboxRow
         label={title}
-        title={count === undefined ? title : `${title} · ${formatNumber(count)}`}
+        title={count === undefined ? title : `${title} (${formatNumber(count)})`}
         detail={detail}
         leading={symbol}
         checked={isVisible}

@@ -14,20 +14,18 @@ export interface MapButtonActions {
 }
 
 interface MapButtonsProps extends MapButtonActions {
-  /** Puts the buttons in a row, which covers less of the map above a card. */
+  /** Shows only the zoom buttons, in a row, to cover less of the map above a card. */
   isCompact: boolean;
 }
 
-export function getMapButtonsHeight(isCompact: boolean): number {
-  return isCompact ? sizes.touchTarget : 3 * sizes.touchTarget + spacing.sm;
-}
+export const MAP_BUTTONS_HEIGHT = 3 * sizes.touchTarget + spacing.sm;
 
 export function MapButtons({ onZoomIn, onZoomOut, onShowPlayer, isCompact }: MapButtonsProps): ReactElement {
   const { t } = useTranslation("map");
   const styles = useStyles();
   return (
-    <View style={[styles.column, isCompact && styles.row]}>
-      {onShowPlayer && (
+    <View style={styles.column}>
+      {onShowPlayer && !isCompact && (
         <IconButton icon={locationIcon} label={t("showPlayer")} onPress={onShowPlayer} style={floatingShadow} />
       )}
       <View style={[styles.zoomGroup, isCompact && styles.row]}>

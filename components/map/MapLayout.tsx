@@ -6,7 +6,7 @@ import { TILE_SETS } from "@/assets/map/tileSets";
 import type { Insets, Size } from "@/ui/PanZoom/camera";
 import { sizes, spacing, useTheme } from "@/ui/theme";
 import { useToastClearance } from "@/ui/Toast";
-import { getMapButtonsHeight, MapButtons, type MapButtonActions } from "./MapButtons";
+import { MAP_BUTTONS_HEIGHT, MapButtons, type MapButtonActions } from "./MapButtons";
 import { BottomPanel, PANEL_MARGIN, SIDE_PANEL_WIDTH, SidePanel } from "./MapPanel";
 
 interface MapLayoutProps {
@@ -42,7 +42,9 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
   const hasBottomPanel = panelContent !== null && !hasSidePanel;
   const controlsBottom = safeArea.bottom + (hasBottomPanel ? panelHeight + PANEL_MARGIN : 0);
   const tabBarHeight = Math.max(0, windowSize.height - height);
-  useToastClearance(isVisible ? tabBarHeight + controlsBottom + spacing.sm + getMapButtonsHeight(hasBottomPanel) : 0);
+  // Over a card, a toast covers the zoom buttons; any higher, it would cover the selected marker.
+  const toastBottom = controlsBottom + (hasBottomPanel ? 0 : MAP_BUTTONS_HEIGHT + spacing.sm);
+  useToastClearance(isVisible ? tabBarHeight + toastBottom : 0);
 
   const insets = {
     top: safeArea.top + TOP_BAR_HEIGHT,

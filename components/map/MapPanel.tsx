@@ -78,10 +78,12 @@ export function SidePanel({ onClose, children }: PanelProps): ReactElement {
   const { t } = useTranslation("map");
   const styles = useStyles();
   return (
-    <ScrollView style={[styles.card, styles.sideCard]} contentContainerStyle={styles.content}>
+    <>
       <IconButton icon={closeIcon} label={t("card.close")} onPress={onClose} style={styles.closeButton} />
-      {children}
-    </ScrollView>
+      <ScrollView style={[styles.card, styles.sideCard]} contentContainerStyle={[styles.content, styles.sideContent]}>
+        {children}
+      </ScrollView>
+    </>
   );
 }
 
@@ -91,5 +93,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   handle: { alignSelf: "center", justifyContent: "center", height: HANDLE_HEIGHT, paddingHorizontal: spacing.lg },
   grabber: { width: 50, height: 5, borderRadius: radii.pill, backgroundColor: colors.track },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  closeButton: { alignSelf: "flex-end", marginTop: spacing.sm },
+  sideContent: { paddingTop: spacing.md },
+  closeButton: { alignSelf: "flex-end", marginBottom: spacing.sm, ...floatingShadow },
 }));

@@ -76,7 +76,6 @@ export function MarkerCard(props: MarkerActionsProps): ReactElement {
   const claimState = claimablePoint && (claims.has(claimablePoint.id) ? "claimed" : "unclaimed");
   const state = claimState ?? (collected.has(point.id) ? "collected" : "uncollected");
   const hasBadges = claimablePoint !== null || point.type === "crashSite" || point.hazards !== undefined;
-  const altitude = t("card.altitude", { altitude: formatNumber(point.z, 0) });
 
   const announcement = offset ? `${name}, ${formatOffset(offset)}` : name;
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
@@ -95,13 +94,17 @@ export function MarkerCard(props: MarkerActionsProps): ReactElement {
         </View>
         {offset && <OffsetFigure offset={offset} />}
       </View>
-      <Text variant="chip" style={styles.location}>
-        {[
-          getRegionAt(point).name,
-          altitude,
-          ...(offset ? [formatHeightDifference(offset.heightDifferenceM)] : []),
-        ].join(" · ")}
-      </Text>
+      <View accessible style={styles.location}>
+        <Text variant="chip">{getRegionAt(point).name}</Text>
+        <Text variant="chip" color="muted">
+          {t("card.altitude", { altitude: formatNumber(point.z, 0) })}
+        </Text>
+        {offset && (
+          <Text variant="chip" color="muted">
+            {formatHeightDifference(offset.heightDifferenceM)}
+          </Text>
+        )}
+      </View>
       {hasBadges && (
         <PointBadges point={point}>
           {claimablePoint && <ExtractionBadges point={claimablePoint} />}
@@ -116,7 +119,7 @@ export function MarkerCard(props: MarkerActionsProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   titles: { flex: 1 },
-  location: { paddingHorizontal: spacing.xxs },
+  location: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, paddingHorizontal: spacing.xxs },
   offset: { alignItems: "flex-end" },
   direction: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
 });

@@ -1,10 +1,8 @@
 import nearIcon from "@iconify-icons/material-symbols/near-me-outline-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { getPurityLabel } from "@/components/claims/pointWording";
-import { Glyph, ItemGlyph } from "@/components/game/Glyph";
-import { getMapPointGlyph } from "@/components/game/glyphs/glyphLookups";
+import { getItemGlyph, getMapPointGlyph } from "@/components/game/glyphs/glyphLookups";
 import { usePreference } from "@/context/preferences";
 import { useGame, useMapData } from "@/context/world";
 import { PURITIES } from "@/domain/game/constants";
@@ -22,16 +20,13 @@ import {
 import { COLLECTIBLE_TYPES } from "@/domain/map/collected";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import { Button } from "@/ui/Button";
-import { Chip, ChipGroup } from "@/ui/Chip";
+import { ChipGroup } from "@/ui/Chip";
 import { RowGroup } from "@/ui/Row";
-import { SectionLabel } from "@/ui/SectionLabel";
-import { SegmentedControl } from "@/ui/SegmentedControl";
 import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/Switch";
+import { FilterChips, OptionChip } from "./FilterChips";
 import { MAP_SEARCH_PREFERENCE } from "./mapPreferences";
 import { usePointMarks } from "./usePointMarks";
-
-const ANY = "any";
 
 function SearchForm(): ReactElement {
   const { t } = useTranslation("map");
@@ -47,56 +42,48 @@ function SearchForm(): ReactElement {
     <>
       <ChipGroup>
         {SEARCH_TYPES.map((type) => (
-          <Chip
+          <OptionChip
             key={type}
-            role="radio"
             label={t(`types.${type}`)}
-            selected={type === query.type}
-            leading={type !== query.type && <Glyph variant="bare" size={17} glyph={getMapPointGlyph({ type })} />}
+            glyph={getMapPointGlyph({ type })}
+            isSelected={type === query.type}
             onPress={() => setQuery(changeSearchType(mapData, query, type))}
           />
         ))}
       </ChipGroup>
-      {hasResource && (
-        <View>
-          <SectionLabel label={t("search.resource")} />
-          <ChipGroup>
-            {[null, ...listResourceIds(mapData, query.type)].map((resourceId) => {
-              const isSelected = resourceId === query.resourceId;
-              return (
-                <Chip
-                  key={resourceId ?? ANY}
-                  role="radio"
-                  label={resourceId ? getItem(game, resourceId).name : t("search.anyResource")}
-                  selected={isSelected}
-                  leading={resourceId && !isSelected && <ItemGlyph variant="bare" size={17} itemId={resourceId} />}
-                  onPress={() => updateQuery({ resourceId })}
-                />
-              );
-            })}
-          </ChipGroup>
-        </View>
-      )}
       {hasPurity && (
-        <SegmentedControl
+        <FilterChips
           label={t("purity")}
-          options={[
-            { value: ANY, label: t("search.any") },
-            ...PURITIES.map((value) => ({ value, label: getPurityLabel(value) })),
-          ]}
-          value={query.purity ?? ANY}
-          onChange={(value) => updateQuery({ purity: value === ANY ? null : value })}
+          anyLabel={t("search.any")}
+          options={PURITIES.map((value) => ({ value, label: getPurityLabel(value) }))}
+          value={query.purity}
+          onChange={(purity) => updateQuery({ purity })}
+        />
+      )}
+      {hasResource && (
+        <FilterChips
+          label={t("search.resource")}
+          anyLabel={t("search.anyResource")}
+          options={listResourceIds(mapData, query.type).map((value) => ({
+            value,
+            label: getItem(game, value).name,
+            glyph: getItemGlyph(value),
+          }))}
+          value={query.resourceId}
+          onChange={(resourceId) => updateQuery({ resourceId })}
         />
       )}
       {hasColour && (
-        <SegmentedControl
+        <FilterChips
           label={t("search.colour")}
-          options={[
-            { value: ANY, label: t("search.any") },
-            ...SLUG_COLOURS.map((value) => ({ value, label: t(`search.colours.${value}`) })),
-          ]}
-          value={query.slugColour ?? ANY}
-          onChange={(value) => updateQuery({ slugColour: value === ANY ? null : value })}
+          anyLabel={t("search.any")}
+          options={SLUG_COLOURS.map((value) => ({
+            value,
+            label: t(`search.colours.${value}`),
+            glyph: getMapPointGlyph({ type: "slug", slugColour: value }),
+          }))}
+          value={query.slugColour}
+          onChange={(slugColour) => updateQuery({ slugColour })}
         />
       )}
       <RowGroup>

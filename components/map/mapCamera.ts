@@ -31,6 +31,8 @@ export const DETAIL_SCALE = 0.6;
 /** Nodes are badges at this scale. */
 export const NODE_SCALE = 0.28;
 const FIT_MARGIN = 34;
+/** Also clears the buttons in the corners of the map. */
+const COMPANION_MARGIN = 80;
 const MIN_SCALE_FRACTION = 0.72;
 
 export function toContent<Shape extends Point2D>(world: Shape): Shape {
@@ -61,14 +63,17 @@ export function getContentBounds(points: readonly Point2D[]): Rectangle {
 }
 
 /** Leaves room for the markers at the edge of a fitted rectangle. */
-export function addFitMargin({ top, right, bottom, left }: Insets): Insets {
-  return { top: top + FIT_MARGIN, right: right + FIT_MARGIN, bottom: bottom + FIT_MARGIN, left: left + FIT_MARGIN };
+export function addFitMargin({ top, right, bottom, left }: Insets, margin = FIT_MARGIN): Insets {
+  return { top: top + margin, right: right + margin, bottom: bottom + margin, left: left + margin };
 }
 
 /** The scale that shows `companion` when `centre` is centred, within the range where markers are readable. */
 export function getCompanionScale(centre: Point2D, companion: Point2D, viewport: Size, insets: Insets): number {
   const size = { width: 2 * Math.abs(companion.x - centre.x), height: 2 * Math.abs(companion.y - centre.y) };
-  return Math.min(DETAIL_SCALE, Math.max(NODE_SCALE, getFitScale(size, viewport, addFitMargin(insets))));
+  return Math.min(
+    DETAIL_SCALE,
+    Math.max(NODE_SCALE, getFitScale(size, viewport, addFitMargin(insets, COMPANION_MARGIN))),
+  );
 }
 
 /** Shows all the land when `view` is null or has no points to fit. */

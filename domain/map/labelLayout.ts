@@ -24,7 +24,7 @@ const REGION_STYLE: LabelStyle = { isRegion: true, fontSize: 12.5, lineHeight: 1
 const LANDMARK_STYLE: LabelStyle = { isRegion: false, fontSize: 12, lineHeight: 14, letterSpacing: 0.2 };
 
 const MAX_OVERVIEW_SCALE = 0.09;
-const MIN_LANDMARK_SCALE = 0.2;
+const MIN_LANDMARK_SCALE = 0.25;
 const MAX_LINE_LENGTH = 10;
 /** Upper bounds of the mean character width of the label font, per unit of font size. */
 const UPPERCASE_WIDTH = 0.68;
