@@ -14,8 +14,9 @@ const COLLECTED_OPACITY = 0.38;
 const DIAMOND_SIDE = 0.86;
 /** Slugs and satellites are over half of all points, and at full size would hide the nodes. */
 const MINOR_DOT_SIZE = 0.74;
-/** Below this radius collectibles lose their outline, so that the nodes and the terrain stand out. */
+/** Below this radius collectibles are translucent and have no outline, so that the nodes and the terrain stand out. */
 const MAX_OVERVIEW_DOT_RADIUS = 2.2;
+const OVERVIEW_OPACITY = 0.62;
 const DOT_OUTLINE_PER_RADIUS = 0.28;
 
 /** `width` is the stroke width in dp. An empty path costs no native view. */
@@ -41,7 +42,8 @@ function getDotProps({ samplePoint, isCollected, dots }: MarkerGroup, radius: nu
     d: dots,
     width: 2 * radius * (isDiamond ? DIAMOND_SIDE : 1) * (isMinor ? MINOR_DOT_SIZE : 1),
     strokeLinecap: isDiamond ? "square" : "round",
-    strokeOpacity: isCollected ? COLLECTED_OPACITY : 1,
+    strokeOpacity:
+      (isCollected ? COLLECTED_OPACITY : 1) * (isDiamond && radius < MAX_OVERVIEW_DOT_RADIUS ? OVERVIEW_OPACITY : 1),
   };
 }
 
