@@ -26,8 +26,7 @@ export interface Arrangement {
   connections: Connection[];
 }
 
-/** Dagre's time grows with its edge count, and each edge beyond one per node only removes a few crossings. */
-const DAGRE_EDGE_BUDGET = 100;
+const MAX_FULLY_ORDERED_STEP_COUNT = 45;
 const LANE_SIZE = 14;
 const LANE_WEIGHT = 0.01;
 const OPEN_END_WEIGHT = 0.1;
@@ -54,25 +53,22 @@ function assignRanks(nodes: readonly ArrangedNode[]): ArrangedNode[][] {
 }
 
 /**
- * Dagre adds two hidden nodes for every rank that an edge spans, which is too slow for a large plan.
- * It therefore orders and positions the nodes from edges between adjacent ranks only, at least one per node.
+ * Dagre adds two hidden nodes for every rank that an edge spans, which is too slow for a large plan, so it receives
+ * only the edges between adjacent ranks. A large plan keeps one of them per node. The edges point upstream, because
+ * dagre's initial depth-first order of that forest then has no crossings and needs no improvement.
  */
 function positionNodes(nodes: readonly ArrangedNode[]): void {
+  const stepNodes = nodes.filter(({ node }) => !node.isOpenEnd);
+  const isLarge = stepNodes.length > MAX_FULLY_ORDERED_STEP_COUNT;
   const graph = new Graph<GraphLabel, NodeLabel, EdgeLabel>();
-  graph.setGraph({ ranker: "longest-path", nodesep: 0, edgesep: 0 });
-  const placedNodes = nodes.filter(({ node }) => !node.isOpenEnd);
-  const adjacentConnections = placedNodes.map(({ outputs, rank }) =>
-    outputs.filter(({ downstream }) => downstream.rank === rank + 1 && !downstream.node.isOpenEnd),
-  );
-  const required = adjacentConnections.flatMap((connections) => connections.slice(0, 1));
-  const optional = adjacentConnections.flatMap((connections) => connections.slice(1));
-
-  for (const { node, size } of placedNodes) graph.setNode(node.id, { width: size, height: 1 });
-  for (const { link } of [...required, ...optional.slice(0, Math.max(0, DAGRE_EDGE_BUDGET - required.length))]) {
-    graph.setEdge(link.upstreamId, link.downstreamId, {});
+  graph.setGraph({ ranker: "tight-tree", nodesep: 0, edgesep: 0 });
+  for (const { node, size } of stepNodes) graph.setNode(node.id, { width: size, height: 1 });
+  for (const { node, outputs, rank } of stepNodes) {
+    const adjacent = outputs.filter(({ downstream }) => downstream.rank === rank + 1 && !downstream.node.isOpenEnd);
+    for (const { link } of isLarge ? adjacent.slice(0, 1) : adjacent) graph.setEdge(link.downstreamId, node.id, {});
   }
-  layout(graph);
-  for (const entry of placedNodes) entry.centre = graph.node(entry.node.id).x ?? 0;
+  layout(graph, { disableOptimalOrderHeuristic: isLarge });
+  for (const entry of stepNodes) entry.centre = graph.node(entry.node.id).x ?? 0;
 }
 
 function getMeanCentre(connections: readonly Connection[]): number {
