@@ -6,6 +6,7 @@ import { LoadedWorld } from "@/components/layout/LoadedWorld";
 import type { RootStackParamList } from "@/context/navigation";
 import { useWorldStore } from "@/context/world";
 import { useTheme } from "@/ui/theme";
+import { DeferredMount } from "./DeferredMount";
 import { ClaimedNodesScreen } from "./map/ClaimedNodesScreen";
 import { CollectingRunScreen } from "./map/CollectingRunScreen";
 import { MapScreen } from "./map/MapScreen";
@@ -71,7 +72,13 @@ export function RootNavigator(): ReactElement {
         }}
       >
         <Stack.Screen name="Tabs" component={TabsScreen} />
-        <Stack.Group screenLayout={({ children }) => <LoadedWorld>{children}</LoadedWorld>}>
+        <Stack.Group
+          screenLayout={({ children }) => (
+            <DeferredMount>
+              <LoadedWorld>{children}</LoadedWorld>
+            </DeferredMount>
+          )}
+        >
           <Stack.Screen name="PlanEditor" getComponent={() => PlanEditorScreen} />
           <Stack.Screen name="BuildView" getComponent={() => BuildViewScreen} />
           <Stack.Screen name="FindSite" getComponent={() => FindSiteScreen} options={MAP_OPTIONS} />

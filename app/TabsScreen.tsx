@@ -6,6 +6,7 @@ import { TabLayout } from "@/components/layout/TabLayout";
 import type { TabName } from "@/context/navigation";
 import { TAB_PREFERENCE, usePreference } from "@/context/preferences";
 import { useWorldState } from "@/context/world";
+import { DeferredMount } from "./DeferredMount";
 import { MapScreen } from "./map/MapScreen";
 import { PlannerHomeScreen } from "./planner/PlannerHomeScreen";
 import { ProgressScreen } from "./progress/ProgressScreen";
@@ -38,7 +39,9 @@ export function TabsScreen(): ReactElement {
         {mountedTabs.map((tab) => (
           <Screen key={tab} enabled activityState={tab === selectedTab ? 2 : 0} style={StyleSheet.absoluteFill}>
             <View aria-hidden={tab !== selectedTab} style={styles.fill}>
-              <TabContent tab={tab} />
+              <DeferredMount>
+                <TabContent tab={tab} />
+              </DeferredMount>
             </View>
           </Screen>
         ))}

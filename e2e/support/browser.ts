@@ -7,5 +7,8 @@ export function findChromium() {
 
 export const CHROMIUM_FLAGS = ["--disable-background-networking", "--disable-component-update", "--disable-quic"];
 
-/** Leaves only V8's bytecode interpreter. --jitless would also disable WebAssembly, which the preview's SQLite needs. */
-export const INTERPRETER_FLAG = "--js-flags=--no-opt --no-maglev --no-sparkplug --regexp-interpret-all";
+/**
+ * Like Hermes, compiles everything to bytecode in advance and only interprets it.
+ * --jitless would also disable WebAssembly, which the preview's SQLite needs.
+ */
+export const INTERPRETER_FLAG = "--js-flags=--no-lazy --no-opt --no-maglev --no-sparkplug --regexp-interpret-all";
