@@ -79,7 +79,8 @@ export function RootNavigator(): ReactElement {
             </DeferredMount>
           )}
         >
-          <Stack.Screen name="PlanEditor" getComponent={() => PlanEditorScreen} />
+          {/* getId keeps one editor per plan; a second one would overwrite the draft of the first. */}
+          <Stack.Screen name="PlanEditor" getComponent={() => PlanEditorScreen} getId={({ params }) => params.planId} />
           <Stack.Screen name="BuildView" getComponent={() => BuildViewScreen} />
           <Stack.Screen name="FindSite" getComponent={() => FindSiteScreen} options={MAP_OPTIONS} />
           <Stack.Screen name="ItemLookup" getComponent={() => ItemLookupScreen} />
