@@ -309,6 +309,23 @@ describe("saving and drafts", () => {
     expect(device.database.dumpTables()).toEqual(tablesBefore);
   });
 
+  test("opening a plan that is already open returns to its editor", async () => {
+    const plans = createSampleWorlds("mid")[0]!.rows.plans!.slice(0, 1);
+    await renderApp({ rows: { plans, unlocks: STANDARD_TIER_5 } });
+    await pressControl(/^Plate works,/);
+    await enterText("Reinforced Iron Plate per minute", "20");
+    await pressControl("Progress");
+    await pressControl("Hard drive adviser");
+    await pressControl("Pick recipes");
+    await enterText("Search recipes", "Pure Iron Ingot");
+    await pressControl("Pure Iron Ingot", "checkbox");
+    await pressControl(/^Check 1/);
+
+    await pressControl("Plate works");
+
+    expect(screen.getByLabelText("Undo edit")).toBeEnabled();
+  });
+
   test("Share sends the plan as it is in the editor", async () => {
     const device = await openPlateDraft();
     await pressControl("More actions");

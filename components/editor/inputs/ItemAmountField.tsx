@@ -14,7 +14,13 @@ import { INPUT_GLYPH_SIZE, InputSubject } from "./InputSubject";
 
 // Beyond these the field would leave the name too little width, so it moves to a line of its own.
 const MAX_INLINE_FONT_SCALE = 1.2;
-const MAX_INLINE_LENGTH = 6;
+const MAX_INLINE_LENGTH = 7;
+const COMPUTED_RATE_DIGIT_COUNT = 5;
+
+/** A computed rate, such as the product of a surplus, has more decimals than a field can show. */
+function shortenAmount(amount: number): number {
+  return Number(formatNumberInput(amount)) === amount ? amount : Number(amount.toPrecision(COMPUTED_RATE_DIGIT_COUNT));
+}
 
 interface ItemAmountFieldProps {
   itemId: string;
@@ -67,7 +73,8 @@ export function ItemAmountField({
   );
   if (amount === null) return subjectRow;
 
-  const isStacked = fontScale > MAX_INLINE_FONT_SCALE || formatNumberInput(amount).length > MAX_INLINE_LENGTH;
+  const shownAmount = shortenAmount(amount);
+  const isStacked = fontScale > MAX_INLINE_FONT_SCALE || formatNumberInput(shownAmount).length > MAX_INLINE_LENGTH;
   const suffixByUnit = {
     rate: t("unit.perMinute"),
     quantity: isFluid(item) ? t("unit.cubicMetres") : undefined,
@@ -81,7 +88,7 @@ export function ItemAmountField({
         variant="compact"
         label={label ?? t(`target.${unit}`, { item: item.name })}
         suffix={suffixByUnit[unit]}
-        value={amount}
+        value={shownAmount}
         onChange={onChange}
         leading={isStacked ? <View style={styles.spacer} /> : subject}
         trailing={!isStacked && removeButton}
