@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { CommonActions, StackActions, useNavigation, type NavigationAction } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useRuntime } from "./runtime";
 import type { RootStackParamList, TabName } from "./navigation";
@@ -18,20 +18,22 @@ export interface AppNavigation {
   openTab: (tab: TabName) => void;
 }
 
-/** Dispatches actions, so that it also works inside a sheet, which renders outside its screen's context. */
+/** Only the focused screen navigates, so that a double press opens or closes one screen. */
 export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation();
   const { preferenceStore } = useRuntime();
-  return useMemo(
-    () => ({
-      push: (...[name, params]) => navigation.dispatch(StackActions.push(name, params)),
-      replace: (...[name, params]) => navigation.dispatch(StackActions.replace(name, params)),
-      goBack: () => navigation.goBack(),
+  return useMemo(() => {
+    function dispatchIfFocused(action: NavigationAction): void {
+      if (navigation.isFocused()) navigation.dispatch(action);
+    }
+    return {
+      push: (...[name, params]) => dispatchIfFocused(StackActions.push(name, params)),
+      replace: (...[name, params]) => dispatchIfFocused(StackActions.replace(name, params)),
+      goBack: () => dispatchIfFocused(CommonActions.goBack()),
       openTab: (tab) => {
         preferenceStore.getState().setValue(TAB_PREFERENCE, tab);
         navigation.dispatch(StackActions.popTo("Tabs"));
       },
-    }),
-    [navigation, preferenceStore],
-  );
+    };
+  }, [navigation, preferenceStore]);
 }

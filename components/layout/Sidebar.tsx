@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import appIcon from "@/assets/app/icon.png";
 import { Icon } from "@/ui/Icon";
 import { Pressable } from "@/ui/Pressable";
@@ -13,7 +13,7 @@ export function Sidebar({ selectedTab, onSelectTab }: TabNavigationProps): React
   const { t } = useTranslation("shell");
   const styles = useStyles();
   return (
-    <View style={styles.sidebar}>
+    <ScrollView style={styles.sidebar} contentContainerStyle={styles.content}>
       <View style={styles.brand}>
         <Image source={appIcon} style={styles.appIcon} />
         <Text variant="title">{t("appName")}</Text>
@@ -39,12 +39,13 @@ export function Sidebar({ selectedTab, onSelectTab }: TabNavigationProps): React
           );
         })}
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ getTone }) => ({
-  sidebar: { width: 220, gap: spacing.lg, paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
+  sidebar: { flexGrow: 0, width: 220 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
   brand: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingHorizontal: spacing.xs },
   appIcon: { width: 40, height: 40, borderRadius: radii.chip },
   tabs: { gap: spacing.xs },

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, type ButtonProps } from "@/ui/Button";
-import { EXIT_DURATION_MS, Overlay, useIsOverlayClosing, type OverlayControlProps } from "@/ui/Overlay";
+import { EXIT_DURATION_MS, Overlay, useOverlayLayer, type OverlayControlProps } from "@/ui/Overlay";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, floatingShadow, radii, spacing, springs } from "@/ui/theme";
 
@@ -39,7 +39,7 @@ function DialogContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isClosing = useIsOverlayClosing();
+  const { isClosing } = useOverlayLayer();
   const visibility = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
   const growStyle = useAnimatedStyle(() => ({ transform: [{ scale: 0.8 + 0.2 * visibility.get() }] }));

@@ -2,8 +2,10 @@ import {
   createContext,
   memo,
   use,
+  useCallback,
   useEffect,
   useEffectEvent,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -17,24 +19,33 @@ export const EXIT_DURATION_MS = 200;
 
 export const OverlayStoreContext = createContext<OverlayStore | null>(null);
 
-const IsClosingContext = createContext(false);
+interface OverlayLayerState {
+  /** True while the overlay should play its exit animation. */
+  isClosing: boolean;
+  /** Calls the overlay's latest `onClose`, and keeps its identity between renders. */
+  requestClose: () => void;
+}
 
-/** True while the enclosing overlay should play its exit animation. */
-export function useIsOverlayClosing(): boolean {
-  return use(IsClosingContext);
+const OverlayLayerContext = createContext<OverlayLayerState | null>(null);
+
+export function useOverlayLayer(): OverlayLayerState {
+  const layer = use(OverlayLayerContext);
+  if (!layer) throw new Error("useOverlayLayer must be called inside an Overlay.");
+  return layer;
 }
 
 interface OverlayLayerProps {
   entry: OverlayEntry;
   isTop: boolean;
-  onExit: (id: number) => void;
+  store: OverlayStore;
 }
 
-const OverlayLayer = memo(function OverlayLayer({ entry, isTop, onExit }: OverlayLayerProps) {
-  const { isClosing } = entry;
-  const requestClose = useEffectEvent(() => entry.onRequestClose());
+const OverlayLayer = memo(function OverlayLayer({ entry, isTop, store }: OverlayLayerProps) {
+  const { id, isClosing } = entry;
+  const requestClose = useCallback(() => store.getState().requestClose(id), [id, store]);
+  const layerState = useMemo(() => ({ isClosing, requestClose }), [isClosing, requestClose]);
   const finishExit = useEffectEvent(() => {
-    onExit(entry.id);
+    store.getState().removeEntry(id);
     entry.onClosed?.();
   });
 
@@ -45,7 +56,7 @@ const OverlayLayer = memo(function OverlayLayer({ entry, isTop, onExit }: Overla
       return true;
     });
     return () => subscription.remove();
-  }, [isTop]);
+  }, [isTop, requestClose]);
 
   // A timer ends the exit because an interrupted animation never reports completion, which would leave the layer mounted.
   useEffect(() => {
@@ -58,10 +69,10 @@ const OverlayLayer = memo(function OverlayLayer({ entry, isTop, onExit }: Overla
     <View
       aria-hidden={!isTop}
       collapsable={false}
-      onAccessibilityEscape={entry.onRequestClose}
+      onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, isClosing && styles.inert]}
     >
-      <IsClosingContext value={isClosing}>{entry.content}</IsClosingContext>
+      <OverlayLayerContext value={layerState}>{entry.content}</OverlayLayerContext>
     </View>
   );
 });
@@ -69,7 +80,7 @@ const OverlayLayer = memo(function OverlayLayer({ entry, isTop, onExit }: Overla
 /** Draws sheets, dialogs and toasts above `children`. Their content sees only the contexts around this provider. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [store] = useState(createOverlayStore);
-  const { entries, removeEntry } = useStore(store);
+  const { entries } = useStore(store);
   const topId = entries.findLast(({ isClosing }) => !isClosing)?.id;
   const hasOpenOverlay = topId !== undefined;
 
@@ -79,9 +90,9 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
         {children}
       </View>
       {entries.map((entry) => (
-        <OverlayLayer key={entry.id} entry={entry} isTop={entry.id === topId} onExit={removeEntry} />
+        <OverlayLayer key={entry.id} entry={entry} isTop={entry.id === topId} store={store} />
       ))}
-      <ToastHost position={hasOpenOverlay ? "top" : "bottom"} />
+      <ToastHost hasOpenOverlay={hasOpenOverlay} />
     </OverlayStoreContext>
   );
 }

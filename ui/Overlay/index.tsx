@@ -3,7 +3,7 @@ import { use, useCallback, useLayoutEffect, useState, useSyncExternalStore, type
 import { Keyboard } from "react-native";
 import { OverlayStoreContext } from "./OverlayProvider";
 
-export { EXIT_DURATION_MS, OverlayProvider, useIsOverlayClosing } from "./OverlayProvider";
+export { EXIT_DURATION_MS, OverlayProvider, useOverlayLayer } from "./OverlayProvider";
 
 export interface OverlayControlProps {
   isOpen: boolean;

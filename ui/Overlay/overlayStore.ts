@@ -14,6 +14,8 @@ interface OverlayState {
   /** From the bottom layer to the top one. */
   entries: readonly OverlayEntry[];
   putEntry: (entry: OverlayEntry) => void;
+  /** Asks the owner of the entry to close it, unless it is closing already. */
+  requestClose: (id: number) => void;
   closeEntry: (id: number) => void;
   removeEntry: (id: number) => void;
 }
@@ -21,7 +23,7 @@ interface OverlayState {
 export type OverlayStore = StoreApi<OverlayState>;
 
 export function createOverlayStore(): OverlayStore {
-  return createStore<OverlayState>((set) => ({
+  return createStore<OverlayState>((set, get) => ({
     entries: [],
     putEntry: (entry) =>
       set(({ entries }) => ({
@@ -29,6 +31,10 @@ export function createOverlayStore(): OverlayStore {
           ? entries.map((current) => (current.id === entry.id ? entry : current))
           : [...entries, entry],
       })),
+    requestClose: (id) =>
+      get()
+        .entries.find((entry) => entry.id === id && !entry.isClosing)
+        ?.onRequestClose(),
     closeEntry: (id) =>
       set(({ entries }) => ({
         entries: entries.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),

@@ -1,15 +1,20 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import {
+  Animated,
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
   type Role,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import { useReducedMotion } from "react-native-reanimated";
 import { playHaptic, type HapticEvent } from "@/ui/haptics";
 import { springs } from "@/ui/theme";
 
+// A touch that becomes a scroll within this time shows no press. A shorter tap still shows one.
+const PRESS_DELAY_MS = 50;
+
+// Reanimated would register a shared value and a worklet on the UI thread for every row and button that mounts.
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 
 export interface PressableProps extends Omit<
@@ -37,13 +42,15 @@ export function Pressable({
   ...pressableProps
 }: PressableProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  // Created at the first press, as most controls are never pressed.
+  const [scale, setScale] = useState<Animated.Value | null>(null);
+  const isMotionReduced = useReducedMotion();
+  if (isPressed && !scale && !isMotionReduced) setScale(new Animated.Value(1));
 
-  function updatePressed(nextIsPressed: boolean): void {
-    setIsPressed(nextIsPressed);
-    scale.set(withSpring(nextIsPressed ? pressedScale : 1, springs.control));
-  }
+  useEffect(() => {
+    const toValue = isPressed ? pressedScale : 1;
+    if (scale) Animated.spring(scale, { ...springs.control, toValue, useNativeDriver: true }).start();
+  }, [isPressed, pressedScale, scale]);
 
   function handlePress(): void {
     if (haptic) playHaptic(haptic);
@@ -54,9 +61,10 @@ export function Pressable({
     <AnimatedPressable
       aria-label={label}
       onPress={handlePress}
-      onPressIn={() => updatePressed(true)}
-      onPressOut={() => updatePressed(false)}
-      style={[style, isPressed && pressedStyle, scaleStyle]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      unstable_pressDelay={PRESS_DELAY_MS}
+      style={[style, isPressed && pressedStyle, scale && { transform: [{ scale }] }]}
       {...pressableProps}
     />
   );

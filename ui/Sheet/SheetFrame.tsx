@@ -1,8 +1,8 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { EXIT_DURATION_MS, useIsOverlayClosing } from "@/ui/Overlay";
+import { EXIT_DURATION_MS, useOverlayLayer } from "@/ui/Overlay";
 import { sizes, spacing, springs } from "@/ui/theme";
 import {
   SheetBackdrop,
@@ -29,9 +29,9 @@ interface SheetFrameProps extends SheetChromeProps {
 
 export function SheetFrame({ hasCloseButton = false, children, ...chrome }: SheetFrameProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
-  const [hasOpened, setHasOpened] = useState(false);
+  const hasOpenedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
-  const isClosing = useIsOverlayClosing();
+  const { isClosing, requestClose } = useOverlayLayer();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const maxHeight = useMaxSheetHeight();
@@ -44,10 +44,17 @@ export function SheetFrame({ hasCloseButton = false, children, ...chrome }: Shee
 
   // On Android a sheet that mounts while the JS thread is busy can stay off-screen (gorhom/bottom-sheet#2721).
   useEffect(() => {
-    if (hasOpened || isClosing) return;
-    const timer = setTimeout(() => sheetRef.current?.snapToIndex(0), OPENING_TIMEOUT_MS);
+    if (isClosing) return;
+    const timer = setTimeout(() => {
+      if (!hasOpenedRef.current) sheetRef.current?.snapToIndex(0);
+    }, OPENING_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [hasOpened, isClosing]);
+  }, [isClosing]);
+
+  // A new `onChange` or `onClose` makes the library rebuild its worklets and gestures, so both keep their identity.
+  const handleChange = useCallback(() => {
+    hasOpenedRef.current = true;
+  }, []);
 
   return (
     <SheetChromeContext value={{ ...chrome, hasCloseButton, footerHeight, onFooterHeightChange: setFooterHeight }}>
@@ -72,8 +79,8 @@ export function SheetFrame({ hasCloseButton = false, children, ...chrome }: Shee
         handleComponent={SheetHeader}
         footerComponent={chrome.footer ? SheetFooter : undefined}
         style={{ marginHorizontal: Math.max(0, (width - sizes.maxSheetWidth) / 2) }}
-        onChange={() => setHasOpened(true)}
-        onClose={isClosing ? undefined : chrome.onClose}
+        onChange={handleChange}
+        onClose={requestClose}
       >
         {children}
       </BottomSheet>

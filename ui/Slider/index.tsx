@@ -17,7 +17,7 @@ interface SliderProps {
   value: number;
   min: number;
   max: number;
-  /** Called with each whole number that the thumb passes. */
+  /** Called with the whole number under the thumb. Values that pass while the JS thread is busy are skipped. */
   onChange: (value: number) => void;
   /** Called once per drag, tap or screen reader adjustment. */
   onChangeEnd?: (value: number) => void;
@@ -48,6 +48,7 @@ export function Slider({
   const [width, setWidth] = useState(0);
   const thumbValue = useSharedValue(value);
   const isDragging = useSharedValue(false);
+  const isReportPending = useSharedValue(false);
   const pixelsPerUnit = Math.max(width - THUMB_SIZE, 1) / (max - min);
 
   useEffect(() => {
@@ -59,12 +60,19 @@ export function Slider({
     return THUMB_SIZE / 2 + (clamp(sliderValue, min, max) - min) * pixelsPerUnit;
   }
 
+  function reportValue(): void {
+    isReportPending.set(false);
+    onChange(thumbValue.get());
+  }
+
   function moveThumb(x: number): void {
     "worklet";
     const nextValue = clamp(Math.round(min + (x - THUMB_SIZE / 2) / pixelsPerUnit), min, max);
     if (nextValue === thumbValue.get()) return;
     thumbValue.set(nextValue);
-    scheduleOnRN(onChange, nextValue);
+    if (isReportPending.get()) return;
+    isReportPending.set(true);
+    scheduleOnRN(reportValue);
   }
 
   function finishChange(): void {

@@ -1,23 +1,23 @@
 import errorIcon from "@iconify-icons/material-symbols/error-outline-rounded";
 import successIcon from "@iconify-icons/material-symbols/check-circle-outline-rounded";
 import infoIcon from "@iconify-icons/material-symbols/info-outline-rounded";
-import { memo, useEffect, type ReactElement } from "react";
+import { memo, useEffect, useSyncExternalStore, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { toast, Toaster } from "sonner-native";
 import { create } from "zustand";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
-import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing, useIsWide } from "@/ui/theme";
 
 // One id, so that a new toast replaces the visible one.
 const TOAST_ID = "toast";
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 6000;
-// Clears the tab bar and a floating action button.
-const BOTTOM_OFFSET = 150;
+// Clears a footer or a floating action button, and on a narrow screen the tab bar under it.
+const BOTTOM_OFFSETS = { wide: 90, narrow: 150 };
 
 const ICON_BY_TONE = { success: successIcon, error: errorIcon, neutral: infoIcon };
 
@@ -74,15 +74,29 @@ export function useToastClearance(clearance: number): void {
   }, [clearance]);
 }
 
-export const ToastHost = memo(function ToastHost({ position }: { position: "top" | "bottom" }) {
+function subscribeToKeyboard(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener("keyboardDidShow", onChange),
+    Keyboard.addListener("keyboardDidHide", onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/** Toasts appear at the top while an overlay or the keyboard covers the bottom. */
+export const ToastHost = memo(function ToastHost({ hasOpenOverlay }: { hasOpenOverlay: boolean }) {
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const position = hasOpenOverlay || isKeyboardVisible ? "top" : "bottom";
+  const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const { clearance } = useClearanceStore();
-  const bottomOffset = Math.max(insets.bottom + BOTTOM_OFFSET, clearance + spacing.sm);
+  const bottomOffset = Math.max(insets.bottom + BOTTOM_OFFSETS[isWide ? "wide" : "narrow"], clearance + spacing.sm);
   return (
     <Toaster
       position={`${position}-center`}
       offset={position === "top" ? insets.top + spacing.sm : bottomOffset}
       swipeToDismissDirection="left"
+      // An Undo that was offered before a switch to another app is still there on return.
+      pauseWhenPageIsHidden
       // Sheets and dialogs are ordinary views, and the iOS window overlay would hide the app from VoiceOver.
       fullWindowOverlay={false}
     />
