@@ -1,4 +1,4 @@
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import * as z from "zod";
 import type { GameData, MapData } from "@/domain/game/types";
 import { completeInTimeSlices, yieldToEventLoop, type Task } from "@/domain/scheduling/timeSlices";
@@ -9,6 +9,7 @@ import { ROW_SCHEMAS, timestampSchema, worldSchema } from "./rowSchemas";
 import { createUnknownIdFilter } from "./unknownIds";
 
 export const MAX_BACKUP_SIZE_MB = 100;
+const DECODE_CHUNK_BYTES = 2 ** 16;
 
 export interface Backup {
   status: "valid";
@@ -73,6 +74,16 @@ function* validateContent(content: JsonObject, { game, mapData }: BackupContext)
   return { status: "valid", ...metadata, contents, skippedIdCount: skippedIds.size };
 }
 
+/** Hermes has no native decoder, so the bytes are decoded in chunks. */
+function* decodeText(bytes: Uint8Array): Task<string> {
+  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? "utf-8");
+  const chunks: string[] = [];
+  for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_BYTES) {
+    yield chunks.push(decoder.decode(bytes.subarray(offset, offset + DECODE_CHUNK_BYTES), { stream: true }));
+  }
+  return chunks.join("") + decoder.decode();
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -101,7 +112,7 @@ export async function readBackup(
   context: BackupContext,
 ): Promise<BackupResult> {
   if (file.sizeBytes > MAX_BACKUP_SIZE_MB * 2 ** 20) return { status: "tooLarge" };
-  const text = legacyHookDecode(await file.readBytes());
+  const text = await completeInTimeSlices(decodeText(await file.readBytes()));
   await yieldToEventLoop();
   const json = parseJson(text);
   if (json === undefined) return { status: text.includes(BACKUP_FORMAT) ? "malformedJson" : "notABackup" };
