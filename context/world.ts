@@ -1,18 +1,24 @@
+import { createContext, use } from "react";
 import { useStore } from "zustand";
 import type { Availability } from "@/domain/game/availability";
 import type { GameData, MapData } from "@/domain/game/types";
 import type { WorldData } from "@/domain/world/worldData";
+import type { ReadonlyStore } from "@/stores/pausableStore";
 import type { Commit, WorldState, WorldStore } from "@/stores/worldStore";
 import { useRuntime } from "./runtime";
 
 export type { Commit, CommitResult } from "@/stores/worldStore";
+
+/** Provided by `WorldUpdateScope`. */
+export const ScopedWorldStoreContext = createContext<ReadonlyStore<WorldState> | null>(null);
 
 export function useWorldStore(): WorldStore {
   return useRuntime().worldStore;
 }
 
 export function useWorldState<Selection>(select: (state: WorldState) => Selection): Selection {
-  return useStore(useWorldStore(), select);
+  const worldStore = useWorldStore();
+  return useStore(use(ScopedWorldStoreContext) ?? worldStore, select);
 }
 
 /** `select` must return a stable value: a table, a row or a primitive. Derive lists from it with useMemo. */

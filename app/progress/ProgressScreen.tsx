@@ -47,6 +47,7 @@ export function ProgressScreen({ route }: Partial<ScreenProps<"Progress">>): Rea
       title={t("title")}
       onBack={route && navigation.goBack}
       actions={<ImportButton label={t("importSave")} icon={importIcon} onPress={() => navigation.push("ImportSave")} />}
+      extendsToBottom
       fullWidth={hasTwoPanes}
     >
       <View style={[styles.fill, hasTwoPanes && styles.panes]}>

@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { usePreference } from "@/context/preferences";
 import { useServices } from "@/context/runtime";
@@ -23,8 +23,12 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   useEffect(() => display.setColorScheme(colorScheme), [colorScheme, display]);
   useEffect(() => (isKeptAwake ? display.keepAwake() : undefined), [display, isKeptAwake]);
 
+  // A new theme re-renders every mounted screen, which must not block touches.
+  const shownColorScheme = useDeferredValue(colorScheme === "system" ? systemColorScheme : colorScheme);
+  const shownHue = useDeferredValue(hue);
+
   return (
-    <ThemeProvider colorScheme={colorScheme === "system" ? systemColorScheme : colorScheme} hue={hue}>
+    <ThemeProvider colorScheme={shownColorScheme} hue={shownHue}>
       <SystemChrome />
       {children}
     </ThemeProvider>

@@ -1,5 +1,6 @@
-import { useMemo, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
+import { BackHandler, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, radii, spacing, useIsWide } from "@/ui/theme";
 import { Sidebar } from "./Sidebar";
@@ -8,11 +9,27 @@ import type { TabNavigationProps } from "./tabs";
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
+/** Android Back leaves the app only from the first tab. */
+function useBackToPlanner({ selectedTab, onSelectTab }: TabNavigationProps): void {
+  const isOnPlanner = selectedTab === "planner";
+  useFocusEffect(
+    useCallback(() => {
+      if (isOnPlanner) return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onSelectTab("planner");
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isOnPlanner, onSelectTab]),
+  );
+}
+
 /** `children` keep their position in the tree across the breakpoint, so that rotating a tablet loses no state. */
 export function TabLayout({
   children,
   ...navigationProps
 }: TabNavigationProps & { children: ReactNode }): ReactElement {
+  useBackToPlanner(navigationProps);
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();

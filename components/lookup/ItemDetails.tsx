@@ -3,9 +3,10 @@ import gatherIcon from "@iconify-icons/material-symbols/back-hand-outline-rounde
 import endProductIcon from "@iconify-icons/material-symbols/flag-outline-rounded";
 import nearestIcon from "@iconify-icons/material-symbols/near-me-outline-rounded";
 import searchIcon from "@iconify-icons/material-symbols/search-rounded";
-import { useMemo, useState, type ReactElement } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useOpenNewPlan } from "@/context/useOpenNewPlan";
@@ -63,8 +64,11 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
   const availability = useAvailability();
   const navigation = useAppNavigation();
   const openItemLookup = useOpenItemLookup();
+  const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [selectedPane, setSelectedPane] = useState<Pane>(item.isHandGathered ? "uses" : "sources");
+  const shownPane = useDeferredValue(selectedPane);
+  const hasActions = !item.isHandGathered && !item.isHandCrafted;
   const linksByPane = useMemo(
     () => ({ sources: listItemSources(game, availability, item.id), uses: listItemUses(game, availability, item.id) }),
     [game, availability, item.id],
@@ -78,6 +82,7 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
       <ItemLinkList
         links={linksByPane[pane]}
         header={header}
+        bottomInset={hasActions ? 0 : insets.bottom}
         emptyState={
           <EmptyState icon={EMPTY_ICONS[pane]} title={t(`${pane}.emptyTitle`)} message={t(`${pane}.emptyMessage`)} />
         }
@@ -111,11 +116,12 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
       onBack={navigation.goBack}
       fullWidth={isWide}
       actions={<IconButton icon={searchIcon} label={t("search")} onPress={() => navigation.push("ItemLookup", {})} />}
-      footer={!item.isHandGathered && !item.isHandCrafted && <ItemActions item={item} />}
+      extendsToBottom={!hasActions}
+      footer={hasActions && <ItemActions item={item} />}
     >
       <View style={styles.panes}>
         {renderPane(
-          isWide ? "sources" : selectedPane,
+          isWide ? "sources" : shownPane,
           <>
             <ItemSummary item={item} />
             {paneSelector}

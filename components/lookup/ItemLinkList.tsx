@@ -35,10 +35,12 @@ interface ItemLinkListProps {
   links: readonly ItemLink[];
   header: ReactNode;
   emptyState: ReactElement;
+  /** The height of the safe area that the list scrolls under. */
+  bottomInset: number;
   onPressItem: (itemId: string) => void;
 }
 
-export function ItemLinkList({ links, header, emptyState, onPressItem }: ItemLinkListProps): ReactElement {
+export function ItemLinkList({ links, header, emptyState, bottomInset, onPressItem }: ItemLinkListProps): ReactElement {
   const { t } = useTranslation("lookup");
   const hasSections = links[0]?.kind !== links.at(-1)?.kind;
   return (
@@ -49,7 +51,7 @@ export function ItemLinkList({ links, header, emptyState, onPressItem }: ItemLin
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.sm }]}
       renderItem={({ item: link, index }) => (
         <>
           {hasSections && link.kind !== links[index - 1]?.kind && (
@@ -65,7 +67,7 @@ export function ItemLinkList({ links, header, emptyState, onPressItem }: ItemLin
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: sizes.gutter },
   header: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   sectionLabel: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

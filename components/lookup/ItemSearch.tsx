@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ItemRow, NoMatchingItems } from "@/components/game/ItemRow";
 import { useItemSearch } from "@/components/game/useItemSearch";
 import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";
@@ -14,6 +15,7 @@ export function ItemSearch(): ReactElement {
   const { t } = useTranslation(["lookup", "game"]);
   const navigation = useAppNavigation();
   const openItemLookup = useOpenItemLookup();
+  const insets = useSafeAreaInsets();
   const [query, setQuery] = useState("");
   const entries = useItemSearch(query);
 
@@ -26,7 +28,7 @@ export function ItemSearch(): ReactElement {
   );
 
   return (
-    <Screen title={t("title")} onBack={navigation.goBack}>
+    <Screen title={t("title")} onBack={navigation.goBack} extendsToBottom>
       <SearchField
         label={t("game:search.label")}
         value={query}
@@ -42,7 +44,7 @@ export function ItemSearch(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.xs }]}
       />
     </Screen>
   );
@@ -50,5 +52,5 @@ export function ItemSearch(): ReactElement {
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: sizes.gutter, marginVertical: spacing.xs },
-  list: { paddingHorizontal: sizes.gutter - spacing.xs, paddingVertical: spacing.xs },
+  list: { paddingHorizontal: sizes.gutter - spacing.xs, paddingTop: spacing.xs },
 });

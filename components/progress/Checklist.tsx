@@ -4,6 +4,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { UndoImportBanner } from "@/components/save-import/UndoImportBanner";
 import type { ProgressSegment } from "@/context/navigation";
 import { Button } from "@/ui/Button";
@@ -49,6 +50,7 @@ export function Checklist<Item>({
   ...listProps
 }: ChecklistProps<Item>): ReactElement {
   const { t } = useTranslation(["progress", "common"]);
+  const insets = useSafeAreaInsets();
   const [wasSearchOpened, setWasSearchOpened] = useState(false);
   const isSearching = wasSearchOpened || query !== "";
   const searchLabel = t(`search.${segment}`);
@@ -121,7 +123,7 @@ export function Checklist<Item>({
         maintainVisibleContentPosition={MAINTAIN_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         {...listProps}
       />
     </View>
@@ -134,5 +136,5 @@ const styles = StyleSheet.create({
   searchBar: { gap: spacing.xxs, paddingLeft: sizes.gutter, paddingRight: spacing.xs, paddingTop: spacing.sm },
   header: { gap: 8, paddingTop: spacing.sm, paddingBottom: 8 },
   doneHeading: { paddingVertical: 8 },
-  content: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
+  content: { paddingHorizontal: sizes.gutter },
 });

@@ -2,11 +2,14 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Unlockable } from "@/domain/game/types";
 import { CollapsibleSection } from "@/ui/Collapsible";
+import { IncrementalList } from "@/ui/IncrementalList";
 import { ProgressRing } from "@/ui/ProgressRing";
 import { ChecklistCard } from "./ChecklistRow";
 import { useUnlockedCount } from "./progressHooks";
 import { TickAllChip } from "./TickAllChip";
 import { UnlockRow } from "./UnlockRow";
+
+const ROWS_PER_BATCH = 4;
 
 /** A tier or a research tree. */
 export interface UnlockGroup {
@@ -37,12 +40,14 @@ export const UnlockGroupSection = memo(function UnlockGroupSection({
       onToggle={() => onToggle(id)}
     >
       <ChecklistCard>
-        {unlockables.map((unlockable) => (
-          <UnlockRow key={unlockable.id} unlockable={unlockable} />
-        ))}
-        <View style={styles.footer}>
-          <TickAllChip groupName={name} unlockables={unlockables} raised />
-        </View>
+        <IncrementalList batchSize={ROWS_PER_BATCH}>
+          {unlockables.map((unlockable) => (
+            <UnlockRow key={unlockable.id} unlockable={unlockable} />
+          ))}
+          <View style={styles.footer}>
+            <TickAllChip groupName={name} unlockables={unlockables} raised />
+          </View>
+        </IncrementalList>
       </ChecklistCard>
     </CollapsibleSection>
   );

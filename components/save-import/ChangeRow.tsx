@@ -2,9 +2,12 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "@/ui/Badge";
 import { CollapsibleSection } from "@/ui/Collapsible";
+import { IncrementalList } from "@/ui/IncrementalList";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import type { DetailLine } from "./changeWording";
+
+const LINES_PER_BATCH = 2;
 
 interface ChangeRowProps {
   title: string;
@@ -17,16 +20,18 @@ interface ChangeRowProps {
 function DetailLines({ getLines }: Pick<ChangeRowProps, "getLines">): ReactElement {
   return (
     <View style={styles.lines}>
-      {getLines().map(({ heading, labels }) => (
-        <View key={heading} accessible style={styles.line}>
-          <Text variant="detailStrong">{heading}</Text>
-          <View style={styles.labels}>
-            {labels.map((label) => (
-              <Badge key={label} label={label} />
-            ))}
+      <IncrementalList batchSize={LINES_PER_BATCH}>
+        {getLines().map(({ heading, labels }) => (
+          <View key={heading} accessible style={styles.line}>
+            <Text variant="detailStrong">{heading}</Text>
+            <View style={styles.labels}>
+              {labels.map((label) => (
+                <Badge key={label} label={label} />
+              ))}
+            </View>
           </View>
-        </View>
-      ))}
+        ))}
+      </IncrementalList>{" "}
     </View>
   );
 }

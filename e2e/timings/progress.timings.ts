@@ -11,7 +11,7 @@ defineTiming("progress", async (page, { timeAction, timeTap }) => {
   await timeTap("expand a research tree", page.getByRole("button", { name: /^Alien Technology,/ }));
   for (const name of ["Alternates", "Space Elevator", "Crash sites"])
     await timeTap(`${name} segment`, page.getByRole("tab", { name }));
-  await page.getByRole("button", { name: "Search crash sites" }).tap();
+  await page.getByRole("button", { name: "Search regions and items" }).tap();
   await timeAction("crash site search keystroke", () => page.keyboard.type("r"));
 });
 
