@@ -12,7 +12,8 @@ type RouteArguments = {
 
 export interface AppNavigation {
   push: (...route: RouteArguments) => void;
-  replace: (...route: RouteArguments) => void;
+  /** Returns to the route if it is open, and otherwise replaces the current screen with it. */
+  popTo: (...route: RouteArguments) => void;
   goBack: () => void;
   /** Closes every pushed screen and shows the tab. */
   openTab: (tab: TabName) => void;
@@ -28,7 +29,7 @@ export function useAppNavigation(): AppNavigation {
     }
     return {
       push: (...[name, params]) => dispatchIfFocused(StackActions.push(name, params)),
-      replace: (...[name, params]) => dispatchIfFocused(StackActions.replace(name, params)),
+      popTo: (...[name, params]) => dispatchIfFocused(StackActions.popTo(name, params)),
       goBack: () => dispatchIfFocused(CommonActions.goBack()),
       openTab: (tab) => {
         preferenceStore.getState().setValue(TAB_PREFERENCE, tab);

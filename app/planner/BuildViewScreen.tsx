@@ -50,7 +50,7 @@ function SavedPlanBuildView({ plan }: { plan: PlanRow }): ReactElement {
             label={t("openPlan")}
             variant="primary"
             size="large"
-            onPress={() => navigation.replace("PlanEditor", { planId: plan.id })}
+            onPress={() => navigation.popTo("PlanEditor", { planId: plan.id })}
           />
         </EmptyState>
       )}
