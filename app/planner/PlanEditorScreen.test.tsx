@@ -326,6 +326,16 @@ describe("saving and drafts", () => {
     expect(screen.getByLabelText("Undo edit")).toBeEnabled();
   });
 
+  test("the Build view of a locked plan leads to its editor", async () => {
+    await renderApp({ world: "mid", rows: { unlocks: TIER_1 } });
+    await pressControl("Options for Oil coast");
+    await pressControl("Build view");
+
+    await pressControl("Open plan");
+
+    expect(screen.getByLabelText("Plastic per minute")).toBeOnTheScreen();
+  });
+
   test("Share sends the plan as it is in the editor", async () => {
     const device = await openPlateDraft();
     await pressControl("More actions");
