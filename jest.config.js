@@ -8,6 +8,8 @@ const logicProject = {
   displayName: "logic",
   testEnvironment: "node",
   testMatch: ["**/*.test.ts"],
+  // A global lookup is slow in Jest's sandbox, and yalps calls Math.imul for every tableau cell.
+  sandboxInjectedGlobals: ["Math"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   transformIgnorePatterns,
 };

@@ -6,7 +6,6 @@ import type { PlanDefinition } from "./planDefinition";
 import type { SolvedPlan } from "./planResult";
 import { getStepId } from "./solver/processes";
 import type { PlanRequest } from "./solver/request";
-import { listRecipes } from "./solver/selectRecipes";
 import type { BalancedFlows } from "./solver/solveRequest";
 import { computeSteps } from "./steps/computeSteps";
 import type { StepSettings } from "./steps/createStep";
@@ -41,7 +40,7 @@ export function assemblePlan(
     power: null,
     limitingItemIds: flows.limitingItemIds,
     notices: listNotices(request.context, definition, steps),
-    selectedRecipeIds: listRecipes(flows.selection).map(({ id }) => id),
+    selectedRecipeIds: flows.selectedRecipes.map(({ id }) => id),
     extractors: totals.raw.flatMap(({ itemId }) => resolveExtractor(request.context, request.extractors, itemId) ?? []),
   };
 }

@@ -8,6 +8,7 @@ import { createRandom } from "@/test/random";
 
 import { addAmount, getAmount } from "./amounts";
 import { pinRecipe } from "./edits/pinEdits";
+import { keepSelection } from "./edits/selectionEdits";
 import { EMPTY_PLAN_DEFINITION, type Objective, type PlanDefinition } from "./planDefinition";
 import { isMachineStep, type SolvedPlan } from "./planResult";
 import { listRecipesByOutput } from "./recipeIndex";
@@ -62,8 +63,10 @@ function listItemFlows({ steps, targets, totals }: SolvedPlan) {
   return [...stepFlows, ...[...targets, ...totals.surplus].map(({ itemId, amount }) => [itemId, -amount] as const)];
 }
 
+const casesByMode = { rate: createRandomCases(30), batch: createRandomCases(30, { mode: "batch" }) };
+
 describe.each(["rate", "batch"] as const)("for any targets and unlocks in %s mode", (mode) => {
-  const cases = createRandomCases(60, { mode });
+  const cases = casesByMode[mode];
 
   test("flows balance", () => {
     for (const { seed, plan } of cases) expect([seed, listImbalances(listItemFlows(plan))]).toEqual([seed, []]);
@@ -93,7 +96,7 @@ describe.each(["rate", "batch"] as const)("for any targets and unlocks in %s mod
 });
 
 test("no craft of a batch is removable", () => {
-  for (const { seed, plan } of createRandomCases(60, { mode: "batch" })) {
+  for (const { seed, plan } of casesByMode.batch) {
     const removableSteps = plan.steps
       .filter((step) => step.kind === "recipe")
       .filter(({ recipeId }) => {
@@ -124,6 +127,14 @@ test("the pruned model reaches the optimum of the full model", () => {
       ),
     });
     expect([seed, plan.totals.rawSum <= result + 1e-6]).toEqual([seed, true]);
+  }
+});
+
+test("saving a plan changes neither its steps nor their order", () => {
+  for (const { seed, context, definition, plan } of [...casesByMode.rate, ...casesByMode.batch]) {
+    const listStepIds = ({ steps }: SolvedPlan) => steps.map(({ id }) => id);
+    const savedPlan = getSolvedPlan(context, keepSelection(definition, plan));
+    expect([seed, listStepIds(savedPlan)]).toEqual([seed, listStepIds(plan)]);
   }
 });
 

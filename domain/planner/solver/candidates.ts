@@ -110,3 +110,8 @@ export function collectCandidates(request: PlanRequest, isClosed: ClosedItemPred
   }
   return [...processesById.values()];
 }
+
+/** The kept and pinned recipes that can contribute to the demands, and the sources that they can draw on. */
+export function collectKeptCandidates(request: PlanRequest): Process[] {
+  return collectCandidates(request, () => true);
+}

@@ -1,9 +1,11 @@
 import { WATER_ID } from "@/domain/game/constants";
+import { getCraftsPerMin } from "@/domain/game/formulas";
 import type { GameData } from "@/domain/game/types";
+import { sumBy } from "@/domain/planner/amounts";
 import type { Objective } from "@/domain/planner/planDefinition";
 
-import type { Process } from "./processes";
-import { isPinnedRecipe, type PlanRequest } from "./request";
+import type { Process, ProcessRun } from "./processes";
+import { isChosenRecipe, type PlanRequest } from "./request";
 
 const TIE_BREAK_WEIGHT = 1e-6;
 /** Below every other cost, so that a supplied item is used before anything is made, but after by-products. */
@@ -31,11 +33,17 @@ export function getObjectiveCost({ context, objective }: PlanRequest, process: P
   if (process.kind === "handGathered") return getGatheringCost(process.itemId);
 
   const isExtraction = process.kind === "extraction";
-  if (objective === "leastPower") return process.powerMW + (isExtraction ? TIE_BREAK_WEIGHT : 0);
+  // Two chains can tie in both resources and power, and a tie could go the other way once the plan is saved.
+  const machineCount = process.kind === "recipe" ? 1 / getCraftsPerMin(process.recipe) : 0;
+  if (objective === "leastPower") return process.powerMW + (isExtraction ? 1 : machineCount) * TIE_BREAK_WEIGHT;
   const resourceCost = isExtraction
     ? getResourceWeight(context.game, objective, process.itemId) || TIE_BREAK_WEIGHT
     : 0;
-  return resourceCost + process.powerMW * TIE_BREAK_WEIGHT;
+  return resourceCost + (process.powerMW + machineCount) * TIE_BREAK_WEIGHT;
+}
+
+export function getTotalCost(request: PlanRequest, runs: readonly ProcessRun[]): number {
+  return sumBy(runs, ({ process, craftCount }) => getObjectiveCost(request, process) * craftCount);
 }
 
 /** Positive for a process that may run only where nothing else works; the higher, the later it is resorted to. */
@@ -43,6 +51,5 @@ export function getFallbackPenalty(request: PlanRequest, process: Process): numb
   if (process.kind === "handGathered") return getGatheringCost(process.itemId);
   if (process.kind !== "recipe" || request.objective !== "standardRecipes") return 0;
   const { recipe } = process;
-  const isChosen = request.keptRecipes.has(recipe) || isPinnedRecipe(request, recipe);
-  return recipe.isAlternate && !isChosen ? ALTERNATE_PENALTY * recipe.outputs[0].amount : 0;
+  return recipe.isAlternate && !isChosenRecipe(request, recipe) ? ALTERNATE_PENALTY * recipe.outputs[0].amount : 0;
 }

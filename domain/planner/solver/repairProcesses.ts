@@ -5,8 +5,12 @@ import { getObjectiveCost } from "./objectives";
 import { getNetOutput, type Process } from "./processes";
 import type { PlanRequest } from "./request";
 
-/** By item id, from the products to the ore. Undefined for an item that only a limited supply provides. */
-export type RepairProcesses = ReadonlyMap<string, Process | undefined>;
+export interface RepairProcesses {
+  /** From the products to the ore. Undefined for an item that only a limited supply provides. */
+  processesByItemId: ReadonlyMap<string, Process | undefined>;
+  /** The cost of one more unit of each item. */
+  prices: ReadonlyMap<string, number>;
+}
 
 const LOOP_PRICE_ITERATION_COUNT = 32;
 
@@ -46,5 +50,5 @@ export function chooseRepairProcesses(request: PlanRequest, processes: readonly 
     const iterationCount = itemIds.length > 1 ? LOOP_PRICE_ITERATION_COUNT : 1;
     for (let iteration = 0; iteration < iterationCount; iteration++) itemIds.forEach(chooseProcess);
   }
-  return new Map([...choices].reverse());
+  return { processesByItemId: new Map([...choices].reverse()), prices };
 }

@@ -77,6 +77,20 @@ export function createRequest(
   };
 }
 
+/** The request of a plan that keeps exactly `recipes`. */
+export function restrictToRecipes(request: PlanRequest, recipes: Iterable<Recipe>): PlanRequest {
+  return { ...request, keptRecipes: new Set(recipes), openItemIds: new Set() };
+}
+
+export function removeSomersloops(request: PlanRequest): PlanRequest {
+  return { ...request, somersloopsByRecipeId: new Map() };
+}
+
 export function isPinnedRecipe(request: PlanRequest, recipe: Recipe): boolean {
   return recipe.outputs.some(({ itemId }) => request.pinsByItemId.get(itemId) === recipe);
+}
+
+/** True if the plan keeps or pins `recipe`, as opposed to the solver selecting it now. */
+export function isChosenRecipe(request: PlanRequest, recipe: Recipe): boolean {
+  return request.keptRecipes.has(recipe) || isPinnedRecipe(request, recipe);
 }

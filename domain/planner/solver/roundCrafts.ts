@@ -1,14 +1,26 @@
-import type { ItemAmount } from "@/domain/game/types";
-import { addAmount, mergeAmounts, sumBy } from "@/domain/planner/amounts";
+import type { ItemAmount, Recipe } from "@/domain/game/types";
+import { addAmount, mergeAmounts } from "@/domain/planner/amounts";
 
-import { getObjectiveCost } from "./objectives";
+import { collectKeptCandidates } from "./candidates";
+import { getObjectiveCost, getTotalCost } from "./objectives";
 import { getNetOutput, isSource, type Process, type ProcessRun } from "./processes";
 import { chooseRepairProcesses, type RepairProcesses } from "./repairProcesses";
-import type { PlanRequest } from "./request";
+import { restrictToRecipes, type PlanRequest } from "./request";
 import { solveRuns } from "./solveRuns";
 
+export interface Leftover extends ItemAmount {
+  cost: number;
+}
+
+export interface RoundedCrafts {
+  status: "solved";
+  runs: ProcessRun[];
+  /** The leftovers that come from rounding: less than one craft of a main product. */
+  leftovers: Leftover[];
+}
+
 export type RoundingResult =
-  | { status: "solved"; runs: ProcessRun[]; balances: ReadonlyMap<string, number> }
+  | RoundedCrafts
   /** No selected process can make up the deficit of the item. */
   | { status: "short"; itemId: string };
 
@@ -44,7 +56,7 @@ function repairDeficits(ledger: CraftLedger, repairProcesses: RepairProcesses): 
   let shortItemId: string | undefined;
   for (let sweep = 0; sweep < MAX_SWEEP_COUNT; sweep++) {
     shortItemId = undefined;
-    for (const [itemId, process] of repairProcesses) {
+    for (const [itemId, process] of repairProcesses.processesByItemId) {
       const deficit = -ledger.getSpareAmount(itemId) - ROUNDING_TOLERANCE;
       if (deficit <= 0) continue;
       if (!process) return itemId;
@@ -74,6 +86,20 @@ function removeSpareCrafts(ledger: CraftLedger): void {
   } while (hasChanged);
 }
 
+function listLeftovers(
+  { balances }: CraftLedger,
+  runs: readonly ProcessRun[],
+  { prices }: RepairProcesses,
+): Leftover[] {
+  const leftovers = new Map<string, number>();
+  for (const { process } of runs) {
+    const amount = balances.get(process.itemId) ?? 0;
+    if (amount > ROUNDING_TOLERANCE && amount < getNetOutput(process, process.itemId))
+      leftovers.set(process.itemId, amount);
+  }
+  return Array.from(leftovers, ([itemId, amount]) => ({ itemId, amount, cost: amount * (prices.get(itemId) ?? 0) }));
+}
+
 function roundRuns(
   request: PlanRequest,
   processes: readonly Process[],
@@ -96,18 +122,15 @@ function roundRuns(
     const deficit = -(ledger.balances.get(source.itemId) ?? 0);
     if (deficit > ROUNDING_TOLERANCE) ledger.addCrafts(source, Math.min(deficit, source.limit));
   }
-  const wholeRuns = Array.from(ledger.craftCounts, ([process, craftCount]) => ({ process, craftCount }));
-  return { status: "solved", runs: wholeRuns.filter(({ craftCount }) => craftCount > 0), balances: ledger.balances };
+  const wholeRuns = Array.from(ledger.craftCounts, ([process, craftCount]) => ({ process, craftCount })).filter(
+    ({ craftCount }) => craftCount > 0,
+  );
+  return { status: "solved", runs: wholeRuns, leftovers: listLeftovers(ledger, wholeRuns, repairProcesses) };
 }
 
-/** The leftovers that come from rounding: less than one craft of a main product. */
-function listRoundingLeftovers(runs: readonly ProcessRun[], balances: ReadonlyMap<string, number>): ItemAmount[] {
-  const leftovers = new Map<string, number>();
-  for (const { process } of runs) {
-    const amount = balances.get(process.itemId) ?? 0;
-    if (amount > 0 && amount < getNetOutput(process, process.itemId)) leftovers.set(process.itemId, amount);
-  }
-  return Array.from(leftovers, ([itemId, amount]) => ({ itemId, amount }));
+/** Rounding may use a kept recipe that the fractional crafts do not need. */
+export function collectBatchProcesses(request: PlanRequest, selectedRecipes: readonly Recipe[]): Process[] {
+  return collectKeptCandidates(restrictToRecipes(request, [...request.keptRecipes, ...selectedRecipes]));
 }
 
 /**
@@ -125,10 +148,9 @@ export function roundCrafts(
   if (first.status !== "solved") return first;
 
   const getCost = (process: Process): number => getObjectiveCost(request, process);
-  const demands = mergeAmounts([...request.demands, ...listRoundingLeftovers(first.runs, first.balances)]);
+  const demands = mergeAmounts([...request.demands, ...first.leftovers]);
   const adjustedRuns = solveRuns({ request: { ...request, demands }, processes, getCost });
   const second = adjustedRuns && roundRuns(request, processes, repairProcesses, adjustedRuns);
-  const getTotalCost = (wholeRuns: readonly ProcessRun[]): number =>
-    sumBy(wholeRuns, ({ process, craftCount }) => getCost(process) * craftCount);
-  return second?.status === "solved" && getTotalCost(second.runs) < getTotalCost(first.runs) ? second : first;
+  if (second?.status !== "solved") return first;
+  return getTotalCost(request, second.runs) < getTotalCost(request, first.runs) ? second : first;
 }

@@ -1,10 +1,10 @@
 import type { Recipe } from "@/domain/game/types";
 
 import { collectCandidates, type ClosedItemPredicate } from "./candidates";
-import type { PlanRequest } from "./request";
+import { removeSomersloops, type PlanRequest } from "./request";
 import { solveFlows, type FlowResult, type Flows } from "./solveFlows";
 
-export function listRecipes({ runs }: Flows): Recipe[] {
+export function listRecipes({ runs }: Pick<Flows, "runs">): Recipe[] {
   return runs.flatMap(({ process }) => (process.kind === "recipe" ? [process.recipe] : []));
 }
 
@@ -32,7 +32,7 @@ function closeUsedOutputs(request: PlanRequest): ClosedItemPredicate {
  * are; an item that is only a by-product gets a recipe of its own if the kept recipes cannot supply enough of it.
  */
 export function selectRecipes(fullRequest: PlanRequest): FlowResult {
-  const request = { ...fullRequest, somersloopsByRecipeId: new Map<string, number>() };
+  const request = removeSomersloops(fullRequest);
   const flows = solveFlows(request, collectCandidates(request, closeUsedOutputs(request)));
   if (flows || request.keptRecipes.size === 0) return flows;
   return solveFlows(request, collectCandidates(request, closeProducts(request)));

@@ -1,5 +1,6 @@
 import { getUnlockable } from "@/domain/game/lookups";
 import { convertBatchToRate, createBatchDefinition, finishInHours } from "@/domain/planner/edits/batchEdits";
+import { keepSelection } from "@/domain/planner/edits/selectionEdits";
 import { setBatchMachineCount, setStepClock, setStepSomersloops } from "@/domain/planner/edits/stepEdits";
 import { solvePlan } from "@/domain/planner/solvePlan";
 import {
@@ -13,6 +14,7 @@ import {
   getRecipeId,
   getRecipeStep,
   getSolvedPlan,
+  listRecipeNames,
   nameAmounts,
   standardContext,
 } from "@/test/planFixtures";
@@ -63,6 +65,24 @@ test("the dark matter loop of the last milestone terminates close to the fractio
   const targets = costs.map(({ itemId, amount }) => ({ itemId, ratePerMin: amount }));
   const optimum = getSolvedPlan(everythingContext, createRatePlan({}, { targets })).totals.rawSum;
   expect(getSolvedPlan(everythingContext, createBatchDefinition(costs)).totals.rawSum).toBeLessThan(optimum * 1.02);
+});
+
+describe("with Heavy Encased Frame, which makes three at a time", () => {
+  const context = createTierContext(6, "Heavy Encased Frame");
+  const planFrames = (quantity: number) => getSolvedPlan(context, createBatchPlan({ "Heavy Modular Frame": quantity }));
+
+  test("one frame is made by the standard recipe", () => {
+    expect(listRecipeNames(planFrames(1))).toContain("Heavy Modular Frame");
+  });
+
+  test("a hundred frames are made by the alternate", () => {
+    expect(listRecipeNames(planFrames(100))).toContain("Heavy Encased Frame");
+  });
+
+  test("a saved batch keeps the alternate when it shrinks to one frame", () => {
+    const saved = keepSelection(createBatchPlan({ "Heavy Modular Frame": 1 }), planFrames(100));
+    expect(listRecipeNames(getSolvedPlan(context, saved))).toContain("Heavy Encased Frame");
+  });
 });
 
 test("burning rods for their waste is counted in rods", () => {

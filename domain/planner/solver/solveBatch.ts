@@ -1,13 +1,11 @@
 import type { Blocker, PlanFailure } from "@/domain/planner/planResult";
 
-import { collectSelectedProcesses } from "./balanceFlows";
-import type { ProcessRun } from "./processes";
-import type { PlanRequest } from "./request";
-import { roundCrafts } from "./roundCrafts";
+import { restrictToRecipes, type PlanRequest } from "./request";
+import { collectBatchProcesses, roundCrafts } from "./roundCrafts";
+import { selectBatchRecipes } from "./selectBatchRecipes";
 import { listRecipes, selectRecipes } from "./selectRecipes";
-import type { Flows } from "./solveFlows";
-import { solveRequest, type BalancedFlows } from "./solveRequest";
-import { cacheStage, getBalanceKey } from "./stageCache";
+import { getSelection, solveRequest, type BalancedFlows } from "./solveRequest";
+import { cacheStage, getBalanceKey, getSelectionKey } from "./stageCache";
 
 export interface BatchFlows extends BalancedFlows {
   blockers: readonly Blocker[];
@@ -16,31 +14,41 @@ export interface BatchFlows extends BalancedFlows {
 /** Rounds to whole crafts. If that needs more of a supplied item than there is, a recipe is selected for the rest. */
 function roundWithTopUps(
   request: PlanRequest,
-  runs: readonly ProcessRun[],
-  selection: Flows,
+  flows: BalancedFlows,
   toppedUpIds: readonly string[],
 ): BatchFlows | PlanFailure {
-  const rounded = roundCrafts(request, collectSelectedProcesses(request, selection), runs);
-  if (rounded.status === "solved") return { ...selection, runs: rounded.runs, selection, blockers: [] };
+  const processes = collectBatchProcesses(request, flows.selectedRecipes);
+  const rounded = roundCrafts(request, processes, flows.runs);
+  if (rounded.status === "solved") {
+    const selectedRecipes = processes.flatMap((process) => (process.kind === "recipe" ? [process.recipe] : []));
+    return { ...flows, runs: rounded.runs, selectedRecipes, blockers: [] };
+  }
 
   const { itemId } = rounded;
   if (!request.suppliedLimits.has(itemId) || toppedUpIds.includes(itemId)) {
-    const recipeIds = runs.filter(({ process }) => process.itemId === itemId).map(({ process }) => process.id);
+    const recipeIds = flows.runs.filter(({ process }) => process.itemId === itemId).map(({ process }) => process.id);
     return { status: "unbalancedLoop", recipeIds, itemIds: [itemId] };
   }
   const shortIds = [...toppedUpIds, itemId];
   const extendedSelection = selectRecipes({
     ...request,
-    keptRecipes: new Set([...request.keptRecipes, ...listRecipes(selection)]),
+    keptRecipes: new Set([...request.keptRecipes, ...flows.selectedRecipes]),
     suppliedLimits: new Map([...request.suppliedLimits].filter(([suppliedId]) => !shortIds.includes(suppliedId))),
   });
   if (extendedSelection?.status !== "solved") return { status: "insufficientSupply", itemId };
-  return roundWithTopUps(request, runs, extendedSelection, shortIds);
+  return roundWithTopUps(request, { ...flows, selectedRecipes: listRecipes(extendedSelection) }, shortIds);
 }
 
+const getCheaperSelection = cacheStage(getSelectionKey, (request) => {
+  const selection = getSelection(request);
+  return { recipes: selection.status === "solved" ? selectBatchRecipes(request, selection) : null };
+});
+
 function solveUnblockedDemands(request: PlanRequest): BatchFlows | PlanFailure {
-  const flows = solveRequest(request);
-  if (flows.status === "solved") return roundWithTopUps(request, flows.runs, flows.selection, []);
+  const { recipes } = getCheaperSelection(request);
+  const batchRequest = recipes ? restrictToRecipes(request, recipes) : request;
+  const flows = solveRequest(batchRequest);
+  if (flows.status === "solved") return roundWithTopUps(batchRequest, flows, []);
   if (flows.status !== "noUnlockedRecipe" || request.demands.length === 1) return flows;
 
   const { targetItemId, itemId, missingUnlocks } = flows;

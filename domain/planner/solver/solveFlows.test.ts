@@ -46,6 +46,20 @@ describe("maximising over given inputs", () => {
     expect(nameAmounts(plan.targets)).toEqual({ "Iron Plate": 60, "Iron Rod": 30 });
   });
 
+  test("targets nine orders of magnitude apart keep their proportion", () => {
+    const limits = limitInputs({
+      "Copper Ore": 1200,
+      "Iron Ore": 300,
+      Coal: 300,
+      Uranium: 60,
+      Sulfur: 300,
+      Bauxite: 1200,
+    });
+    const definition = createRatePlan({ "Plutonium Waste": 1_000_000, "Turbo Rifle Ammo": 0.001, Battery: 1 }, limits);
+    const [waste, ammo] = getSolvedPlan(standardContext, definition).targets;
+    expect(waste!.amount / ammo!.amount / 1e9).toBeCloseTo(1);
+  });
+
   test("an unlisted resource is not used where the listed ones suffice", () => {
     const plan = getSolvedPlan(everythingContext, createRatePlan({ "Iron Plate": 1 }, limitInputs({ "Iron Ore": 70 })));
     expect(nameAmounts(plan.totals.raw)).toEqual({ "Iron Ore": 70, Water: 40 });

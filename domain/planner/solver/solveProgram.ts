@@ -1,6 +1,10 @@
 import { solve, type Constraint } from "yalps";
 
+import type { ItemAmount } from "@/domain/game/types";
+import { scaleAmounts } from "@/domain/planner/amounts";
+
 import { postsolve, presolve, type Column, type LinearProgram, type Row } from "./presolve";
+import { listSurplus } from "./surplus";
 
 /** yalps has one absolute tolerance and rounds its results to it, so demands are scaled to a fixed magnitude. */
 const PRECISION = 1e-9;
@@ -8,6 +12,8 @@ const COARSE_PRECISION = 1e-6;
 const SCALED_DEMAND = 1e3;
 const ABSOLUTE_NOISE = 1e-7;
 const RELATIVE_NOISE = 1e-13;
+/** Beyond this ratio, the crafts for the smaller demand would vanish in the rounding error of the larger. */
+const MAX_DEMAND_RATIO = 1e7;
 const COST_KEY = "cost";
 
 /** The columns that can contribute to a demand, and the rows that constrain them. */
@@ -56,8 +62,25 @@ function runSimplex(rows: readonly Row[]): boolean {
   return true;
 }
 
-/** Returns the optimal value of each column of `program`, or null if it is infeasible. */
-export function solveProgram(program: LinearProgram): number[] | null {
+function solveJointly(program: LinearProgram): number[] | null {
   const presolved = presolve(program);
   return presolved && runSimplex(presolved.rows) ? postsolve(presolved) : null;
+}
+
+/** Meets the other demands first, and then `minorDemands`, which may use what the others leave over. */
+function solveSeparately(program: LinearProgram, minorDemands: readonly ItemAmount[]): number[] | null {
+  const majorDemands = program.demands.filter((demand) => !minorDemands.includes(demand));
+  const majorValues = solveJointly({ ...program, demands: majorDemands });
+  if (!majorValues) return null;
+  const runs = program.columns.map((process, index) => ({ process, craftCount: majorValues[index] ?? 0 }));
+  const stocks = scaleAmounts(listSurplus(runs, majorDemands), -1);
+  const minorValues = solveJointly({ ...program, demands: [...minorDemands, ...stocks] });
+  return minorValues?.map((value, index) => value + (majorValues[index] ?? 0)) ?? null;
+}
+
+/** Returns the optimal value of each column of `program`, or null if it is infeasible. */
+export function solveProgram(program: LinearProgram): number[] | null {
+  const largestDemand = Math.max(...program.demands.map(({ amount }) => amount));
+  const minorDemands = program.demands.filter(({ amount }) => amount > 0 && amount * MAX_DEMAND_RATIO < largestDemand);
+  return (minorDemands.length > 0 ? solveSeparately(program, minorDemands) : null) ?? solveJointly(program);
 }

@@ -1,15 +1,16 @@
+import type { Recipe } from "@/domain/game/types";
 import { hasItem } from "@/domain/planner/amounts";
 import type { PlanFailure } from "@/domain/planner/planResult";
 
 import { balanceFlows } from "./balanceFlows";
 import { diagnoseFailure } from "./diagnose";
 import type { PlanRequest } from "./request";
-import { selectRecipes } from "./selectRecipes";
+import { listRecipes, selectRecipes } from "./selectRecipes";
 import type { Flows } from "./solveFlows";
 import { cacheStage, getBalanceKey, getSelectionKey } from "./stageCache";
 
 export interface BalancedFlows extends Flows {
-  selection: Flows;
+  selectedRecipes: readonly Recipe[];
 }
 
 /** A kept recipe with an input that is locked now is released, so that its product gets a substitute. */
@@ -21,12 +22,12 @@ function selectWithSubstitutes(request: PlanRequest): Flows | PlanFailure {
   return selectWithSubstitutes({ ...request, keptRecipes });
 }
 
-const getSelection = cacheStage(getSelectionKey, selectWithSubstitutes);
+export const getSelection = cacheStage(getSelectionKey, selectWithSubstitutes);
 
 /** Runs the first two stages, each only if its inputs differ from those of a recent call. */
 export const solveRequest = cacheStage(getBalanceKey, (request): BalancedFlows | PlanFailure => {
   const selection = getSelection(request);
   if (selection.status !== "solved") return selection;
   const flows = balanceFlows(request, selection) ?? diagnoseFailure(request);
-  return flows.status === "solved" ? { ...flows, selection } : flows;
+  return flows.status === "solved" ? { ...flows, selectedRecipes: listRecipes(selection) } : flows;
 });

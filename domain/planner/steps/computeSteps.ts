@@ -47,12 +47,14 @@ export function computeSteps(
   targets: readonly ItemAmount[],
 ): Pick<SolvedPlan, "steps" | "edges" | "totals"> {
   const { context, isBatch } = settings.request;
-  const { nodes, targetLinks } = linkRuns(runs, targets, isBatch ? BATCH_TOLERANCE : RELATIVE_TOLERANCE);
-  const orderedNodes = orderNodes(context.game, nodes);
+  // The solver's order depends on the recipes that it rejected, and would reshuffle the steps when a plan is saved.
+  const sortedRuns = [...runs].sort((first, second) => (first.process.id < second.process.id ? -1 : 1));
+  const graph = linkRuns(sortedRuns, targets, isBatch ? BATCH_TOLERANCE : RELATIVE_TOLERANCE);
+  const orderedNodes = orderNodes(context.game, graph);
 
   const pacingNodes = isBatch ? orderedNodes.filter(({ node }) => node.process.kind !== "extraction") : [];
   const batchDurationMin = Math.max(0, ...pacingNodes.map((node) => getDurationMin(createStep(settings, node, 0))));
   const steps = orderedNodes.map((node) => createStep(settings, node, batchDurationMin));
-  const links = [...orderedNodes.flatMap(({ node }) => node.incomingLinks), ...targetLinks];
+  const links = [...orderedNodes.flatMap(({ node }) => node.incomingLinks), ...graph.targetLinks];
   return { steps, edges: createEdges(settings, steps, links), totals: computeTotals(steps) };
 }

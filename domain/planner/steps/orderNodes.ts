@@ -4,7 +4,7 @@ import { sumBy } from "@/domain/planner/amounts";
 import { findComponents } from "@/domain/planner/collections";
 import { isSource } from "@/domain/planner/solver/processes";
 
-import type { Link, StepNode } from "./linkRuns";
+import type { Link, StepGraph, StepNode } from "./linkRuns";
 
 export interface OrderedNode {
   node: StepNode;
@@ -42,9 +42,12 @@ function orderLoop(game: GameData, loopNodes: readonly StepNode[]): OrderedNode[
   return ordered;
 }
 
-/** Orders the steps from ore to product: the sources, then each branch of the chain in turn. */
-export function orderNodes(game: GameData, nodes: readonly StepNode[]): OrderedNode[] {
-  const components = findComponents(nodes, (node) => node.incomingLinks.map(({ from }) => from));
+/** Orders the steps from ore to product: the sources, then each branch of each target in turn. */
+export function orderNodes(game: GameData, { nodes, targetLinks }: StepGraph): OrderedNode[] {
+  const finalNodes = nodes.filter(
+    (node) => node.process.kind === "generator" || targetLinks.some(({ from }) => from === node),
+  );
+  const components = findComponents([...finalNodes, ...nodes], (node) => node.incomingLinks.map(({ from }) => from));
   const ordered = components.flatMap((component) => {
     const [node] = component;
     const isLoop = component.length > 1 || node?.incomingLinks.some(({ from }) => from === node);
