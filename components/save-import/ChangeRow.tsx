@@ -31,7 +31,7 @@ function DetailLines({ getLines }: Pick<ChangeRowProps, "getLines">): ReactEleme
             </View>
           </View>
         ))}
-      </IncrementalList>{" "}
+      </IncrementalList>
     </View>
   );
 }
