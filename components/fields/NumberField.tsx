@@ -23,8 +23,8 @@ interface NumberFieldProps
 interface TypedInput {
   text: string;
   result: NumberInputResult;
-  /** The `value` prop that this text produced. Any other value comes from outside and replaces the text. */
-  expectedValue: number | null;
+  /** The values passed to `onChange` that have not yet returned as `value`. Any other value replaces the text. */
+  pendingValues: readonly number[];
 }
 
 const MAX_TEXT_LENGTH = 18;
@@ -40,6 +40,12 @@ function getCompactWidth(text: string, suffix: string, fontScale: number): numbe
   const characterCount = Math.min(Math.max(text.length, MIN_COMPACT_CHARACTERS), MAX_COMPACT_CHARACTERS);
   const textWidth = characterCount * COMPACT_WIDTHS.digit + suffix.length * COMPACT_WIDTHS.suffixCharacter;
   return COMPACT_WIDTHS.padding + textWidth * fontScale;
+}
+
+/** Returns null if `value` comes from outside. An owner that writes to the database returns typed values late. */
+function acknowledgeValue(typedInput: TypedInput, value: number | null): TypedInput | null {
+  const index = typedInput.pendingValues.findIndex((pendingValue) => pendingValue === value);
+  return index === -1 ? null : { ...typedInput, pendingValues: typedInput.pendingValues.slice(index + 1) };
 }
 
 export function NumberField({
@@ -60,7 +66,7 @@ export function NumberField({
   const valueBeforeEdit = useRef(value);
   if (value !== previousValue) {
     setPreviousValue(value);
-    if (value !== typedInput?.expectedValue) setTypedInput(null);
+    setTypedInput(typedInput && acknowledgeValue(typedInput, value));
   }
   const rules = { min, max, isInteger };
   const text = typedInput?.text ?? (value === null ? "" : formatNumberInput(value));
@@ -69,10 +75,12 @@ export function NumberField({
     if (!typedInput) valueBeforeEdit.current = value;
     const result = parseNumberInput(nextText, rules, hasDecimalCommaLocale());
     // "1,2" is valid on the way to the ambiguous "1,200", and must not remain as the value.
-    const expectedValue = result.status === "valid" ? result.value : (valueBeforeEdit.current ?? value);
-    setTypedInput({ text: nextText, result, expectedValue });
+    const nextValue = result.status === "valid" ? result.value : (valueBeforeEdit.current ?? value);
+    const pendingValues = typedInput?.pendingValues ?? [];
+    const isChanged = nextValue !== null && nextValue !== (pendingValues.at(-1) ?? value);
+    setTypedInput({ text: nextText, result, pendingValues: isChanged ? [...pendingValues, nextValue] : pendingValues });
     onValidityChange?.(result.status === "valid");
-    if (expectedValue !== null && expectedValue !== value) onChange(expectedValue);
+    if (isChanged) onChange(nextValue);
   }
 
   function handleChooseValue(chosenValue: number): void {
