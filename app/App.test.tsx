@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
-import { createDevice, pressControl, renderApp, restartApp, startApp } from "@/test/renderApp";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
+import { advanceTime, createDevice, pressControl, renderApp, restartApp, startApp } from "@/test/renderApp";
 
 const throwError = () => {
   throw new SyntaxError("Unexpected end of JSON input");
@@ -12,6 +13,37 @@ test("reopens the last tab after a restart", async () => {
   await restartApp(device);
 
   expect(screen.getByRole("tab", { name: "Settings" })).toBeSelected();
+});
+
+test("returns to the Planner tab on Android Back", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await renderApp();
+  await pressControl("Settings", "tab");
+
+  await act(() => void (addListener.mock.lastCall![1] as () => boolean)());
+
+  expect(screen.getByRole("tab", { name: "Planner" })).toBeSelected();
+});
+
+test("opens one screen on a double press", async () => {
+  await renderApp({ tab: "settings" });
+  const row = await screen.findByRole("button", { name: "Worlds" });
+
+  await act(() => Promise.all([fireEvent.press(row), fireEvent.press(row)]));
+  await advanceTime();
+
+  expect(screen.getAllByText("Add a world", { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test("updates a hidden tab when it is shown again", async () => {
+  await renderApp();
+  await pressControl("Progress", "tab");
+  await pressControl("I'm at tier…");
+  await pressControl("I'm at tier 1", "radio");
+
+  await pressControl("Planner", "tab");
+
+  expect(screen.getByRole("link", { name: /^Up next: .*(Tier 2|Phase 1)/ })).toBeOnTheScreen();
 });
 
 test("blocks with the game data version when the game tables fail to load", async () => {

@@ -6,6 +6,7 @@ import { TabLayout } from "@/components/layout/TabLayout";
 import type { TabName } from "@/context/navigation";
 import { TAB_PREFERENCE, usePreference } from "@/context/preferences";
 import { useWorldState } from "@/context/world";
+import { WorldUpdateScope } from "@/context/WorldUpdateScope";
 import { DeferredMount } from "./DeferredMount";
 import { MapScreen } from "./map/MapScreen";
 import { PlannerHomeScreen } from "./planner/PlannerHomeScreen";
@@ -39,9 +40,11 @@ export function TabsScreen(): ReactElement {
         {mountedTabs.map((tab) => (
           <Screen key={tab} enabled activityState={tab === selectedTab ? 2 : 0} style={StyleSheet.absoluteFill}>
             <View aria-hidden={tab !== selectedTab} style={styles.fill}>
-              <DeferredMount>
-                <TabContent tab={tab} />
-              </DeferredMount>
+              <WorldUpdateScope isPaused={tab !== selectedTab}>
+                <DeferredMount>
+                  <TabContent tab={tab} />
+                </DeferredMount>
+              </WorldUpdateScope>
             </View>
           </Screen>
         ))}

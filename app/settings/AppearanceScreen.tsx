@@ -8,9 +8,12 @@ import { COLOR_SCHEME_PREFERENCE, HUE_PREFERENCE } from "@/components/layout/app
 import { ThemeTile } from "@/components/settings/ThemeTile";
 import { usePreference } from "@/context/preferences";
 import { useAppNavigation } from "@/context/useAppNavigation";
+import { IncrementalList } from "@/ui/IncrementalList";
 import { Screen } from "@/ui/Screen";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { HUES, spacing, useTheme } from "@/ui/theme";
+
+const TILES_PER_BATCH = 15;
 
 const SCHEME_OPTIONS = [
   { setting: "system", icon: systemIcon },
@@ -42,16 +45,18 @@ export function AppearanceScreen(): ReactElement {
       </View>
       <SectionLabel label={t("appearance.hue")} />
       <View role="radiogroup" aria-label={t("appearance.hue")} style={styles.grid}>
-        {HUES.map((hue) => (
-          <ThemeTile
-            key={hue}
-            label={t(`appearance.hues.${hue}`)}
-            hue={hue}
-            colorScheme={colorScheme}
-            isSelected={hue === selectedHue}
-            onPress={() => selectHue(hue)}
-          />
-        ))}
+        <IncrementalList batchSize={TILES_PER_BATCH}>
+          {HUES.map((hue) => (
+            <ThemeTile
+              key={hue}
+              label={t(`appearance.hues.${hue}`)}
+              hue={hue}
+              colorScheme={colorScheme}
+              isSelected={hue === selectedHue}
+              onPress={() => selectHue(hue)}
+            />
+          ))}
+        </IncrementalList>
       </View>
     </Screen>
   );

@@ -7,7 +7,8 @@ import { RecipeFlow } from "@/components/game/RecipeFlow";
 import { useGame, useWorldData } from "@/context/world";
 import { getCraftsPerMin } from "@/domain/game/formulas";
 import { getMachine } from "@/domain/game/lookups";
-import type { ItemAmount, Recipe, Unlockable } from "@/domain/game/types";
+import type { ItemAmount, Unlockable } from "@/domain/game/types";
+import { scaleAmounts } from "@/domain/planner/amounts";
 import { areRequirementsMet } from "@/domain/progress/alternates";
 import { getRewards } from "@/domain/progress/rewards";
 import { Icon } from "@/ui/Icon";
@@ -16,10 +17,6 @@ import { ChecklistCard, ChecklistRow } from "./ChecklistRow";
 import { useIsUnlocked } from "./progressHooks";
 import { getRewardsLabel } from "./rewardWording";
 import { useUnlockActions } from "./useUnlockActions";
-
-function getRatesPerMin(recipe: Recipe, amounts: readonly ItemAmount[]): ItemAmount[] {
-  return amounts.map(({ itemId, amount }) => ({ itemId, amount: amount * getCraftsPerMin(recipe) }));
-}
 
 interface AlternateRowProps {
   alternate: Unlockable;
@@ -36,8 +33,8 @@ export const AlternateRow = memo(function AlternateRow({ alternate, offersUndo }
   const { recipes } = getRewards(game, alternate.id);
   const flows = recipes.map((recipe) => ({
     id: recipe.id,
-    inputs: getRatesPerMin(recipe, recipe.inputs),
-    outputs: getRatesPerMin(recipe, recipe.outputs),
+    inputs: scaleAmounts(recipe.inputs, getCraftsPerMin(recipe)),
+    outputs: scaleAmounts(recipe.outputs, getCraftsPerMin(recipe)),
   }));
   const formatRates = (rates: ItemAmount[]): string =>
     rates.map((rate) => formatItemAmount(game, rate, true)).join(", ");

@@ -1,9 +1,12 @@
 import checkIcon from "@iconify-icons/material-symbols/check-rounded";
 import type { ReactElement } from "react";
 import { Icon } from "@/ui/Icon";
+import { IncrementalList } from "@/ui/IncrementalList";
 import type { OverlayControlProps } from "@/ui/Overlay";
 import { Row, RowGroup, type RowProps } from "@/ui/Row";
 import { Sheet } from "@/ui/Sheet";
+
+const ITEMS_PER_BATCH = 12;
 
 export interface MenuItem extends Pick<RowProps, "detail" | "icon" | "leading" | "disabled"> {
   label: string;
@@ -24,22 +27,24 @@ export function Menu({ items, ...sheetProps }: MenuProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
       <RowGroup>
-        {items.map(({ label, onPress, selected, destructive, ...rowProps }, index) => (
-          <Row
-            key={index}
-            title={label}
-            role={selected === undefined ? "button" : "radio"}
-            aria-checked={selected}
-            color={destructive ? "error" : undefined}
-            trailing={selected && <Icon icon={checkIcon} color="accent" />}
-            haptic="selection"
-            onPress={() => {
-              sheetProps.onClose();
-              onPress();
-            }}
-            {...rowProps}
-          />
-        ))}
+        <IncrementalList batchSize={ITEMS_PER_BATCH}>
+          {items.map(({ label, onPress, selected, destructive, ...rowProps }, index) => (
+            <Row
+              key={index}
+              title={label}
+              role={selected === undefined ? "button" : "radio"}
+              aria-checked={selected}
+              color={destructive ? "error" : undefined}
+              trailing={selected && <Icon icon={checkIcon} color="accent" />}
+              haptic="selection"
+              onPress={() => {
+                sheetProps.onClose();
+                onPress();
+              }}
+              {...rowProps}
+            />
+          ))}
+        </IncrementalList>
       </RowGroup>
     </Sheet>
   );

@@ -17,7 +17,18 @@ import { createOverlayStore, type OverlayEntry, type OverlayStore } from "./over
 
 export const EXIT_DURATION_MS = 200;
 
-export const OverlayStoreContext = createContext<OverlayStore | null>(null);
+const OverlayStoreContext = createContext<OverlayStore | null>(null);
+
+export function useOverlayStore(): OverlayStore {
+  const store = use(OverlayStoreContext);
+  if (!store) throw new Error("Screens, sheets and dialogs must be rendered inside an OverlayProvider.");
+  return store;
+}
+
+/** True from the opening of an overlay to the end of its exit animation. */
+export function useHasOverlay(): boolean {
+  return useStore(useOverlayStore(), ({ entries }) => entries.length > 0);
+}
 
 interface OverlayLayerState {
   /** True while the overlay should play its exit animation. */

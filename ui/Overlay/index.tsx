@@ -1,9 +1,9 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { use, useCallback, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from "react";
 import { Keyboard } from "react-native";
-import { OverlayStoreContext } from "./OverlayProvider";
+import { useOverlayStore } from "./OverlayProvider";
 
-export { EXIT_DURATION_MS, OverlayProvider, useOverlayLayer } from "./OverlayProvider";
+export { EXIT_DURATION_MS, OverlayProvider, useHasOverlay, useOverlayLayer } from "./OverlayProvider";
 
 export interface OverlayControlProps {
   isOpen: boolean;
@@ -32,8 +32,7 @@ function useIsScreenFocused(): boolean {
 }
 
 function OverlayPortal({ onClose, onClosed, children }: Omit<OverlayProps, "isOpen">): null {
-  const store = use(OverlayStoreContext);
-  if (!store) throw new Error("Sheets and dialogs must be rendered inside an OverlayProvider.");
+  const store = useOverlayStore();
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const [id] = useState(() => nextOverlayId++);

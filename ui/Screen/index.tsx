@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EdgeFade } from "@/ui/EdgeFade";
+import { useHasOverlay } from "@/ui/Overlay";
 import { createThemedStyles, floatingShadow, radii, sizes, spacing, useTheme } from "@/ui/theme";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
@@ -19,6 +20,17 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   floatingAction?: ReactNode;
   children: ReactNode;
+}
+
+// Android draws edge to edge and does not resize the window, so both platforms need the padding.
+function KeyboardAvoidingBackground({ children }: { children: ReactNode }): ReactElement {
+  // The keyboard of a sheet or dialog must not resize the screen behind it.
+  const hasOverlay = useHasOverlay();
+  return (
+    <KeyboardAvoidingView behavior="padding" enabled={!hasOverlay} style={useStyles().screen}>
+      {children}
+    </KeyboardAvoidingView>
+  );
 }
 
 export function Screen({
@@ -43,8 +55,7 @@ export function Screen({
     paddingBottom: extendsToBottom ? 0 : insets.bottom - contentInset,
   };
   return (
-    // Android draws edge to edge and does not resize the window, so both platforms need the padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingBackground>
       <View style={[styles.fill, safeAreaPadding]}>
         <View style={[styles.column, !fullWidth && styles.limitedWidth]}>
           <ScreenHeader {...headerProps} />
@@ -71,7 +82,7 @@ export function Screen({
           )}
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingBackground>
   );
 }
 
