@@ -32,7 +32,7 @@ const COLUMNS: { readonly [Table in TableName]: Readonly<Record<keyof RowByTable
   collected: { pointId: "plain", collectedAt: "plain", source: "plain" },
   claims: { pointId: "plain", minerTier: "plain", clockPct: "plain", claimedAt: "plain", source: "plain" },
   unlocks: { unlockableId: "plain", unlocked: "boolean", source: "plain" },
-  deliveries: { phaseId: "plain", itemId: "plain", amount: "plain" },
+  deliveries: { phaseId: "plain", itemId: "plain", amount: "plain", source: "plain" },
   marker: { x: "plain", y: "plain", z: "plain", setAt: "plain" },
   worldSettings: {
     recipeCostMultiplier: "plain",

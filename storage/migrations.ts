@@ -42,7 +42,7 @@ const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (worldId, unlockableId)
   );
   CREATE TABLE deliveries (
-    ${WORLD_ID}, phaseId TEXT NOT NULL, itemId TEXT NOT NULL, amount INTEGER NOT NULL,
+    ${WORLD_ID}, phaseId TEXT NOT NULL, itemId TEXT NOT NULL, amount INTEGER NOT NULL, source TEXT NOT NULL,
     PRIMARY KEY (worldId, phaseId, itemId)
   );
   CREATE TABLE marker (

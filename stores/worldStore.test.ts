@@ -8,7 +8,8 @@ import { openWorldStore } from "./worldStore";
 const SOLO_WORLD_ID = "sample-tier1";
 const SERVER_WORLD_ID = "server";
 
-const putDelivery = (amount: number, itemId = "part") => putRow("deliveries", { phaseId: "phase", itemId, amount });
+const putDelivery = (amount: number, itemId = "part") =>
+  putRow("deliveries", { phaseId: "phase", itemId, amount, source: "manual" });
 
 async function openStore(worlds = createCompleteWorlds()) {
   const database = await createTestDatabase(worlds);

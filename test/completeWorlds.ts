@@ -56,7 +56,9 @@ export function createCompleteWorlds(): WorldContent[] {
       { unlockableId: "Schematic_1-1_C", unlocked: true, source: "import" },
       { unlockableId: "Schematic_1-2_C", unlocked: false, source: "manual" },
     ],
-    deliveries: [{ phaseId: "GP_Project_Assembly_Phase_1", itemId: "Desc_SpaceElevatorPart_1_C", amount: 20 }],
+    deliveries: [
+      { phaseId: "GP_Project_Assembly_Phase_1", itemId: "Desc_SpaceElevatorPart_1_C", amount: 20, source: "manual" },
+    ],
     marker: [{ x: -1234.56, y: 789.01, z: 42, setAt: TIMESTAMP }],
     worldSettings: [{ recipeCostMultiplier: 2, powerConsumptionMultiplier: 0.5, elevatorCostMultiplier: 10 }],
     nodeOverrides: [{ pointId: nodeId, resourceId: null, purity: "pure" }],

@@ -160,7 +160,9 @@ describe("advice", () => {
 describe("listSubjects", () => {
   test("includes what remains of the next elevator phase", () => {
     const itemId = "Desc_SpaceElevatorPart_1_C";
-    const data = createWorldData({ deliveries: [{ phaseId: "GP_Project_Assembly_Phase_1", itemId, amount: 20 }] });
+    const data = createWorldData({
+      deliveries: [{ phaseId: "GP_Project_Assembly_Phase_1", itemId, amount: 20, source: "manual" }],
+    });
 
     expect(listSubjects(createWorld(2).context, data)).toMatchObject([
       { kind: "phase", definition: { mode: "batch", targets: [{ itemId, quantity: 30 }] } },

@@ -82,7 +82,7 @@ const UNDOABLE_ROW_SCHEMAS: { [Table in UndoableTable]: z.ZodType<RowByTable[Tab
     source,
   }),
   unlocks: z.object({ unlockableId: id, unlocked: z.boolean(), source }),
-  deliveries: z.object({ phaseId: id, itemId: id, amount: count }),
+  deliveries: z.object({ phaseId: id, itemId: id, amount: count, source }),
   marker: z.object({ x: z.number(), y: z.number(), z: z.number(), setAt: timestampSchema }),
   worldSettings: z.object({
     recipeCostMultiplier: amount,

@@ -1,5 +1,6 @@
 import type { ItemAmount, Unlockable } from "@/domain/game/types";
 import { deleteRow, putRow, type RowWrite } from "@/domain/world/rowChanges";
+import type { DeliveryRow } from "@/domain/world/rows";
 import { joinKey, type WorldData } from "@/domain/world/worldData";
 import { getSetUnlockedWrites, isUnlocked } from "./unlocks";
 
@@ -21,7 +22,7 @@ export function getCostsToPlan(data: DeliveryData, { id, costs }: Unlockable): r
 
 /** Also ticks the phase when `delivery` completes it. */
 export function getSetDeliveredWrites(data: DeliveryData, phase: Unlockable, delivery: ItemAmount): RowWrite[] {
-  const row = { phaseId: phase.id, ...delivery };
+  const row: DeliveryRow = { phaseId: phase.id, ...delivery, source: "manual" };
   const isComplete = phase.costs.every(
     (cost) =>
       (cost.itemId === delivery.itemId ? delivery.amount : getDeliveredAmount(data, phase.id, cost)) >= cost.amount,

@@ -119,28 +119,44 @@ describe("claims", () => {
 });
 
 describe("deliveries", () => {
-  it("replace those of the phase in progress", () => {
-    const save = {
-      completedElevatorPhaseCount: 1,
-      targetPhaseDeliveredParts: [{ itemId: SMART_PLATING_ID, amount: 420 }],
-    };
-    const deliveries = [{ phaseId: getPhaseId(2), itemId: "Desc_SpaceElevatorPart_2_C", amount: 5 }];
-    expect(importRows("deliveries", save, { deliveries })).toEqual([
-      { phaseId: getPhaseId(2), itemId: SMART_PLATING_ID, amount: 420 },
-    ]);
+  const save = {
+    completedElevatorPhaseCount: 1,
+    targetPhaseDeliveredParts: [{ itemId: SMART_PLATING_ID, amount: 420 }],
+  };
+  const imported = { phaseId: getPhaseId(2), itemId: SMART_PLATING_ID, amount: 420, source: "import" } as const;
+  const manual = { ...imported, amount: 500, source: "manual" } as const;
+
+  it("of an earlier import are replaced", () => {
+    const deliveries = [
+      { ...imported, amount: 900 },
+      { ...imported, itemId: "Desc_SpaceElevatorPart_2_C" },
+      { ...imported, phaseId: getPhaseId(3), itemId: "Desc_SpaceElevatorPart_2_C" },
+    ];
+    expect(importRows("deliveries", save, { deliveries })).toEqual([imported]);
   });
 
-  it("of a later phase are kept as manual marks", () => {
-    const deliveries = [{ phaseId: getPhaseId(2), itemId: SMART_PLATING_ID, amount: 5 }];
-    expect(importRows("deliveries", {}, { deliveries })).toEqual(deliveries);
+  it("that were entered by hand stay when the save has fewer", () => {
+    expect(importRows("deliveries", save, { deliveries: [manual] })).toEqual([manual]);
+  });
+
+  it("that were entered by hand are raised when the save has more", () => {
+    expect(importRows("deliveries", save, { deliveries: [{ ...manual, amount: 5 }] })).toEqual([imported]);
+  });
+
+  it("that were entered by hand are replaced unless manual marks are kept", () => {
+    expect(importRows("deliveries", save, { deliveries: [manual] }, { keepsManualMarks: false })).toEqual([imported]);
+  });
+
+  it("that were entered by hand for a later phase stay", () => {
+    expect(importRows("deliveries", {}, { deliveries: [manual] })).toEqual([manual]);
   });
 
   it("are ignored in a finished game", () => {
-    const save = {
+    const finishedSave = {
       completedElevatorPhaseCount: 5,
       targetPhaseDeliveredParts: [{ itemId: SMART_PLATING_ID, amount: 9 }],
     };
-    expect(importRows("deliveries", save)).toEqual([]);
+    expect(importRows("deliveries", finishedSave)).toEqual([]);
   });
 });
 

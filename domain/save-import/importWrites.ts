@@ -5,12 +5,13 @@ import type { GameData, MapData, NodeOverride, WorldSettings } from "@/domain/ga
 import { DEFAULT_WORLD_SETTINGS } from "@/domain/game/worldSettings";
 import { containsPoint, MAP_BOUNDS } from "@/domain/map/mapBounds";
 import { getSetMarkerWrites } from "@/domain/map/playerMarker";
+import { getAmount } from "@/domain/planner/amounts";
 import { clampToRules } from "@/domain/planner/planLimits";
 import { isUnlocked, listUnlockables } from "@/domain/progress/unlocks";
 import type { ParsedSave, SavedPlayer } from "@/domain/save-file/types";
 import { deleteRow, putRow, type RowWrite } from "@/domain/world/rowChanges";
 import type { ClaimRow, MarkSource } from "@/domain/world/rows";
-import { getSingleRow, type WorldData } from "@/domain/world/worldData";
+import { getSingleRow, joinKey, type WorldData } from "@/domain/world/worldData";
 import { MULTIPLIER_RANGE } from "@/domain/world/worlds";
 
 export interface ImportOptions {
@@ -111,20 +112,19 @@ function getClaimWrites(data: WorldData, input: TimedImportInput): RowWrite[] {
   return [...changedClaims.map((row) => putRow("claims", row)), ...removedRows.map((row) => deleteRow("claims", row))];
 }
 
-/** A save holds the deliveries of its current phase only. Those of other phases count as manual marks. */
+/** A completed phase counts as delivered in full, so its rows are left alone. A save can raise a manual amount. */
 function getDeliveryWrites(data: WorldData, { save, options, game }: TimedImportInput): RowWrite[] {
-  const phase = listUnlockables(game, "elevatorPhase")[save.completedElevatorPhaseCount];
-  const removedRows = [...data.deliveries.values()].filter(
-    (row) => row.phaseId === phase?.id || !options.keepsManualMarks,
+  const openPhases = listUnlockables(game, "elevatorPhase").slice(save.completedElevatorPhaseCount);
+  return openPhases.flatMap(({ id: phaseId, costs }, index) =>
+    costs.flatMap(({ itemId }) => {
+      const amount = index === 0 ? getAmount(save.targetPhaseDeliveredParts, itemId) : 0;
+      const row = data.deliveries.get(joinKey(phaseId, itemId));
+      const isKept = row && (row.amount === amount || (row.amount > amount && !isReplaceable(row, options)));
+      if (isKept) return [];
+      if (amount > 0) return [putRow("deliveries", { phaseId, itemId, amount, source: "import" })];
+      return row ? [deleteRow("deliveries", row)] : [];
+    }),
   );
-  const addedRows = (phase?.costs ?? []).flatMap(({ itemId }) => {
-    const amount = save.targetPhaseDeliveredParts.find((part) => part.itemId === itemId)?.amount ?? 0;
-    return phase && amount > 0 ? [{ phaseId: phase.id, itemId, amount }] : [];
-  });
-  return [
-    ...removedRows.map((row) => deleteRow("deliveries", row)),
-    ...addedRows.map((row) => putRow("deliveries", row)),
-  ];
 }
 
 function getMarkerWrites(data: WorldData, { options: { player }, importedAt }: TimedImportInput): RowWrite[] {

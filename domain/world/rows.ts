@@ -64,6 +64,7 @@ export interface DeliveryRow {
   phaseId: string;
   itemId: string;
   amount: number;
+  source: MarkSource;
 }
 
 export interface MarkerRow extends Position {
