@@ -29,7 +29,9 @@ test("opens one screen on a double press", async () => {
   await renderApp({ tab: "settings" });
   const row = await screen.findByRole("button", { name: "Worlds" });
 
-  await act(() => Promise.all([fireEvent.press(row), fireEvent.press(row)]));
+  // Unlike "press", "click" also reaches a covered screen, as a touch that was queued earlier does.
+  await fireEvent(row, "click", { nativeEvent: {} });
+  await fireEvent(row, "click", { nativeEvent: {} });
   await advanceTime();
 
   expect(screen.getAllByText("Add a world", { includeHiddenElements: true })).toHaveLength(1);

@@ -8,7 +8,7 @@ import {
   undoImport,
   type ImportDestination,
   type ImportDestinations,
-  type UndoImportOutcome,
+  type UndoImportResult,
 } from "@/stores/saveImport";
 import { useRuntime } from "./runtime";
 
@@ -17,7 +17,7 @@ export type { ImportDestination, ImportDestinations };
 interface SaveImportActions {
   readDestinations: (save: ParsedSave) => Promise<ImportDestinations>;
   applyImport: (destination: ImportDestination, input: ImportInput & LoadedSave) => Promise<boolean>;
-  undoImport: () => Promise<UndoImportOutcome>;
+  undoImport: () => Promise<UndoImportResult>;
 }
 
 export function useSaveImportActions(): SaveImportActions {

@@ -7,7 +7,7 @@ import {
   type ImportRequest,
 } from "@/domain/save-import/snapshot";
 import { listDestinationIds, toWorldName } from "@/domain/save-import/worldBinding";
-import type { RowWrite } from "@/domain/world/rowChanges";
+import { getRevertWrites, putAllRows, type RowWrite } from "@/domain/world/rowChanges";
 import type { World } from "@/domain/world/rows";
 import { createWorldData, type WorldData } from "@/domain/world/worldData";
 import { getActiveWorld } from "@/domain/world/worlds";
@@ -47,23 +47,30 @@ export async function applyImport(
   return status === "committed";
 }
 
-export type UndoImportOutcome = "reverted" | "removedWorld" | "keptEditedWorld" | "failed";
+export type UndoImportResult =
+  | { status: "reverted" | "removedWorld" | "keptEditedWorld"; redo: () => Promise<unknown> }
+  | { status: "failed" | "nothingToUndo" };
 
-/** Undoes the last import of the active world in one transaction. */
-export async function undoImport(store: WorldStore): Promise<UndoImportOutcome> {
-  const { worlds, commitToWorld, deleteWorld, readWorldData } = store.getState();
+/** Undoes the last import of the active world in one transaction. `redo` brings it back without the save file. */
+export async function undoImport(store: WorldStore): Promise<UndoImportResult> {
+  const { worlds, commitToWorld, createWorld, deleteWorld, readWorldData } = store.getState();
   const world = getActiveWorld(worlds);
   const data = await readWorldData(world.id);
   const snapshot = getUndoableImport(data);
-  if (!snapshot) return "reverted";
+  if (!snapshot) return { status: "nothingToUndo" };
 
   const hasImportedName = world.name === toWorldName(snapshot.sessionName);
-  if (hasImportedName && isUneditedImportedWorld(data))
-    return (await deleteWorld(world.id)) ? "removedWorld" : "failed";
+  if (hasImportedName && isUneditedImportedWorld(data)) {
+    if (!(await deleteWorld(world.id))) return { status: "failed" };
+    return { status: "removedWorld", redo: () => createWorld(world.name, putAllRows(data)) };
+  }
 
   const wasFirstImport = snapshot.changes.some(({ table, before }) => table === "saveLink" && !before);
   const name = hasImportedName && wasFirstImport && !snapshot.createdWorld ? null : world.name;
-  const { status } = await commitToWorld(world.id, getUndoImportWrites, { name });
-  if (status === "failed") return "failed";
-  return snapshot.createdWorld ? "keptEditedWorld" : "reverted";
+  const result = await commitToWorld(world.id, getUndoImportWrites, { name });
+  if (result.status === "failed") return result;
+  return {
+    status: snapshot.createdWorld ? "keptEditedWorld" : "reverted",
+    redo: () => commitToWorld(world.id, (current) => getRevertWrites(current, result.changes), { name: world.name }),
+  };
 }

@@ -21,9 +21,9 @@ export function UndoImportBanner(): ReactNode {
 
   async function undoAndReport(): Promise<void> {
     setIsUndoing(true);
-    const outcome = await undoImport();
+    const result = await undoImport();
     setIsUndoing(false);
-    if (outcome !== "failed") showToast(t(outcome));
+    if ("redo" in result) showToast(t(result.status), { action: { label: t("redo"), onPress: result.redo } });
   }
 
   // The banner stays until the next import, so it is kept to one row.

@@ -1,6 +1,6 @@
 import { dequal } from "dequal/lite";
 import type { RowByTable, RowChange, TableName } from "./rows";
-import { getRowKey, type WorldData } from "./worldData";
+import { getRowKey, TABLE_NAMES, type WorldData } from "./worldData";
 
 export interface RowWrite {
   table: TableName;
@@ -15,6 +15,10 @@ export function putRow<Table extends TableName>(table: Table, row: RowByTable[Ta
 
 export function deleteRow<Table extends TableName>(table: Table, row: RowByTable[Table]): RowWrite {
   return { table, action: "delete", row };
+}
+
+export function putAllRows(data: WorldData): RowWrite[] {
+  return TABLE_NAMES.flatMap((table) => [...data[table].values()].map((row) => putRow(table, row)));
 }
 
 /** Returns one change per affected row. The last write to a key wins, and writes without effect are omitted. */
