@@ -28,4 +28,5 @@ module.exports = {
   projects: [logicProject, ...screenProjects],
   // A cold transform cache makes the first screen test load for over a minute.
   testTimeout: 180_000,
+  maxWorkers: "100%",
 };
