@@ -63,7 +63,7 @@ function createClaim(point: MapPoint, minerTier: number): ClaimRow {
   };
 }
 
-export function createSampleRows(progress: SampleProgress): Partial<RowLists> {
+function createSampleRows(progress: SampleProgress): Partial<RowLists> {
   const unlocks = createUnlockRows(progress.isUnlocked);
   const isClaimable = ({ type }: MapPoint): boolean => type === "node" || type === "wellCore" || type === "geyser";
   return {
@@ -79,7 +79,7 @@ export function createSampleRows(progress: SampleProgress): Partial<RowLists> {
   };
 }
 
-export function createSampleWorld(id: string, name: string | null = null): World {
+function createSampleWorld(id: string, name: string | null = null): World {
   return { id, name, createdAt: STARTED_AT, openedAt: STARTED_AT };
 }
 
