@@ -1,7 +1,7 @@
 import moreIcon from "@iconify-icons/material-symbols/more-horiz";
 import redoIcon from "@iconify-icons/material-symbols/redo-rounded";
 import undoIcon from "@iconify-icons/material-symbols/undo-rounded";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useDebounce } from "use-debounce";
 import type { ScreenProps } from "@/app/screenProps";
@@ -26,7 +26,8 @@ export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactEle
   const { mode, targets } = editor.definition;
   const needsTarget = mode !== "power" && targets.length === 0;
   // The list and the network lie under the Step sheet, so they wait for a pause in a slider drag.
-  const [settledEditor] = useDebounce(editor, BODY_UPDATE_DEBOUNCE_MS);
+  const [debouncedEditor] = useDebounce(editor, BODY_UPDATE_DEBOUNCE_MS);
+  const settledEditor = useDeferredValue(debouncedEditor);
   const bodyEditor = openSheets.some(({ kind }) => kind === "step") ? settledEditor : editor;
 
   return (

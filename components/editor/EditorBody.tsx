@@ -1,7 +1,7 @@
 import networkIcon from "@iconify-icons/material-symbols/account-tree-outline-rounded";
 import { memo, useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PlanNetwork } from "@/components/network/PlanNetwork";
 import { Button } from "@/ui/Button";
@@ -50,6 +50,7 @@ export const EditorBody = memo(function EditorBody({
   const selectStep = useCallback((stepId: string) => sheets.open({ kind: "step", stepId }), [sheets]);
 
   const hasTabs = plan !== null && !isWide;
+  const isListCovered = hasTabs && view === "network";
   const tabs = useMemo(
     () =>
       hasTabs && (
@@ -57,7 +58,10 @@ export const EditorBody = memo(function EditorBody({
           label={t("view.label")}
           options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
           value={view}
-          onChange={setView}
+          onChange={(nextView) => {
+            Keyboard.dismiss();
+            setView(nextView);
+          }}
         />
       ),
     [hasTabs, t, view],
@@ -69,13 +73,15 @@ export const EditorBody = memo(function EditorBody({
     <View style={styles.panes}>
       <View style={isWide ? styles.listPane : styles.fill}>
         <View style={styles.fill}>
-          {tabs && view === "network" ? (
-            <>
+          {/* The list stays mounted under the network, so that returning to it is instant. */}
+          <View aria-hidden={isListCovered} style={styles.fill}>
+            <StepList plan={plan} header={listHeader} selectedStepId={selectedStepId} onSelectStep={selectStep} />
+          </View>
+          {isListCovered && (
+            <View style={[StyleSheet.absoluteFill, styles.networkCover]}>
               <View style={styles.tabs}>{tabs}</View>
               {network}
-            </>
-          ) : (
-            <StepList plan={plan} header={listHeader} selectedStepId={selectedStepId} onSelectStep={selectStep} />
+            </View>
           )}
         </View>
         <SummaryBar plan={plan} onExpand={() => sheets.open({ kind: "summary" })} action={<MainAction {...props} />} />
@@ -101,5 +107,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  networkCover: { backgroundColor: colors.background },
   tabs: { paddingHorizontal: sizes.gutter },
 }));

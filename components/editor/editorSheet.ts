@@ -10,8 +10,8 @@ export type EditorSheet =
   | { kind: "generator" | "objective" | "supply" | "maximize" | "finishTime" | "summary" | "actions" }
   | { kind: "name"; nextRoute?: SavedPlanRoute };
 
-/** The routes that show a plan only once it is saved. */
-export type SavedPlanRoute = "BuildView" | "FindSite";
+/** A route that shows a plan only once it is saved. */
+export type SavedPlanRoute = "BuildView";
 
 export interface SheetControls {
   /** Replaces every open sheet. */

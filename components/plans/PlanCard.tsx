@@ -2,7 +2,7 @@ import duplicateIcon from "@iconify-icons/material-symbols/content-copy-outline-
 import deleteIcon from "@iconify-icons/material-symbols/delete-outline-rounded";
 import draftIcon from "@iconify-icons/material-symbols/edit-outline-rounded";
 import menuIcon from "@iconify-icons/material-symbols/more-vert";
-import { memo } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ItemGlyph } from "@/components/game/Glyph";
@@ -17,10 +17,8 @@ import { SwipeRow, type SwipeAction } from "@/ui/SwipeRow";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
 import { describeGoal, getGoalItemId, getPlanGoal, getPlanName } from "./planWording";
-import { QueuedTask } from "./QueuedTask";
 import type { PlanActions } from "./usePlanActions";
 import { usePlanFacts } from "./usePlanFacts";
-import { usePlanSummary } from "./usePlanSummary";
 
 const GLYPH_SIZE = 48;
 
@@ -30,16 +28,68 @@ interface PlanCardProps {
   onOpenMenu: (plan: ListedPlan) => void;
 }
 
-export const PlanCard = memo(function PlanCard({ plan, actions, onOpenMenu }: PlanCardProps) {
-  const { t } = useTranslation("plans");
+/** Apart from `PlanCard`, so that a new summary does not rebuild the swipe gesture. */
+function PlanCardContent({ plan, actions, onOpenMenu }: PlanCardProps): ReactElement {
   const styles = useStyles();
-  const { summary, refreshSummary } = usePlanSummary(plan);
-  const { badges, progress, editedText } = usePlanFacts(plan, summary);
+  const { badges, progress, editedText } = usePlanFacts(plan);
   const name = getPlanName(plan);
   const goal = getPlanGoal(plan);
   const goalText = describeGoal(useGame(), goal);
   const itemId = getGoalItemId(goal);
 
+  return (
+    <PressableCard
+      label={[name, goalText, ...badges.map(({ label }) => label), progress?.text, editedText]
+        .filter(Boolean)
+        .join(", ")}
+      variant={isSavedPlan(plan) ? "outlined" : "dashed"}
+      onPress={() => actions.openPlan(plan)}
+      onLongPress={() => onOpenMenu(plan)}
+    >
+      <View style={styles.heading}>
+        {itemId === undefined ? (
+          <View style={styles.emptyGlyph}>
+            <Icon icon={draftIcon} />
+          </View>
+        ) : (
+          <ItemGlyph itemId={itemId} size={GLYPH_SIZE} />
+        )}
+        <View style={styles.titles}>
+          <Text variant="label" numberOfLines={3}>
+            {name}
+          </Text>
+          <Text variant="detail" color="muted" numberOfLines={2}>
+            {goalText}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.facts}>
+        {badges.map((badge, index) => (
+          <Badge key={index} {...badge} />
+        ))}
+        <Text variant="detail" color="muted" style={styles.edited}>
+          {editedText}
+        </Text>
+      </View>
+      {progress && (
+        <View style={styles.progress}>
+          <ProgressBar
+            fraction={progress.fraction}
+            tone={progress.fraction === 1 ? "success" : "accent"}
+            style={styles.progressBar}
+          />
+          <Text variant="detailStrong" color={progress.fraction === 1 ? "success" : "default"}>
+            {progress.text}
+          </Text>
+        </View>
+      )}
+    </PressableCard>
+  );
+}
+
+export const PlanCard = memo(function PlanCard({ plan, actions, onOpenMenu }: PlanCardProps) {
+  const { t } = useTranslation("plans");
+  const styles = useStyles();
   const deleteAction = { icon: deleteIcon, destructive: true, onPress: () => actions.deletePlan(plan) };
   const swipeActions: SwipeAction[] = isSavedPlan(plan)
     ? [
@@ -49,62 +99,16 @@ export const PlanCard = memo(function PlanCard({ plan, actions, onOpenMenu }: Pl
     : [{ label: t("action.discard"), ...deleteAction }];
 
   return (
-    // The key closes a swiped row when the list recycles it for another plan.
+    // The key closes a swiped row and drops its summary when the list recycles it for another plan.
     <SwipeRow key={getPlanId(plan)} actions={swipeActions}>
-      <PressableCard
-        label={[name, goalText, ...badges.map(({ label }) => label), progress?.text, editedText]
-          .filter(Boolean)
-          .join(", ")}
-        variant={isSavedPlan(plan) ? "outlined" : "dashed"}
-        onPress={() => actions.openPlan(plan)}
-        onLongPress={() => onOpenMenu(plan)}
-      >
-        <View style={styles.heading}>
-          {itemId === undefined ? (
-            <View style={styles.emptyGlyph}>
-              <Icon icon={draftIcon} />
-            </View>
-          ) : (
-            <ItemGlyph itemId={itemId} size={GLYPH_SIZE} />
-          )}
-          <View style={styles.titles}>
-            <Text variant="label" numberOfLines={3}>
-              {name}
-            </Text>
-            <Text variant="detail" color="muted" numberOfLines={2}>
-              {goalText}
-            </Text>
-          </View>
-        </View>
-        <View style={styles.facts}>
-          {badges.map((badge, index) => (
-            <Badge key={index} {...badge} />
-          ))}
-          <Text variant="detail" color="muted" style={styles.edited}>
-            {editedText}
-          </Text>
-        </View>
-        {progress && (
-          <View style={styles.progress}>
-            <ProgressBar
-              fraction={progress.fraction}
-              tone={progress.fraction === 1 ? "success" : "accent"}
-              style={styles.progressBar}
-            />
-            <Text variant="detailStrong" color={progress.fraction === 1 ? "success" : "default"}>
-              {progress.text}
-            </Text>
-          </View>
-        )}
-      </PressableCard>
+      <PlanCardContent plan={plan} actions={actions} onOpenMenu={onOpenMenu} />
       <IconButton
         icon={menuIcon}
-        label={t("options", { name })}
+        label={t("options", { name: getPlanName(plan) })}
         variant="text"
         onPress={() => onOpenMenu(plan)}
         style={styles.menuButton}
       />
-      {refreshSummary && <QueuedTask task={refreshSummary} />}
     </SwipeRow>
   );
 });

@@ -9,7 +9,7 @@ import { getPlanId, isSavedPlan, type ListedPlan } from "@/domain/world/planList
 import { formatRelativeTime } from "@/locales/formatTime";
 import type { Badge } from "@/ui/Badge";
 import { getPlanGoal } from "./planWording";
-import type { PlanSummary } from "./usePlanSummary";
+import { usePlanSummary } from "./usePlanSummary";
 
 interface PlanFacts {
   badges: ComponentProps<typeof Badge>[];
@@ -33,9 +33,10 @@ function useRelativeTime(timestamp: string): string {
   return text;
 }
 
-export function usePlanFacts(plan: ListedPlan, summary: PlanSummary | null): PlanFacts {
+export function usePlanFacts(plan: ListedPlan): PlanFacts {
   const { t } = useTranslation(["plans", "build"]);
   const planId = getPlanId(plan);
+  const summary = usePlanSummary(plan);
   const stepIds = summary?.status === "solved" ? summary.stepIds : [];
   const builtCount = useWorldData(({ builtSteps }) => countBuiltSteps(builtSteps, planId, stepIds));
   const hasUnsavedChanges = useWorldData(({ drafts }) => isSavedPlan(plan) && drafts.has(planId));

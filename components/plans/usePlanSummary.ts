@@ -1,4 +1,5 @@
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
+import { useDeferredResult } from "@/context/useDeferredResult";
 import { usePlanContext } from "@/context/usePlanContext";
 import { useIsWorldLoaded, useWorldStore } from "@/context/world";
 import type { PlanContext } from "@/domain/planner/planContext";
@@ -12,15 +13,7 @@ import { describePower, getPlanGoal } from "./planWording";
 export type PlanSummary =
   { status: "solved"; powerText: string; stepIds: readonly string[] } | { status: "empty" | "failed" };
 
-interface PlanSummaryState {
-  /** The last known summary; null until the plan is first solved. */
-  summary: PlanSummary | null;
-  /** Solves the plan; null while `summary` is current or the plan's rows are not loaded. */
-  refreshSummary: (() => void) | null;
-}
-
 interface CachedSummary {
-  plan: ListedPlan;
   context: PlanContext;
   summary: PlanSummary;
 }
@@ -41,20 +34,22 @@ function isSameContext(left: PlanContext, right: PlanContext): boolean {
   );
 }
 
-export function usePlanSummary(plan: ListedPlan): PlanSummaryState {
+/** Solves `plan` after rendering. Returns its last known summary until then, or null before the first. */
+export function usePlanSummary(plan: ListedPlan): PlanSummary | null {
   const worldStore = useWorldStore();
   const isLoaded = useIsWorldLoaded();
   const context = usePlanContext(isLoaded && getPlanGoal(plan).maximization?.source === "claims");
-  const [latest, setLatest] = useState<CachedSummary | null>(null);
-  const cached = latest?.plan === plan ? latest : summariesByPlan.get(plan);
 
-  const refreshSummary = useCallback(() => {
+  const summarizePlan = useCallback(() => {
+    // Step overrides and claims are not among the start-up rows.
+    if (!isLoaded) return null;
+    const cached = summariesByPlan.get(plan);
+    if (cached && isSameContext(cached.context, context)) return cached.summary;
     const definition = isSavedPlan(plan) ? readDefinition(worldStore.getState().data, plan) : plan.definition;
-    const solved = { plan, context, summary: summarizeResult(solvePlan(context, definition)) };
-    summariesByPlan.set(plan, solved);
-    setLatest(solved);
-  }, [context, plan, worldStore]);
+    const summary = summarizeResult(solvePlan(context, definition));
+    summariesByPlan.set(plan, { context, summary });
+    return summary;
+  }, [context, isLoaded, plan, worldStore]);
 
-  const isCurrent = cached !== undefined && isSameContext(cached.context, context);
-  return { summary: cached?.summary ?? null, refreshSummary: isLoaded && !isCurrent ? refreshSummary : null };
+  return useDeferredResult(summarizePlan).result ?? summariesByPlan.get(plan)?.summary ?? null;
 }

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useMemo, type ReactElement } from "react";
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { PlanStep, SolvedPlan } from "@/domain/planner/planResult";
 import { sizes, spacing } from "@/ui/theme";
@@ -18,8 +18,10 @@ const getStepKey = ({ id }: PlanStep): string => id;
 
 /** Lists the steps from product to ore. */
 export function StepList({ plan, header, selectedStepId, onSelectStep }: StepListProps): ReactElement {
-  const steps = useMemo(() => plan?.steps.toReversed() ?? [], [plan]);
-  const isRate = plan?.mode !== "batch";
+  // The cards render in an interruptible pass, after the field that the player is typing in.
+  const listedPlan = useDeferredValue(plan, null);
+  const steps = useMemo(() => listedPlan?.steps.toReversed() ?? [], [listedPlan]);
+  const isRate = listedPlan?.mode !== "batch";
   const renderStep = useCallback<ListRenderItem<PlanStep>>(
     ({ item: step }) => (
       <View style={styles.cell}>

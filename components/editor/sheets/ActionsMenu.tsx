@@ -9,17 +9,18 @@ import { useTranslation } from "react-i18next";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
 import { useSaveFlow } from "@/components/editor/useSaveFlow";
 import { useSharePlan } from "@/components/plans/useSharePlan";
+import { useAppNavigation } from "@/context/useAppNavigation";
 import { Menu, type MenuItem } from "@/ui/Menu";
 import { showToast } from "@/ui/Toast";
 
 export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): ReactElement {
   const { t } = useTranslation("editor");
+  const navigation = useAppNavigation();
   const { requestSave } = useSaveFlow({ editor, sheets });
   const sharePlan = useSharePlan(editor.definition);
   const isShareRequested = useRef(false);
   const { hasChanges, plan } = editor;
   const { isSaved } = editor.context;
-  const getDetail = (detail: string): string => (hasChanges ? t("actions.savesFirst", { detail }) : detail);
 
   function discardChanges(): void {
     editor.discardChanges();
@@ -30,17 +31,17 @@ export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): Reac
     ...(editor.canRedo ? [{ label: t("actions.redo"), icon: redoIcon, onPress: editor.redo }] : []),
     {
       label: t("actions.build"),
-      detail: getDetail(t("actions.buildDetail")),
+      detail: t(hasChanges ? "actions.buildSavesDetail" : "actions.buildDetail"),
       icon: buildIcon,
       disabled: !plan,
       onPress: () => requestSave("BuildView"),
     },
     {
       label: t("actions.findSite"),
-      detail: getDetail(t("actions.findSiteDetail")),
+      detail: t("actions.findSiteDetail"),
       icon: siteIcon,
       disabled: !plan,
-      onPress: () => requestSave("FindSite"),
+      onPress: () => navigation.push("FindSite", { planId: editor.planId }),
     },
     {
       label: t("actions.share"),
