@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import type { PlanDefinition } from "@/domain/planner/planDefinition";
+import { findIdenticalDraft } from "@/domain/world/drafts";
 import { putRow } from "@/domain/world/rowChanges";
 import { useServices } from "./runtime";
 import { useAppNavigation } from "./useAppNavigation";
@@ -11,28 +12,23 @@ export interface NewPlan {
   suggestedName: string;
 }
 
-/** Opens the editor on an empty plan, or on a draft of `newPlan`. */
+/** Opens the editor on an empty plan, or on a draft of `newPlan`. An identical draft that was never saved is reused. */
 export function useOpenNewPlan(): (newPlan?: NewPlan) => Promise<void> {
   const { createId } = useServices();
   const commit = useCommit();
-  const { push } = useAppNavigation();
-  const navigation = useNavigation();
-  const isWritingRef = useRef(false);
+  const navigation = useAppNavigation();
   return useCallback(
     async (newPlan) => {
-      // A second press would leave a second draft behind.
-      if (isWritingRef.current || !navigation.isFocused()) return;
-      const planId = createId();
+      let planId = createId();
       if (newPlan) {
-        isWritingRef.current = true;
-        const result = await commit(() => [
-          putRow("drafts", { ...newPlan, planId, updatedAt: new Date().toISOString() }),
-        ]);
-        isWritingRef.current = false;
+        const result = await commit((data) => {
+          planId = findIdenticalDraft(data, newPlan)?.planId ?? planId;
+          return [putRow("drafts", { ...newPlan, planId, updatedAt: new Date().toISOString() })];
+        });
         if (result.status === "failed") return;
       }
-      push("PlanEditor", { planId });
+      navigation.push("PlanEditor", { planId });
     },
-    [commit, createId, navigation, push],
+    [commit, createId, navigation],
   );
 }

@@ -211,6 +211,27 @@ describe("Power mode", () => {
     expect(screen.getByText(/^10 generators/)).toBeOnTheScreen();
     expect(screen.getByText("Limited by Crude Oil")).toBeOnTheScreen();
   });
+
+  test("a use for a surplus opens a plan of its own that consumes exactly the surplus", async () => {
+    await startPowerPlan();
+    await pressControl("Fuel step");
+    await pressControl("Use the spare Polymer Resin");
+
+    await pressControl("Residual Plastic");
+
+    expect(screen.getByLabelText("Plastic per minute")).toHaveDisplayValue("20");
+    expect(getStep("Polymer Resin")).toHaveTextContent(/60\/min Polymer Resin/);
+    expect(getTotals()).not.toHaveAccessibleName(/Crude Oil/);
+  });
+
+  test("a locked generator links to its milestone", async () => {
+    await startPowerPlan();
+    await pressControl(/^Change .*Generator/);
+
+    await pressControl(/^Nuclear Power Plant, locked/);
+
+    expect(screen.getByRole("checkbox", { name: /^Nuclear Power/ })).not.toBeChecked();
+  });
 });
 
 describe("saving and drafts", () => {
@@ -243,6 +264,40 @@ describe("saving and drafts", () => {
     await savePlan("Plates");
 
     expect(screen.getByLabelText("Plan name")).toHaveDisplayValue("Plates");
+  });
+
+  test("renaming a plan does not save its edits", async () => {
+    await openPlateDraft();
+    await savePlan("Plates");
+    await enterText(PLATE_RATE, "75");
+    await pressControl("More actions");
+    await pressControl("Rename");
+    await enterText("Plan name", "Plate works");
+    await pressControl("Save");
+
+    await pressControl("Back");
+
+    expect(screen.getByLabelText(/^Plate works, 60\/min Iron Plate.*Unsaved/)).toBeOnTheScreen();
+  });
+
+  test("planning the same milestone twice leaves one draft", async () => {
+    await renderApp();
+    await pressControl(/^Plan this/);
+    await pressControl("Back");
+
+    await pressControl(/^Plan this/);
+    await pressControl("Back");
+
+    expect(screen.getAllByLabelText(/^Options for/)).toHaveLength(1);
+  });
+
+  test("Find a site opens for a plan that was never saved", async () => {
+    await openPlateDraft();
+    await pressControl("More actions");
+
+    await pressControl("Find a site");
+
+    expect(screen.getByRole("button", { name: /^Claim/ })).toBeOnTheScreen();
   });
 
   test("an edit is written at once when the app goes to the background", async () => {

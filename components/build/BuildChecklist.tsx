@@ -6,7 +6,7 @@ import { useCallback, useMemo, useRef, useState, type ReactElement } from "react
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { getBlockerWording } from "@/components/editor/failureWording";
+import { describeBlockers } from "@/components/editor/failureWording";
 import { getStepTitle } from "@/components/editor/stepWording";
 import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
 import { useAvailability, useCommit, useGame, useWorldData } from "@/context/world";
@@ -36,8 +36,8 @@ function PlanNotices({ planId, plan }: { planId: string; plan: SolvedPlan }): Re
       {needsClocks && !canSetClocks && <Notice message={t("clockNotice")} style={styles.item} />}
       {hasDraft && <Notice message={t("draftNotice")} style={styles.item} />}
       {plan.notices.length > 0 && <Notice tone="warning" message={t("substituteNotice")} style={styles.item} />}
-      {plan.batch?.blockers.map((blocker) => (
-        <Notice key={blocker.targetItemId} tone="warning" {...getBlockerWording(game, blocker)} style={styles.item} />
+      {describeBlockers(game, plan).map(({ itemId, title, message }) => (
+        <Notice key={itemId} tone="warning" title={title} message={message} style={styles.item} />
       ))}
     </>
   );

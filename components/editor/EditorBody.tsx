@@ -23,13 +23,19 @@ function MainAction(props: EditorProps): ReactElement {
   const { requestSave } = useSaveFlow(props);
   const { hasChanges, plan } = props.editor;
   if (hasChanges)
-    return <Button label={t("common:save")} variant={plan ? "primary" : "raised"} onPress={() => requestSave()} />;
+    return (
+      <Button
+        label={t("common:save")}
+        variant={plan ? "primary" : "raised"}
+        onPress={() => requestSave({ opensBuildView: false })}
+      />
+    );
   return (
     <Button
       label={t("actions.buildShort")}
       variant="raised"
       disabled={!plan}
-      onPress={() => requestSave("BuildView")}
+      onPress={() => requestSave({ opensBuildView: true })}
     />
   );
 }

@@ -7,11 +7,9 @@ export type EditorSheet =
   | { kind: "surplus"; surplus: ItemAmount }
   /** A null `replacedItemId` adds a target. */
   | { kind: "targetPicker"; replacedItemId: string | null }
-  | { kind: "generator" | "objective" | "supply" | "maximize" | "finishTime" | "summary" | "actions" }
-  | { kind: "name"; nextRoute?: SavedPlanRoute };
-
-/** A route that shows a plan only once it is saved. */
-export type SavedPlanRoute = "BuildView";
+  | { kind: "generator" | "objective" | "supply" | "maximize" | "finishTime" | "summary" | "actions" | "rename" }
+  /** Asks for the name at the first save. */
+  | { kind: "name"; opensBuildView: boolean };
 
 export interface SheetControls {
   /** Replaces every open sheet. */

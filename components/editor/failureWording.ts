@@ -2,7 +2,7 @@ import { getRequirementsLabel } from "@/components/game/gameWording";
 import { getItem, getMachine } from "@/domain/game/lookups";
 import type { GameData, UnlockRequirements } from "@/domain/game/types";
 import { formatNumber } from "@/domain/numbers/formatNumber";
-import type { Blocker, PlanFailure } from "@/domain/planner/planResult";
+import type { Blocker, PlanFailure, SolvedPlan } from "@/domain/planner/planResult";
 import { i18n } from "@/locales/i18n";
 
 export interface FailureWording {
@@ -24,19 +24,35 @@ function getUnlockMessage(game: GameData, missingUnlocks: UnlockRequirements): s
   return i18n.t("editor:failure.unlockedBy", { unlocks: getRequirementsLabel(game, missingUnlocks) });
 }
 
-export function getBlockerWording(game: GameData, { itemId, targetItemId, missingUnlocks }: Blocker): FailureWording {
+function getBlockerWording(
+  game: GameData,
+  { itemId, missingUnlocks }: Blocker,
+  targetItemIds: readonly string[],
+): FailureWording {
   const unlockMessage = getUnlockMessage(game, missingUnlocks);
-  const target = getItem(game, targetItemId).name;
+  const dependentIds = targetItemIds.filter((targetItemId) => targetItemId !== itemId);
+  const dependents = { count: dependentIds.length, targets: joinItemNames(game, dependentIds) };
   return {
     title: i18n.t("editor:failure.noUnlockedRecipe", { item: getItem(game, itemId).name }),
-    message: itemId === targetItemId ? unlockMessage : i18n.t("editor:failure.neededBy", { target, unlockMessage }),
+    message: dependents.count > 0 ? i18n.t("editor:failure.neededBy", { ...dependents, unlockMessage }) : unlockMessage,
   };
+}
+
+/** One entry for each locked item of a batch, however many of its targets need that item. */
+export function describeBlockers(game: GameData, { batch }: Pick<SolvedPlan, "batch">): (Blocker & FailureWording)[] {
+  const blockers = batch?.blockers ?? [];
+  return [...new Map(blockers.map((blocker) => [blocker.itemId, blocker])).values()].map((blocker) => {
+    const targetItemIds = blockers
+      .filter(({ itemId }) => itemId === blocker.itemId)
+      .map(({ targetItemId }) => targetItemId);
+    return { ...blocker, ...getBlockerWording(game, blocker, targetItemIds) };
+  });
 }
 
 export function getFailureWording(game: GameData, failure: PlanFailure): FailureWording {
   switch (failure.status) {
     case "noUnlockedRecipe":
-      return getBlockerWording(game, failure);
+      return getBlockerWording(game, failure, [failure.targetItemId]);
     case "lockedGenerator":
       return {
         title: i18n.t("editor:failure.lockedGenerator", { generator: getMachine(game, failure.generatorId).name }),

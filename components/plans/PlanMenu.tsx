@@ -6,14 +6,13 @@ import shareIcon from "@iconify-icons/material-symbols/share-outline";
 import discardIcon from "@iconify-icons/material-symbols/undo-rounded";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { NameDialog } from "@/components/fields/NameDialog";
 import { useAppNavigation } from "@/context/useAppNavigation";
-import { useCommit, useIsWorldLoaded, useWorldData } from "@/context/world";
-import { MAX_PLAN_NAME_LENGTH } from "@/domain/planner/planDefinition";
-import { getRenamePlanWrites, isSavedPlan, type ListedPlan } from "@/domain/world/planList";
+import { useIsWorldLoaded, useWorldData } from "@/context/world";
+import { isSavedPlan, type ListedPlan } from "@/domain/world/planList";
 import type { PlanRow } from "@/domain/world/rows";
 import { Menu, type MenuItem } from "@/ui/Menu";
 import { getPlanName } from "./planWording";
+import { RenamePlanDialog } from "./RenamePlanDialog";
 import type { PlanActions } from "./usePlanActions";
 import { useSavedDefinition } from "./useSavedDefinition";
 import { useSharePlan } from "./useSharePlan";
@@ -26,18 +25,12 @@ interface PlanMenuProps<Plan extends ListedPlan> {
 }
 
 function SavedPlanMenu({ plan, actions, ...menuProps }: PlanMenuProps<PlanRow>): ReactElement {
-  const { t } = useTranslation(["plans", "editor"]);
+  const { t } = useTranslation("plans");
   const navigation = useAppNavigation();
-  const commit = useCommit();
   const sharePlan = useSharePlan(useSavedDefinition(plan));
   const isLoaded = useIsWorldLoaded();
   const hasDraft = useWorldData(({ drafts }) => drafts.has(plan.id));
   const [isRenaming, setIsRenaming] = useState(false);
-
-  async function renamePlan(name: string): Promise<void> {
-    const result = await commit((data) => getRenamePlanWrites(data, plan.id, name));
-    if (result.status === "committed") setIsRenaming(false);
-  }
 
   const items: MenuItem[] = [
     { label: t("action.build"), icon: builtIcon, onPress: () => navigation.push("BuildView", { planId: plan.id }) },
@@ -52,16 +45,7 @@ function SavedPlanMenu({ plan, actions, ...menuProps }: PlanMenuProps<PlanRow>):
   return (
     <>
       <Menu title={plan.name} items={items} {...menuProps} />
-      {isRenaming && (
-        <NameDialog
-          title={t("editor:name.renameTitle")}
-          label={t("editor:name.label")}
-          maxLength={MAX_PLAN_NAME_LENGTH}
-          initialName={plan.name}
-          onSave={renamePlan}
-          onClose={() => setIsRenaming(false)}
-        />
-      )}
+      {isRenaming && <RenamePlanDialog planId={plan.id} name={plan.name} onClose={() => setIsRenaming(false)} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { describeMachines, listSetupDetails, listBuildWarnings } from "@/components/build/buildWording";
-import { getBlockerWording } from "@/components/editor/failureWording";
+import { describeBlockers } from "@/components/editor/failureWording";
 import { getStepTitle } from "@/components/editor/stepWording";
 import { formatItemAmount } from "@/components/game/gameWording";
 import { listBuildEntries, type BuildEntry } from "@/domain/build/buildSheet";
@@ -38,7 +38,7 @@ export function formatPlanText(game: GameData, name: string, plan: SolvedPlan): 
     i18n.t("share:machines", { count: totals.wholeMachineCount, amount: formatNumber(totals.wholeMachineCount) }),
     ...(batch ? [i18n.t("share:duration", { duration: formatDuration(batch.durationMin * 60) })] : []),
   ];
-  const blockerLines = (batch?.blockers ?? []).map((blocker) => `• ${getBlockerWording(game, blocker).title}`);
+  const blockerLines = describeBlockers(game, plan).map(({ title }) => `• ${title}`);
   return [
     [name, ...formatAmounts(plan.targets), summary.join(" · ")].join("\n"),
     ...formatSection(i18n.t("share:section.raw"), formatBullets(totals.raw)),

@@ -22,3 +22,16 @@ export function getDraftWrites(data: WorldData, draft: Omit<DraftRow, "updatedAt
   if (storedDraft && isSameDefinition(storedDraft.definition, draft.definition)) return [];
   return [putRow("drafts", { ...draft, updatedAt: new Date().toISOString() })];
 }
+
+/** The draft of a never-saved plan that has the same name and definition. */
+export function findIdenticalDraft(
+  { drafts, plans }: WorldData,
+  { definition, suggestedName }: Pick<DraftRow, "definition" | "suggestedName">,
+): DraftRow | undefined {
+  return [...drafts.values()].find(
+    (draft) =>
+      !plans.has(draft.planId) &&
+      draft.suggestedName === suggestedName &&
+      isSameDefinition(draft.definition, definition),
+  );
+}

@@ -23,11 +23,13 @@ defineScene("large networks", { world: "late" }, async (page, capture) => {
   await openNetwork(page, "Project Assembly");
   await capture("network-large");
   await tapControl(page, "Fit to screen");
-  await capture("network-large-overview");
-  await tapControl(page, "Zoom in");
-  await page.waitForTimeout(500);
-  await tapControl(page, "Zoom in");
-  await capture("network-large-zoomed");
+  for (const sceneName of ["network-large-overview", "network-large-zoomed"]) {
+    await page.waitForTimeout(500);
+    await tapControl(page, "Zoom in");
+    await page.waitForTimeout(500);
+    await tapControl(page, "Zoom in");
+    await capture(sceneName);
+  }
   await tapControl(page, "Back");
   await openNetwork(page, "Red Forest aluminum");
   await capture("network-loop");

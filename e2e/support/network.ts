@@ -1,6 +1,8 @@
 import type { Page } from "@playwright/test";
 import { tapControl } from "./preview";
 
+const NAME_TO_GLYPH_OFFSET = 16;
+
 export function getNetworkText(page: Page, text: string | RegExp) {
   return page.getByTestId("network").getByText(text, { exact: true }).first();
 }
@@ -23,4 +25,13 @@ export async function getNetworkTextCentre(page: Page, text: string | RegExp) {
 export async function tapNetworkText(page: Page, text: string | RegExp) {
   const { x, y } = await getNetworkTextCentre(page, text);
   await page.touchscreen.tap(x, y);
+}
+
+/** Taps the glyph above a name in the overview, which zooms to that step and opens its sheet, and closes the sheet. */
+export async function zoomToStep(page: Page, title: string) {
+  const { x, y } = await getNetworkTextCentre(page, title);
+  await page.touchscreen.tap(x, y - NAME_TO_GLYPH_OFFSET);
+  await tapControl(page, "Close");
+  await page.getByRole("button", { name: "Change recipe" }).waitFor({ state: "detached" });
+  await getNetworkText(page, /Mk\.\d/).waitFor({ state: "attached" });
 }

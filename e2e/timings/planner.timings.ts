@@ -1,10 +1,12 @@
 import type { Page } from "@playwright/test";
 import { closeSheet, getField, openPlan } from "@/e2e/support/editor";
+import { tapControl } from "@/e2e/support/preview";
 import { defineTiming } from "@/e2e/support/timing";
 import { dragTouch } from "@/e2e/support/touch";
 
 /** The first plan of a sample world is its largest. */
 const LARGEST_PLAN = "(Project Assembly|Everything factory)";
+const CAMERA_MOVE_MS = 1000;
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true }).first();
@@ -33,6 +35,11 @@ defineTiming("largest plan", async (page, { timeAction, timeTap }) => {
 defineTiming("largest network", async (page, { timeAction, timeTap }) => {
   await openPlan(page, LARGEST_PLAN);
   await timeTap("open the network", page.getByRole("tab", { name: "Network" }), 3000);
+  for (let zoomCount = 0; zoomCount < 4; zoomCount++) {
+    await tapControl(page, "Zoom in");
+    await page.waitForTimeout(CAMERA_MOVE_MS);
+  }
+  await timeTap("zoom in to the cards", getButton(page, "Zoom in"));
   await timeAction("pan the network", () => dragTouch(page, { x: 100, y: 300 }, { x: 300, y: 600 }));
   await timeTap("fit the network", getButton(page, "Fit to screen"));
   await timeTap("back to the list", page.getByRole("tab", { name: "List" }));

@@ -10,11 +10,12 @@ interface InputSubjectProps {
   glyph: ReactNode;
   title: string;
   detail?: string;
-  change?: { label: string; onPress: () => void };
+  /** Makes the subject a button. */
+  action?: { label: string; onPress: () => void };
 }
 
 /** The item or machine at the start of an input row. */
-export function InputSubject({ glyph, title, detail, change }: InputSubjectProps): ReactElement {
+export function InputSubject({ glyph, title, detail, action }: InputSubjectProps): ReactElement {
   const content = (
     <>
       {glyph}
@@ -28,9 +29,9 @@ export function InputSubject({ glyph, title, detail, change }: InputSubjectProps
       </View>
     </>
   );
-  if (!change) return <View style={styles.subject}>{content}</View>;
+  if (!action) return <View style={styles.subject}>{content}</View>;
   return (
-    <Pressable role="button" accessibilityHint={detail} pressedScale={0.97} style={styles.subject} {...change}>
+    <Pressable role="button" accessibilityHint={detail} pressedScale={0.97} style={styles.subject} {...action}>
       {content}
     </Pressable>
   );

@@ -54,7 +54,7 @@ export function ItemAmountField({
       glyph={<ItemGlyph itemId={itemId} size={INPUT_GLYPH_SIZE} />}
       title={item.name}
       detail={detail}
-      change={onReplace && { label: t("target.replace", { item: item.name }), onPress: onReplace }}
+      action={onReplace && { label: t("target.replace", { item: item.name }), onPress: onReplace }}
     />
   );
   const removeButton = onRemove && (

@@ -25,7 +25,7 @@ export function PowerInputs({ editor, sheets, power }: EditorProps & { power: Po
       glyph={<MachineGlyph machineId={power.generatorId} size={INPUT_GLYPH_SIZE} />}
       title={generator}
       detail={t("power.burns", { fuel: getItem(context.game, power.fuelItemId).name })}
-      change={{ label: t("power.change", { generator }), onPress: () => sheets.open({ kind: "generator" }) }}
+      action={{ label: t("power.change", { generator }), onPress: () => sheets.open({ kind: "generator" }) }}
     />
   );
 

@@ -3,7 +3,7 @@ import maximizeIcon from "@iconify-icons/material-symbols/trending-up-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorProps } from "@/components/editor/editorSheet";
-import { getBlockerWording, joinItemNames } from "@/components/editor/failureWording";
+import { describeBlockers, joinItemNames } from "@/components/editor/failureWording";
 import { getMaximumOutputText } from "@/components/editor/planWording";
 import { useOpenUnlock } from "@/components/editor/useOpenUnlock";
 import { getItem, getMachine, getRecipe } from "@/domain/game/lookups";
@@ -52,19 +52,16 @@ export function PlanNotices({ editor: { context }, sheets, plan }: EditorProps &
         />
       )}
       {plan.power && plan.power.netMW < 0 && <Notice tone="warning" title={t("failure.negativeNetPower.title")} />}
-      {plan.batch?.blockers.map((blocker) => {
-        const { title, message } = getBlockerWording(game, blocker);
-        return (
-          <Notice
-            key={blocker.targetItemId}
-            tone="warning"
-            icon={lockIcon}
-            title={title}
-            message={t("notice.restPlanned", { message })}
-            action={createProgressAction(blocker.missingUnlocks)}
-          />
-        );
-      })}
+      {describeBlockers(game, plan).map(({ itemId, title, message, missingUnlocks }) => (
+        <Notice
+          key={itemId}
+          tone="warning"
+          icon={lockIcon}
+          title={title}
+          message={t("notice.restPlanned", { message })}
+          action={createProgressAction(missingUnlocks)}
+        />
+      ))}
       {plan.notices.map((notice, index) => {
         const { locked, substitute, missingUnlocks } = getSubstitution(context, notice);
         const item = getItem(game, notice.itemId).name;

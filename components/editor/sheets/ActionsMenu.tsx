@@ -34,7 +34,7 @@ export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): Reac
       detail: t(hasChanges ? "actions.buildSavesDetail" : "actions.buildDetail"),
       icon: buildIcon,
       disabled: !plan,
-      onPress: () => requestSave("BuildView"),
+      onPress: () => requestSave({ opensBuildView: true }),
     },
     {
       label: t("actions.findSite"),
@@ -52,7 +52,7 @@ export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): Reac
       },
     },
     ...(isSaved
-      ? [{ label: t("actions.rename"), icon: renameIcon, onPress: () => sheets.open({ kind: "name" }) }]
+      ? [{ label: t("actions.rename"), icon: renameIcon, onPress: () => sheets.open({ kind: "rename" }) }]
       : []),
     ...(hasChanges
       ? [

@@ -5,6 +5,7 @@ import type { EditorProps, EditorSheet } from "@/components/editor/editorSheet";
 import { StepSheet } from "@/components/editor/step/StepSheet";
 import { useSaveFlow } from "@/components/editor/useSaveFlow";
 import { NameDialog } from "@/components/fields/NameDialog";
+import { RenamePlanDialog } from "@/components/plans/RenamePlanDialog";
 import { MAX_PLAN_NAME_LENGTH } from "@/domain/planner/planDefinition";
 import { ActionsMenu } from "./ActionsMenu";
 import { FinishTimeSheet } from "./FinishTimeSheet";
@@ -44,14 +45,16 @@ const OpenSheet = memo(function OpenSheet({ sheet, ...editorProps }: EditorProps
       return <SummarySheet {...props} />;
     case "actions":
       return <ActionsMenu {...props} />;
+    case "rename":
+      return <RenamePlanDialog planId={editor.planId} name={editor.name} onClose={props.onClose} />;
     case "name":
       return (
         <NameDialog
-          title={t(editor.context.isSaved ? "name.renameTitle" : "name.title")}
+          title={t("name.title")}
           label={t("name.label")}
           maxLength={MAX_PLAN_NAME_LENGTH}
           initialName={editor.name}
-          onSave={(name) => saveAs(name, sheet.nextRoute)}
+          onSave={(name) => saveAs(name, sheet)}
           onClose={props.onClose}
         />
       );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
 import { INPUT_GLYPH_SIZE, InputSubject } from "@/components/editor/inputs/InputSubject";
+import { useOpenUnlock } from "@/components/editor/useOpenUnlock";
 import { getRequirementsLabel } from "@/components/game/gameWording";
 import { ItemGlyph, MachineGlyph } from "@/components/game/Glyph";
 import { DEFAULT_CLOCK_PCT } from "@/domain/game/constants";
@@ -27,6 +28,7 @@ function sortChoices(choices: readonly GeneratorChoice[]): GeneratorChoice[] {
 
 export function GeneratorSheet({ editor, sheets, onClose }: EditorSheetProps): ReactElement {
   const { t } = useTranslation(["editor", "game"]);
+  const openUnlock = useOpenUnlock();
   const { context } = editor;
   const { power } = editor.definition;
   const choices = useMemo(
@@ -63,6 +65,14 @@ export function GeneratorSheet({ editor, sheets, onClose }: EditorSheetProps): R
                   isLocked
                     ? getRequirementsLabel(context.game, missingUnlocks)
                     : t("power.each", { amount: formatNumber(generator.powerMW) })
+                }
+                action={
+                  isLocked
+                    ? {
+                        label: t("power.showUnlock", { generator: generator.name }),
+                        onPress: () => openUnlock(missingUnlocks),
+                      }
+                    : undefined
                 }
               />
               {isLocked && <Badge icon={lockIcon} label={t("game:locked")} />}

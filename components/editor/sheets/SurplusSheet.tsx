@@ -4,11 +4,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
 import { joinItemNames } from "@/components/editor/failureWording";
+import { suggestPlanName } from "@/components/editor/suggestPlanName";
 import { formatItemAmount, formatQuantity } from "@/components/game/gameWording";
 import { ItemGlyph } from "@/components/game/Glyph";
 import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";
+import { useOpenNewPlan } from "@/context/useOpenNewPlan";
 import { getItem } from "@/domain/game/lookups";
 import type { ItemAmount } from "@/domain/game/types";
+import { createSurplusDefinition } from "@/domain/planner/edits/surplusPlan";
 import { listSurplusUses, type SurplusUse } from "@/domain/planner/surplusUses";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
@@ -26,19 +29,22 @@ export function SurplusSheet({
 }: EditorSheetProps & { surplus: ItemAmount }): ReactNode {
   const { t } = useTranslation("editor");
   const openItemLookup = useOpenItemLookup();
+  const openNewPlan = useOpenNewPlan();
   const { context, plan } = editor;
   if (!plan) return null;
   const { game } = context;
   const isRate = plan.mode !== "batch";
   const uses = listSurplusUses(context, editor.definition, plan, surplus);
 
-  function selectUse({ definition, product }: SurplusUse): void {
+  function selectUse(use: SurplusUse): void {
+    const { definition, product } = use;
+    sheets.closeAll();
     if (!definition) {
-      openItemLookup(product.itemId);
+      const separatePlan = createSurplusDefinition(context, surplus, use);
+      void openNewPlan({ definition: separatePlan, suggestedName: suggestPlanName(game, separatePlan) });
       return;
     }
     editor.applyEdit(() => definition);
-    sheets.closeAll();
     showToast(t("surplus.added", { amount: formatItemAmount(game, product, isRate) }));
   }
 
@@ -55,7 +61,7 @@ export function SurplusSheet({
           <Button label={t("surplus.none.lookUp")} onPress={() => openItemLookup(surplus.itemId)} />
         </EmptyState>
       ) : (
-        <RowGroup label={t("surplus.uses")}>
+        <RowGroup label={t(uses.some(({ definition }) => definition) ? "surplus.uses" : "surplus.separateUses")}>
           {uses.map((use) => {
             const { recipe, product, definition } = use;
             const otherInputIds = recipe.inputs

@@ -1,0 +1,19 @@
+import { loadBundledGame } from "@/domain/game/bundledData";
+import { describeBlockers } from "./failureWording";
+
+test("targets that one locked item blocks share an entry", () => {
+  const blockers = ["Desc_ComputerSuper_C", "Desc_MotorLightweight_C"].map((targetItemId) => ({
+    targetItemId,
+    itemId: "Desc_CoolingSystem_C",
+    missingUnlocks: [],
+  }));
+
+  const entries = describeBlockers(loadBundledGame(), { batch: { slowestStepId: null, durationMin: 0, blockers } });
+
+  expect(entries).toMatchObject([
+    {
+      title: "No unlocked recipe for Cooling System",
+      message: expect.stringMatching(/^Supercomputer and Turbo Motor need it\./),
+    },
+  ]);
+});
