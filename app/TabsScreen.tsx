@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Screen, ScreenContainer } from "react-native-screens";
@@ -31,6 +32,7 @@ const TabContent = memo(function TabContent({ tab }: { tab: TabName }) {
 /** Mounts each tab at its first visit and keeps it mounted, so that switching back is instant. */
 export function TabsScreen(): ReactElement {
   const [selectedTab, selectTab] = usePreference(TAB_PREFERENCE);
+  const isFocused = useIsFocused();
   const [mountedTabs, setMountedTabs] = useState([selectedTab]);
   if (!mountedTabs.includes(selectedTab)) setMountedTabs([...mountedTabs, selectedTab]);
 
@@ -40,7 +42,7 @@ export function TabsScreen(): ReactElement {
         {mountedTabs.map((tab) => (
           <Screen key={tab} enabled activityState={tab === selectedTab ? 2 : 0} style={StyleSheet.absoluteFill}>
             <View aria-hidden={tab !== selectedTab} style={styles.fill}>
-              <WorldUpdateScope isPaused={tab !== selectedTab}>
+              <WorldUpdateScope isPaused={!isFocused || tab !== selectedTab}>
                 <DeferredMount>
                   <TabContent tab={tab} />
                 </DeferredMount>

@@ -3,6 +3,7 @@ import {
   memo,
   use,
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -53,6 +54,8 @@ interface OverlayLayerProps {
 
 const OverlayLayer = memo(function OverlayLayer({ entry, isTop, store }: OverlayLayerProps) {
   const { id, isClosing } = entry;
+  // Store updates render synchronously, so the first render of the content is moved to an interruptible one.
+  const isContentMounted = useDeferredValue(true, false);
   const requestClose = useCallback(() => store.getState().requestClose(id), [id, store]);
   const layerState = useMemo(() => ({ isClosing, requestClose }), [isClosing, requestClose]);
   const finishExit = useEffectEvent(() => {
@@ -83,7 +86,7 @@ const OverlayLayer = memo(function OverlayLayer({ entry, isTop, store }: Overlay
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, isClosing && styles.inert]}
     >
-      <OverlayLayerContext value={layerState}>{entry.content}</OverlayLayerContext>
+      <OverlayLayerContext value={layerState}>{isContentMounted && entry.content}</OverlayLayerContext>
     </View>
   );
 });

@@ -4,6 +4,9 @@ import { Pressable } from "@/ui/Pressable";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
 
+// A longer label widens its segment, so that it does not break inside a word.
+const EQUAL_WIDTH_CHARACTERS = 6;
+
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
@@ -40,14 +43,14 @@ export function SegmentedControl<Value extends string | number>({
             disabled={option.disabled}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, { flex: Math.max(option.label.length, EQUAL_WIDTH_CHARACTERS) }]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant={isSelected ? "bodyStrong" : "body"}
                 color={isSelected ? "default" : "muted"}
                 align="center"
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
                 style={option.disabled && styles.disabledLabel}
               >
                 {option.label}
@@ -62,7 +65,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: "row", borderRadius: radii.sheet, backgroundColor: colors.control },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: 4 },
+  target: { minHeight: sizes.touchTarget, padding: 4 },
   segment: { flexGrow: 1, justifyContent: "center", paddingHorizontal: spacing.xxs, borderRadius: radii.card },
   selected: { backgroundColor: colors.selected },
   disabledLabel: { textDecorationLine: "line-through" },
