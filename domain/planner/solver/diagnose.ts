@@ -64,5 +64,7 @@ export function diagnoseFailure(request: PlanRequest): PlanFailure {
   const pins = [...request.pinsByItemId];
   const recipeIds = pins.map(([, recipe]) => recipe.id);
   const itemIds = pins.map(([itemId]) => itemId);
-  return findShortSupply(createChain(request)) ?? { status: "unbalancedLoop", recipeIds, itemIds };
+  // A maximised plan scales to its limits, so it cannot exceed one.
+  const shortSupply = request.inputLimits ? undefined : findShortSupply(createChain(request));
+  return shortSupply ?? { status: "unbalancedLoop", recipeIds, itemIds };
 }

@@ -128,21 +128,17 @@ function roundRuns(
   return { status: "solved", runs: wholeRuns, leftovers: listLeftovers(ledger, wholeRuns, repairProcesses) };
 }
 
-/** Rounding may use a kept recipe that the fractional crafts do not need. */
-export function collectBatchProcesses(request: PlanRequest, selectedRecipes: readonly Recipe[]): Process[] {
-  return collectKeptCandidates(restrictToRecipes(request, [...request.keptRecipes, ...selectedRecipes]));
-}
-
 /**
- * Turns fractional `runs` into whole crafts of `processes` that leave no deficit and of which none is removable.
+ * Turns fractional `runs` into whole crafts of `recipes` that leave no deficit and of which none is removable.
  * Rounding up a product changes the best mix of recipes above it, so the model is solved once more with the
  * leftovers as demands, and the cheaper of the two roundings is returned.
  */
 export function roundCrafts(
   request: PlanRequest,
-  processes: readonly Process[],
+  recipes: readonly Recipe[],
   runs: readonly ProcessRun[],
 ): RoundingResult {
+  const processes = collectKeptCandidates(restrictToRecipes(request, recipes));
   const repairProcesses = chooseRepairProcesses(request, processes);
   const first = roundRuns(request, processes, repairProcesses, runs);
   if (first.status !== "solved") return first;

@@ -6,7 +6,7 @@ import { listRecipesByOutput } from "@/domain/planner/recipeIndex";
 import { getFallbackPenalty, getTotalCost } from "./objectives";
 import type { ProcessRun } from "./processes";
 import { isChosenRecipe, removeSomersloops, type PlanRequest } from "./request";
-import { collectBatchProcesses, roundCrafts, type RoundedCrafts } from "./roundCrafts";
+import { roundCrafts, type RoundedCrafts } from "./roundCrafts";
 import { listRecipes, selectRecipes } from "./selectRecipes";
 import type { Flows } from "./solveFlows";
 
@@ -21,7 +21,7 @@ interface Trial extends RoundedCrafts {
 }
 
 function roundSelection(request: PlanRequest, selection: Flows, excludedRecipes: readonly Recipe[]): Trial | null {
-  const rounded = roundCrafts(request, collectBatchProcesses(request, listRecipes(selection)), selection.runs);
+  const rounded = roundCrafts(request, listRecipes(selection), selection.runs);
   if (rounded.status !== "solved") return null;
   return { ...rounded, excludedRecipes, cost: getTotalCost(request, rounded.runs) };
 }

@@ -107,6 +107,13 @@ test("a batch of locked parts only has no unlocked recipe", () => {
   expect(solvePlan(tier2, createBatchPlan({ Rubber: 10, Plastic: 10 })).status).toBe("noUnlockedRecipe");
 });
 
+test("a kept recipe whose input is locked now is not used for rounding", () => {
+  const selectedRecipeIds = [getRecipeId("Coated Iron Plate"), getRecipeId("Iron Ingot")];
+  const definition = createBatchPlan({ "Iron Plate": 3 }, { selectedRecipeIds });
+  const substituted = getSolvedPlan(createTierContext(2, "Coated Iron Plate"), definition);
+  expect(listRecipeNames(substituted)).toEqual(["Iron Ingot", "Iron Plate"]);
+});
+
 test("a supply that only rounding exceeds is topped up by a recipe", () => {
   const suppliedInputs = [{ itemId: getItemId("Iron Ingot"), limit: 5 }];
   const { totals } = getSolvedPlan(tier2, createBatchPlan({ "Iron Plate": 3 }, { suppliedInputs }));

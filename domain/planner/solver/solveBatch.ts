@@ -1,7 +1,7 @@
 import type { Blocker, PlanFailure } from "@/domain/planner/planResult";
 
 import { restrictToRecipes, type PlanRequest } from "./request";
-import { collectBatchProcesses, roundCrafts } from "./roundCrafts";
+import { roundCrafts } from "./roundCrafts";
 import { selectBatchRecipes } from "./selectBatchRecipes";
 import { listRecipes, selectRecipes } from "./selectRecipes";
 import { getSelection, solveRequest, type BalancedFlows } from "./solveRequest";
@@ -17,12 +17,8 @@ function roundWithTopUps(
   flows: BalancedFlows,
   toppedUpIds: readonly string[],
 ): BatchFlows | PlanFailure {
-  const processes = collectBatchProcesses(request, flows.selectedRecipes);
-  const rounded = roundCrafts(request, processes, flows.runs);
-  if (rounded.status === "solved") {
-    const selectedRecipes = processes.flatMap((process) => (process.kind === "recipe" ? [process.recipe] : []));
-    return { ...flows, runs: rounded.runs, selectedRecipes, blockers: [] };
-  }
+  const rounded = roundCrafts(request, flows.selectedRecipes, flows.runs);
+  if (rounded.status === "solved") return { ...flows, runs: rounded.runs, blockers: [] };
 
   const { itemId } = rounded;
   if (!request.suppliedLimits.has(itemId) || toppedUpIds.includes(itemId)) {

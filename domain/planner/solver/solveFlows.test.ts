@@ -2,6 +2,7 @@ import { listDefaultInputLimits } from "@/domain/planner/edits/inputEdits";
 import type { PlanDefinition } from "@/domain/planner/planDefinition";
 import { solvePlan } from "@/domain/planner/solvePlan";
 import {
+  createPin,
   createPowerPlan,
   createRatePlan,
   createTierContext,
@@ -73,6 +74,12 @@ describe("maximising over given inputs", () => {
   test("a listed part is supplied and not made", () => {
     const plan = getSolvedPlan(standardContext, createRatePlan({ "Iron Plate": 1 }, limitInputs({ "Iron Ingot": 90 })));
     expect(nameAmounts([...plan.targets, ...plan.totals.raw])).toEqual({ "Iron Plate": 60 });
+  });
+
+  test("a pin that cannot supply its item is named as a loop, not as a short input", () => {
+    const overrides = [createPin("Water", "Unpackage Water")];
+    const definition = createPowerPlan("Coal", {}, { ...limitInputs({ Coal: 1 }), overrides });
+    expect(solvePlan(everythingContext, definition).status).toBe("unbalancedLoop");
   });
 
   test("inputs that the chain does not use leave it unlimited", () => {
