@@ -13,7 +13,7 @@ export function usePlanContext(usesClaims: boolean): PlanContext {
   const claims = useWorldData((data) => (usesClaims ? data.claims : null));
   return useMemo(() => {
     if (!mapData || !claims) return { game, availability };
-    const { ratePerMinByResourceId } = getClaimTotals({ game, mapData, availability }, claims);
-    return { game, availability, claimedSupplyPerMin: ratePerMinByResourceId };
+    const { deliverablePerMinByResourceId } = getClaimTotals({ game, mapData, availability }, claims);
+    return { game, availability, claimedSupplyPerMin: deliverablePerMinByResourceId };
   }, [game, availability, mapData, claims]);
 }

@@ -38,11 +38,10 @@ export function ClaimedNodesScreen(): ReactElement {
   const claimedPoints = useMemo(() => sortClaimedPoints(game, totals.claimedPoints), [game, totals]);
   const balancesState = useClaimBalances(totals);
   const [sheet, setSheet] = useState<{ point: MapPoint; isOpen: boolean } | null>(null);
+  const openSheet = useCallback((point: MapPoint) => setSheet({ point, isOpen: true }), []);
   const renderClaim = useCallback(
-    ({ item }: { item: ClaimedPoint }) => (
-      <ClaimCard {...item} onPress={(point) => setSheet({ point, isOpen: true })} />
-    ),
-    [],
+    ({ item }: { item: ClaimedPoint }) => <ClaimCard point={item.point} claim={item.claim} onPress={openSheet} />,
+    [openSheet],
   );
 
   function closeSheet(): void {

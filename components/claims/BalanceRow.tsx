@@ -10,6 +10,8 @@ interface BalanceRowProps {
   glyph: ReactNode;
   name: string;
   balance: Balance;
+  /** The figure beside the name, if it is more than the supply that gets through. */
+  total?: number;
   demandLabel: "used" | "drawn";
   formatAmount: (amount: number) => string;
   /** An action under the figures. */
@@ -21,6 +23,7 @@ export function BalanceRow({
   glyph,
   name,
   balance,
+  total = balance.supply,
   demandLabel,
   formatAmount,
   children,
@@ -39,8 +42,13 @@ export function BalanceRow({
               {name}
             </Text>
           </View>
-          <Text variant="heading">{formatAmount(supply)}</Text>
+          <Text variant="heading">{formatAmount(total)}</Text>
         </View>
+        {supply < total && (
+          <Text variant="detailStrong" color="warning">
+            {t("screen.tooFast", { rate: formatAmount(supply) })}
+          </Text>
+        )}
         {demand > 0 && (
           <>
             <ProgressBar fraction={demand / supply} tone={tone} />

@@ -1,10 +1,11 @@
 import warningIcon from "@iconify-icons/material-symbols/warning-outline-rounded";
-import type { ReactElement } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatQuantity } from "@/components/game/gameWording";
-import { useGame } from "@/context/world";
+import { useClaimContext } from "@/context/useClaims";
 import type { MapPoint } from "@/domain/game/types";
+import { getClaimOutput } from "@/domain/map/claims";
 import type { ClaimedPoint } from "@/domain/map/claimTotals";
 import { getRegionAt } from "@/domain/map/terrain";
 import { Badge } from "@/ui/Badge";
@@ -15,13 +16,15 @@ import { BadgeGroup } from "./PointBadges";
 import { PointGlyph } from "./PointGlyph";
 import { formatClaimOutput, formatPercent, getPointKindLabel, getPointName } from "./pointWording";
 
-interface ClaimCardProps extends ClaimedPoint {
+interface ClaimCardProps extends Pick<ClaimedPoint, "point" | "claim"> {
   onPress: (point: MapPoint) => void;
 }
 
-export function ClaimCard({ point, claim, output, onPress }: ClaimCardProps): ReactElement {
+export const ClaimCard = memo(function ClaimCard({ point, claim, onPress }: ClaimCardProps) {
   const { t } = useTranslation("claims");
-  const game = useGame();
+  const context = useClaimContext();
+  const { game } = context;
+  const output = getClaimOutput(context, point, claim);
   const { machine, exceededTransport, deliverablePerMin } = output;
   const name = getPointName(game, point);
   const rate = formatClaimOutput(game, point, output);
@@ -54,7 +57,7 @@ export function ClaimCard({ point, claim, output, onPress }: ClaimCardProps): Re
       </View>
     </PressableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", marginTop: spacing.sm },

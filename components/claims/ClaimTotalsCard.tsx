@@ -1,6 +1,6 @@
 import boltIcon from "@iconify-icons/material-symbols/bolt-rounded";
 import nearMeIcon from "@iconify-icons/material-symbols/near-me-outline-rounded";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatQuantity } from "@/components/game/gameWording";
@@ -23,7 +23,7 @@ import type { ClaimBalancesState } from "./useClaimBalances";
 
 const GLYPH_SIZE = 24;
 
-function ResourceBalanceRow({ balance }: { balance: ResourceBalance }): ReactElement {
+const ResourceBalanceRow = memo(function ResourceBalanceRow(balance: ResourceBalance) {
   const { t } = useTranslation("claims");
   const game = useGame();
   const navigation = useAppNavigation();
@@ -34,6 +34,7 @@ function ResourceBalanceRow({ balance }: { balance: ResourceBalance }): ReactEle
       glyph={<ItemGlyph itemId={resourceId} variant="bare" size={GLYPH_SIZE} />}
       name={name}
       balance={balance}
+      total={balance.extractedPerMin}
       demandLabel="used"
       formatAmount={(amount) => formatQuantity(game, { itemId: resourceId, amount }, true)}
     >
@@ -47,7 +48,7 @@ function ResourceBalanceRow({ balance }: { balance: ResourceBalance }): ReactEle
       )}
     </BalanceRow>
   );
-}
+});
 
 export function ClaimTotalsCard({
   balances: { resources, power },
@@ -63,7 +64,7 @@ export function ClaimTotalsCard({
       {(resources.length > 0 || hasPower) && (
         <Card variant="filled" style={styles.card}>
           {resources.map((balance) => (
-            <ResourceBalanceRow key={balance.resourceId} balance={balance} />
+            <ResourceBalanceRow key={balance.resourceId} {...balance} />
           ))}
           {hasPower && (
             <BalanceRow

@@ -66,7 +66,17 @@ test("a Batch plan is not listed as built", () => {
 test("the demand of all plans is set against the claimed supply", () => {
   const totals = getTotals(findPoint({ resourceId: IRON_ORE_ID, purity: "pure" }));
   expect(getClaimBalances(totals, [getUsage(plates)!, getUsage(plates)!]).resources).toEqual([
-    { resourceId: IRON_ORE_ID, supply: 120, demand: 180, surplus: -60 },
+    { resourceId: IRON_ORE_ID, extractedPerMin: 120, supply: 120, demand: 180, surplus: -60 },
+  ]);
+});
+
+test("output that the belt cannot carry is no supply", () => {
+  const { claims } = createWorldData({
+    claims: [createClaimRow(findPoint({ resourceId: IRON_ORE_ID, purity: "pure" }))],
+  });
+  const totals = getClaimTotals(createContextAtTier(1), claims);
+  expect(getClaimBalances(totals, [getUsage(plates)!]).resources).toMatchObject([
+    { extractedPerMin: 120, supply: 60, surplus: -30 },
   ]);
 });
 

@@ -28,6 +28,8 @@ export interface Balance {
 
 export interface ResourceBalance extends Balance {
   resourceId: string;
+  /** Exceeds `supply` when a belt or pipe cannot carry all of it. */
+  extractedPerMin: number;
 }
 
 export interface ClaimBalances {
@@ -82,7 +84,8 @@ export function getClaimBalances(totals: ClaimTotals, usages: readonly BuiltUsag
   return {
     resources: Array.from(resourceIds, (resourceId) => ({
       resourceId,
-      ...createBalance(claimed.get(resourceId) ?? 0, getAmount(used, resourceId)),
+      extractedPerMin: claimed.get(resourceId) ?? 0,
+      ...createBalance(totals.deliverablePerMinByResourceId.get(resourceId) ?? 0, getAmount(used, resourceId)),
     })),
     power: createBalance(
       totals.generatedMW + sumBy(usages, ({ generatedMW }) => generatedMW),
