@@ -56,6 +56,15 @@ test("undoing a collected stop returns the player to the earlier position", asyn
   expect(screen.getByText("500 m")).toBeOnTheScreen();
 });
 
+test("a stop that was collected by mistake can be put back", async () => {
+  await openStartedRun([slug, sphere]);
+  await pressControl("Collected, next");
+  await pressControl(/^1 stop ·/);
+  await pressControl("Put stop 1 back");
+  await pressControl("Close");
+  expect(screen.getByText("Stop 1 of 2")).toBeOnTheScreen();
+});
+
 test("a finished run counts the collected and the skipped stops", async () => {
   await openStartedRun([slug, sphere]);
   await pressControl("Skip");

@@ -6,6 +6,9 @@ import { advanceTime, createDevice, pressControl, restartApp, startApp } from "@
 
 const PLAYER_ROWS = { marker: [{ ...PLAYER_POSITION, z: 95, setAt: "2027-01-01T00:00:00.000Z" }] };
 
+// Reanimated times the camera's animations with performance.now(), which the fake timers leave on the real clock.
+beforeEach(() => void jest.spyOn(performance, "now").mockImplementation(() => Date.now()));
+
 async function openMap(mapView?: MapView, options?: Parameters<typeof createDevice>[0]) {
   const device = await createDevice(options);
   await device.services.preferences.writeJson(JSON.stringify({ tab: "map", mapView }));
@@ -100,6 +103,15 @@ describe("Find nearest", () => {
 
     await pressControl(/^Layers/);
     expect(screen.getByRole("checkbox", { name: "Iron Ore" })).toBeChecked();
+  });
+
+  test("moves the player to a result that is collected", async () => {
+    await openMap(undefined, { rows: PLAYER_ROWS });
+    await pressControl(/^Slugs: /);
+
+    await pressControl("Collected");
+
+    expect(screen.getByText("Right here")).toBeOnTheScreen();
   });
 
   test("explains a search without a match", async () => {

@@ -6,8 +6,7 @@ import { CollectibleChooser } from "@/components/map/CollectibleChooser";
 import { LayerSheet } from "@/components/map/LayerSheet";
 import type { MapCanvasHandle } from "@/components/map/MapCanvas";
 import { MapLayout } from "@/components/map/MapLayout";
-import { MAP_LAYERS_PREFERENCE } from "@/components/map/mapPreferences";
-import { MapTopBar } from "@/components/map/MapTopBar";
+import { MapTopBar, type MapSheet } from "@/components/map/MapTopBar";
 import { SearchSheet } from "@/components/map/SearchSheet";
 import { SelectionCanvas } from "@/components/map/SelectionCanvas";
 import { SelectionDetails } from "@/components/map/SelectionDetails";
@@ -24,13 +23,12 @@ import { getPlayerMarker } from "@/domain/map/playerMarker";
 export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement {
   const navigation = useAppNavigation();
   const player = useWorldData(getPlayerMarker);
-  const [{ hiddenLayerIds, hiddenPurities }] = usePreference(MAP_LAYERS_PREFERENCE);
   const toggleCollected = useToggleCollected();
   const setPlayerMarker = useSetPlayerMarker();
   const selectionState = useMapSelection(route?.params.focus);
   const { selection, selectPoint, findNearest } = selectionState;
   const canvasRef = useRef<MapCanvasHandle>(null);
-  const [openSheet, setOpenSheet] = useState<"search" | "layers" | null>(null);
+  const [openSheet, setOpenSheet] = useState<MapSheet | null>(null);
   const [choices, setChoices] = useState<readonly MapPoint[]>([]);
   const isPanelOpen = selection.status !== "none";
 
@@ -74,13 +72,7 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
           />
         )}
         topBar={
-          <MapTopBar
-            hasHiddenLayers={hiddenLayerIds.length + hiddenPurities.length > 0}
-            onBack={route && navigation.goBack}
-            onOpenSearch={() => setOpenSheet("search")}
-            onOpenLayers={() => setOpenSheet("layers")}
-            onFindNearest={findNearest}
-          />
+          <MapTopBar onBack={route && navigation.goBack} onOpenSheet={setOpenSheet} onFindNearest={findNearest} />
         }
         cornerAction={<RunChip />}
         buttonActions={{

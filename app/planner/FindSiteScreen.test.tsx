@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { createSamplePlans } from "@/dev/samplePlans";
 import { EMPTY_PLAN_DEFINITION } from "@/domain/planner/planDefinition";
 import type { RowLists } from "@/domain/world/worldData";
-import { IRON_ORE_ID, NOW } from "@/test/mapFixtures";
+import { createClaimRow, findPoint, IRON_ORE_ID, NOW } from "@/test/mapFixtures";
 import { advanceTime, pressControl, renderApp } from "@/test/renderApp";
 
 const PLATE_ID = "Desc_IronPlate_C";
@@ -55,4 +55,10 @@ test("a demand beyond the whole map names the resource that falls short", async 
 test("a plan that mines nothing needs no site", async () => {
   await openFindSite(60, {}, { suppliedInputs: [{ itemId: IRON_ORE_ID, limit: null }] });
   expect(screen.getByText("No nodes needed")).toBeOnTheScreen();
+});
+
+test("a plan that is maximised from the claims needs no site", async () => {
+  const claims = [createClaimRow(findPoint({ resourceId: IRON_ORE_ID }))];
+  await openFindSite(60, { claims }, { maximization: { source: "claims" } });
+  expect(screen.getByText("This plan has its nodes")).toBeOnTheScreen();
 });

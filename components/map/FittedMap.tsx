@@ -8,7 +8,7 @@ import { createThemedStyles, floatingShadow, radii, spacing } from "@/ui/theme";
 import { MapCanvas, type MapCanvasHandle, type MapCanvasProps } from "./MapCanvas";
 import { useSetPlayerMarker } from "./useSetPlayerMarker";
 
-const INSETS = { top: spacing.sm, right: spacing.sm, bottom: spacing.sm, left: spacing.sm };
+const INSETS = { top: spacing.sm, right: spacing.sm, bottom: 0, left: 0 };
 
 interface FittedMapProps extends Omit<MapCanvasProps, "ref" | "insets" | "initialView" | "onLongPress"> {
   /** The camera moves to show these whenever the array or the map's height changes. */

@@ -1,10 +1,9 @@
 import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
-import type { SharedValue } from "react-native-reanimated";
+import type { DerivedValue } from "react-native-reanimated";
 import { layOutLabels } from "@/domain/map/labelLayout";
 import type { Point2D } from "@/domain/map/mapBounds";
 import type { MarkerLayout } from "@/domain/map/markerLayout";
-import type { Camera } from "@/ui/PanZoom/camera";
 import { fontFamilies } from "@/ui/theme";
 import { MapAnchor } from "./MapAnchor";
 import { useMapPalette } from "./mapPalette";
@@ -12,7 +11,7 @@ import { useMapPalette } from "./mapPalette";
 interface LabelLayerProps {
   layout: MarkerLayout;
   player: Point2D | null;
-  liveCamera: SharedValue<Camera>;
+  liveScale: DerivedValue<number>;
 }
 
 /** Keeps a name that is wider than its estimate from wrapping. */
@@ -20,7 +19,7 @@ const EXTRA_WIDTH = 40;
 /** Text has one shadow, which is too faint over markers; stacked copies make it a halo. */
 const HALO_RADII = [4, 2.5, 1.5];
 
-export const LabelLayer = memo(function LabelLayer({ layout, player, liveCamera }: LabelLayerProps) {
+export const LabelLayer = memo(function LabelLayer({ layout, player, liveScale }: LabelLayerProps) {
   const { ink, softInk, halo } = useMapPalette();
   return layOutLabels(layout, player).map(({ name, lines, position, box, style: { isRegion, ...metrics } }) => (
     <MapAnchor
@@ -28,7 +27,7 @@ export const LabelLayer = memo(function LabelLayer({ layout, player, liveCamera 
       position={position}
       width={box.width + EXTRA_WIDTH}
       height={box.height}
-      liveCamera={liveCamera}
+      liveScale={liveScale}
       fadeBelowScale={layout.frame.scale}
     >
       {HALO_RADII.map((textShadowRadius) => (

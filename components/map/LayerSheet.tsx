@@ -2,28 +2,18 @@ import flagIcon from "@iconify-icons/material-symbols/flag-rounded";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { getPointName, getPurityLabel } from "@/components/claims/pointWording";
+import { getPurityLabel } from "@/components/claims/pointWording";
 import { usePreference } from "@/context/preferences";
-import { useGame, useMapData, useWorldData } from "@/context/world";
+import { useMapData, useWorldData } from "@/context/world";
 import { PURITIES } from "@/domain/game/constants";
 import type { MapPointType } from "@/domain/game/types";
-import { isCollectible } from "@/domain/map/collected";
-import {
-  CLAIMED_LAYER_ID,
-  hideAllLayers,
-  isolateLayers,
-  listPointLayers,
-  PLAYER_LAYER_ID,
-  showAllLayers,
-  toggleLayer,
-  togglePurity,
-  type PointLayer,
-} from "@/domain/map/layers";
+import { CLAIMED_LAYER_ID, listPointLayers, PLAYER_LAYER_ID, togglePurity, type PointLayer } from "@/domain/map/layers";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import { getRegionAt } from "@/domain/map/terrain";
 import { Button } from "@/ui/Button";
 import { Chip, ChipGroup } from "@/ui/Chip";
 import { Icon } from "@/ui/Icon";
+import { IncrementalList } from "@/ui/IncrementalList";
 import { RowGroup } from "@/ui/Row";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { Sheet } from "@/ui/Sheet";
@@ -32,13 +22,13 @@ import { radii, spacing, useTheme } from "@/ui/theme";
 import { LayerRow, OnlyButton } from "./LayerRow";
 import { PlayerSymbol } from "./MapPins";
 import { MAP_LAYERS_PREFERENCE } from "./mapPreferences";
-import { LEGEND_BADGE_SIZE, MarkerBadge } from "./MarkerBadge";
-import { formatPurityCounts } from "./purityWording";
-import { usePointMarks } from "./usePointMarks";
+import { LEGEND_BADGE_SIZE } from "./MarkerBadge";
+import { PointLayerRow } from "./PointLayerRow";
+import { useLayerActions, type LayerActions } from "./useLayerActions";
 
-const SECTIONS: readonly { name: "resources" | "collectibles"; types: readonly MapPointType[] }[] = [
-  { name: "collectibles", types: ["slug", "somersloop", "sphere", "crashSite"] },
-  { name: "resources", types: ["node", "wellCore", "geyser"] },
+const SECTIONS: readonly { name: "resources" | "collectibles"; types: readonly MapPointType[]; batchSize: number }[] = [
+  { name: "collectibles", types: ["slug", "somersloop", "sphere", "crashSite"], batchSize: 6 },
+  { name: "resources", types: ["node", "wellCore", "geyser"], batchSize: 2 },
 ];
 
 /** The dots under a marker, which show its purity. */
@@ -53,34 +43,17 @@ function PurityPips({ count }: { count: number }): ReactElement {
   );
 }
 
-function LayerList({ layers }: { layers: readonly PointLayer[] }): ReactElement {
+interface LayerListProps {
+  layers: readonly PointLayer[];
+  actions: LayerActions;
+}
+
+function LayerList({ layers, actions }: LayerListProps): ReactElement {
   const { t } = useTranslation("map");
-  const game = useGame();
-  const { satellitesByWellId } = useMapData();
-  const { collected, claims } = usePointMarks();
+  const claimCount = useWorldData((data) => data.claims.size);
   const player = useWorldData(getPlayerMarker);
   const [settings, setSettings] = usePreference(MAP_LAYERS_PREFERENCE);
-
-  const isolate = (layerIds: readonly string[]): void => setSettings(isolateLayers(settings, layers, layerIds));
-  const getToggleProps = (layerId: string) => ({
-    isVisible: !settings.hiddenLayerIds.includes(layerId),
-    onToggle: () => setSettings(toggleLayer(settings, layerId)),
-  });
-
-  function getTitle({ samplePoint }: PointLayer): string {
-    const { type } = samplePoint;
-    return type === "wellCore" || type === "geyser" ? t(`types.${type}`) : getPointName(game, samplePoint);
-  }
-
-  function getDetail({ samplePoint, points: layerPoints }: PointLayer): string {
-    if (isCollectible(samplePoint)) {
-      return t("layers.collectedCount", { count: layerPoints.filter(({ id }) => collected.has(id)).length });
-    }
-    if (samplePoint.type === "wellCore") {
-      return t("layers.satelliteCount", { count: [...satellitesByWellId.values()].flat().length });
-    }
-    return formatPurityCounts(layerPoints);
-  }
+  const isLayerVisible = (layerId: string): boolean => !settings.hiddenLayerIds.includes(layerId);
 
   const purityChips = (
     <ChipGroup style={styles.purities}>
@@ -96,30 +69,27 @@ function LayerList({ layers }: { layers: readonly PointLayer[] }): ReactElement 
     </ChipGroup>
   );
 
+  // The first section and the first rows of the second fill a phone's screen.
   return (
-    <>
-      {SECTIONS.map(({ name, types }) => {
+    <IncrementalList batchSize={SECTIONS.length}>
+      {SECTIONS.map(({ name, types, batchSize }) => {
         const sectionLayers = types.flatMap((type) => layers.filter(({ samplePoint }) => samplePoint.type === type));
         const label = t(`layers.sections.${name}`);
         return (
           <View key={name}>
             <SectionLabel
               label={label}
-              trailing={<OnlyButton name={label} onPress={() => isolate(sectionLayers.map(({ id }) => id))} />}
+              trailing={
+                <OnlyButton name={label} onPress={() => actions.isolateLayers(sectionLayers.map(({ id }) => id))} />
+              }
             />
             {name === "resources" && purityChips}
             <RowGroup>
-              {sectionLayers.map((layer) => (
-                <LayerRow
-                  key={layer.id}
-                  title={getTitle(layer)}
-                  count={layer.points.length}
-                  detail={getDetail(layer)}
-                  symbol={<MarkerBadge point={{ ...layer.samplePoint, purity: undefined }} magnification={1.15} />}
-                  onIsolate={() => isolate([layer.id])}
-                  {...getToggleProps(layer.id)}
-                />
-              ))}
+              <IncrementalList batchSize={batchSize}>
+                {sectionLayers.map((layer) => (
+                  <PointLayerRow key={layer.id} layer={layer} isVisible={isLayerVisible(layer.id)} actions={actions} />
+                ))}
+              </IncrementalList>
               {name === "collectibles" && (
                 <SwitchRow
                   title={t("layers.hideCollected")}
@@ -134,23 +104,25 @@ function LayerList({ layers }: { layers: readonly PointLayer[] }): ReactElement 
       <RowGroup label={t("layers.sections.yours")}>
         <LayerRow
           title={t("layers.claimed")}
-          detail={t("layers.claimedCount", { count: claims.size })}
+          detail={t("layers.claimedCount", { count: claimCount })}
           symbol={
             <View style={styles.symbol}>
               <Icon icon={flagIcon} color="accent" />
             </View>
           }
-          onIsolate={() => isolate([])}
-          {...getToggleProps(CLAIMED_LAYER_ID)}
+          isVisible={isLayerVisible(CLAIMED_LAYER_ID)}
+          onToggle={() => actions.toggleLayer(CLAIMED_LAYER_ID)}
+          onIsolate={() => actions.isolateLayers([])}
         />
         <LayerRow
           title={t("layers.player")}
           detail={player ? getRegionAt(player).name : t("layers.noPlayer")}
           symbol={<PlayerSymbol size={LEGEND_BADGE_SIZE} />}
-          {...getToggleProps(PLAYER_LAYER_ID)}
+          isVisible={isLayerVisible(PLAYER_LAYER_ID)}
+          onToggle={() => actions.toggleLayer(PLAYER_LAYER_ID)}
         />
       </RowGroup>
-    </>
+    </IncrementalList>
   );
 }
 
@@ -159,7 +131,7 @@ export function LayerSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () =
   const { t } = useTranslation(["map", "common"]);
   const { points } = useMapData();
   const layers = useMemo(() => listPointLayers(points), [points]);
-  const [settings, setSettings] = usePreference(MAP_LAYERS_PREFERENCE);
+  const actions = useLayerActions(layers);
   return (
     <Sheet
       isOpen={isOpen}
@@ -167,21 +139,13 @@ export function LayerSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () =
       title={t("layers.title")}
       trailing={
         <>
-          <Button
-            label={t("layers.all")}
-            accessibilityLabel={t("layers.allLabel")}
-            onPress={() => setSettings(showAllLayers(settings))}
-          />
-          <Button
-            label={t("layers.none")}
-            accessibilityLabel={t("layers.noneLabel")}
-            onPress={() => setSettings(hideAllLayers(settings, layers))}
-          />
+          <Button label={t("layers.all")} accessibilityLabel={t("layers.allLabel")} onPress={actions.showAllLayers} />
+          <Button label={t("layers.none")} accessibilityLabel={t("layers.noneLabel")} onPress={actions.hideAllLayers} />
         </>
       }
       footer={<Button size="large" variant="primary" label={t("common:done")} onPress={onClose} />}
     >
-      <LayerList layers={layers} />
+      <LayerList layers={layers} actions={actions} />
     </Sheet>
   );
 }

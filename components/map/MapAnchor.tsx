@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { Extrapolation, interpolate, useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+import Animated, { Extrapolation, interpolate, useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 import type { Point2D } from "@/domain/map/mapBounds";
-import type { Camera } from "@/ui/PanZoom/camera";
 import { toContent } from "./mapCamera";
 
 interface MapAnchorProps {
@@ -10,7 +9,7 @@ interface MapAnchorProps {
   position: Point2D;
   width: number;
   height: number;
-  liveCamera: SharedValue<Camera>;
+  liveScale: DerivedValue<number>;
   /** Fades the content out when the camera zooms out from this scale, before it can collide with its neighbours. */
   fadeBelowScale?: number;
   testID?: string;
@@ -21,10 +20,10 @@ const FADE_ZOOM_RATIOS = [0.6, 0.9];
 
 /** Centres its children on a position of the map, at a constant size on screen even during a pinch. */
 export function MapAnchor(props: MapAnchorProps): ReactElement {
-  const { position, width, height, liveCamera, fadeBelowScale, testID, children } = props;
+  const { position, width, height, liveScale, fadeBelowScale, testID, children } = props;
   const { x, y } = toContent(position);
   const anchorStyle = useAnimatedStyle(() => {
-    const { scale } = liveCamera.get();
+    const scale = liveScale.get();
     return {
       opacity: fadeBelowScale ? interpolate(scale / fadeBelowScale, FADE_ZOOM_RATIOS, [0, 1], Extrapolation.CLAMP) : 1,
       transform: [{ translateX: x - width / 2 }, { translateY: y - height / 2 }, { scale: 1 / scale }],

@@ -1,4 +1,5 @@
-import { useImperativeHandle, useMemo, type ReactElement, type Ref } from "react";
+import { useDeferredValue, useImperativeHandle, useMemo, type ReactElement, type Ref } from "react";
+import { useDerivedValue } from "react-native-reanimated";
 import { useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import type { Point2D } from "@/domain/map/mapBounds";
@@ -25,19 +26,23 @@ export interface MapContentProps {
   isPlayerHidden?: boolean;
 }
 
+const NO_POINTS: readonly MapPoint[] = [];
+
 /** Everything that moves with the camera. `layoutRef` receives the drawn markers, for hit testing. */
-export function MapContent({
-  view,
-  layoutRef,
-  points,
-  highlightedPoints,
-  selectedPoint,
-  route,
-  isPlayerHidden = false,
-}: MapContentProps & { view: PanZoomView; layoutRef: Ref<MarkerLayout> }): ReactElement {
+export function MapContent(props: MapContentProps & { view: PanZoomView; layoutRef: Ref<MarkerLayout> }): ReactElement {
+  const { view, layoutRef, selectedPoint, isPlayerHidden = false } = props;
   const { camera, viewport, liveCamera } = view;
-  const marks = usePointMarks();
   const player = useWorldData((data) => (isPlayerHidden ? null : getPlayerMarker(data)));
+  // Styles that read only the scale are not recomputed during a pan.
+  const liveScale = useDerivedValue(() => liveCamera.get().scale);
+
+  // Markers are redrawn in a background render, so that the touch that changed them is answered first.
+  const points = useDeferredValue(props.points, NO_POINTS);
+  const highlightedPoints = useDeferredValue(props.highlightedPoints, NO_POINTS);
+  const route = useDeferredValue(props.route);
+  const marks = useDeferredValue(usePointMarks());
+  const labelObstacle = useDeferredValue(player);
+  const hasLabels = useDeferredValue(true, false);
 
   const frame = useMemo(() => getLayerFrame(view), [view]);
   const layout = useMemo(
@@ -49,10 +54,10 @@ export function MapContent({
   return (
     <>
       <TileLayer tiles={selectTiles(camera.scale, toWorld(getVisibleRect(camera, viewport)), layout.frame.rect)} />
-      <MarkerLayer {...{ frame, layout, marks, highlightedPoints, route, liveCamera }} />
-      <LabelLayer layout={layout} player={player} liveCamera={liveCamera} />
-      {player && <PlayerPin position={player} liveCamera={liveCamera} />}
-      {selectedPoint && <SelectionPin point={selectedPoint} layout={layout} marks={marks} liveCamera={liveCamera} />}
+      <MarkerLayer {...{ frame, layout, marks, highlightedPoints, route, liveScale }} />
+      {hasLabels && <LabelLayer layout={layout} player={labelObstacle} liveScale={liveScale} />}
+      {player && <PlayerPin position={player} liveScale={liveScale} />}
+      {selectedPoint && <SelectionPin point={selectedPoint} layout={layout} marks={marks} liveScale={liveScale} />}
     </>
   );
 }

@@ -24,6 +24,8 @@ interface MapLayoutProps {
 }
 
 const MIN_SIDE_PANEL_CONTAINER_WIDTH = 720;
+/** On a phone in landscape a bottom panel would leave none of the map. */
+const MIN_SIDE_PANEL_ASPECT_RATIO = 1.4;
 const TOP_BAR_HEIGHT = 106;
 const CORNER_ACTION_HEIGHT = 50;
 const ESTIMATED_PANEL_HEIGHT = 220;
@@ -38,7 +40,8 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
   const [{ width, height }, setSize] = useState<Size>(windowSize);
   const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
 
-  const hasSidePanel = panelContent !== null && width >= MIN_SIDE_PANEL_CONTAINER_WIDTH;
+  const hasSidePanel =
+    panelContent !== null && (width >= MIN_SIDE_PANEL_CONTAINER_WIDTH || width > height * MIN_SIDE_PANEL_ASPECT_RATIO);
   const hasBottomPanel = panelContent !== null && !hasSidePanel;
   const controlsBottom = safeArea.bottom + (hasBottomPanel ? panelHeight + PANEL_MARGIN : 0);
   const tabBarHeight = Math.max(0, windowSize.height - height);

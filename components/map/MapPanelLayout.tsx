@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: spacing.sm },
   row: { flex: 1, flexDirection: "row" },
   sidePane: { width: WIDE_PANEL_WIDTH, gap: spacing.sm },
-  map: { flex: 1, minHeight: "30%", marginHorizontal: sizes.gutter },
+  map: { flex: 1, minHeight: "25%", marginHorizontal: sizes.gutter },
   wideMap: { flex: 1, marginRight: sizes.gutter, marginBottom: spacing.sm },
   panel: { flexGrow: 0, flexShrink: 1 },
   panelContent: { gap: spacing.sm, paddingHorizontal: sizes.gutter },

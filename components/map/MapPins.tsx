@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
-import type { SharedValue } from "react-native-reanimated";
+import type { DerivedValue } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 import type { MapPoint } from "@/domain/game/types";
 import type { Point2D } from "@/domain/map/mapBounds";
 import { toWorldPoint, type MarkerLayout } from "@/domain/map/markerLayout";
 import type { PointMarks } from "@/domain/map/nearestSearch";
-import type { Camera } from "@/ui/PanZoom/camera";
 import { useTheme } from "@/ui/theme";
 import { MapAnchor } from "./MapAnchor";
 import { useMapPalette } from "./mapPalette";
@@ -28,7 +27,7 @@ export function PlayerSymbol({ size = PLAYER_SIZE }: { size?: number }): ReactEl
   );
 }
 
-export function PlayerPin(props: { position: Point2D; liveCamera: SharedValue<Camera> }): ReactElement {
+export function PlayerPin(props: { position: Point2D; liveScale: DerivedValue<number> }): ReactElement {
   return (
     <MapAnchor {...props} width={PLAYER_SIZE} height={PLAYER_SIZE} testID="map-player">
       <PlayerSymbol />
@@ -40,18 +39,18 @@ interface SelectionPinProps {
   point: MapPoint;
   layout: MarkerLayout;
   marks: PointMarks;
-  liveCamera: SharedValue<Camera>;
+  liveScale: DerivedValue<number>;
 }
 
 /** An enlarged badge over the marker of `point`. It is drawn apart, so that selecting redraws no other marker. */
-export function SelectionPin({ point, layout, marks, liveCamera }: SelectionPinProps): ReactElement {
+export function SelectionPin({ point, layout, marks, liveScale }: SelectionPinProps): ReactElement {
   const badge = layout.badges.find((candidate) => candidate.point.id === point.id);
   return (
     <MapAnchor
       position={badge ? toWorldPoint(layout.frame, badge) : point}
       width={SELECTION_SIZE}
       height={SELECTION_SIZE}
-      liveCamera={liveCamera}
+      liveScale={liveScale}
       testID="map-selection"
     >
       <MarkerBadge

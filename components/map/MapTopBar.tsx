@@ -2,12 +2,13 @@ import backIcon from "@iconify-icons/material-symbols/arrow-back-rounded";
 import layersIcon from "@iconify-icons/material-symbols/layers-outline-rounded";
 import filteredLayersIcon from "@iconify-icons/material-symbols/layers-rounded";
 import nearIcon from "@iconify-icons/material-symbols/near-me-outline-rounded";
-import { useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ExtractionChip } from "@/components/claims/ExtractionChip";
 import { Glyph } from "@/components/game/Glyph";
 import { getMapPointGlyph } from "@/components/game/glyphs/glyphLookups";
+import { usePreference } from "@/context/preferences";
 import { useMapData, useWorldData } from "@/context/world";
 import { COLLECTIBLE_TYPES, countCollected } from "@/domain/map/collected";
 import type { PointFilter } from "@/domain/map/nearestSearch";
@@ -18,12 +19,13 @@ import { IconButton } from "@/ui/IconButton";
 import { Pressable } from "@/ui/Pressable";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
+import { MAP_LAYERS_PREFERENCE } from "./mapPreferences";
+
+export type MapSheet = "search" | "layers";
 
 interface MapTopBarProps {
-  hasHiddenLayers: boolean;
   onBack?: () => void;
-  onOpenSearch: () => void;
-  onOpenLayers: () => void;
+  onOpenSheet: (sheet: MapSheet) => void;
   onFindNearest: (filter: PointFilter) => void;
 }
 
@@ -49,13 +51,23 @@ function CounterChips({ onFindNearest }: Pick<MapTopBarProps, "onFindNearest">):
   });
 }
 
-export function MapTopBar({
-  hasHiddenLayers,
-  onBack,
-  onOpenSearch,
-  onOpenLayers,
-  onFindNearest,
-}: MapTopBarProps): ReactElement {
+function LayersButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation("map");
+  const styles = useStyles();
+  const [{ hiddenLayerIds, hiddenPurities }] = usePreference(MAP_LAYERS_PREFERENCE);
+  const hasHiddenLayers = hiddenLayerIds.length + hiddenPurities.length > 0;
+  return (
+    <IconButton
+      icon={hasHiddenLayers ? filteredLayersIcon : layersIcon}
+      color={hasHiddenLayers ? "accent" : undefined}
+      label={t(hasHiddenLayers ? "layers.openFiltered" : "layers.title")}
+      onPress={onPress}
+      style={styles.roundButton}
+    />
+  );
+}
+
+export const MapTopBar = memo(function MapTopBar({ onBack, onOpenSheet, onFindNearest }: MapTopBarProps) {
   const { t } = useTranslation(["map", "common"]);
   const styles = useStyles();
   return (
@@ -65,7 +77,7 @@ export function MapTopBar({
         <Pressable
           role="button"
           label={t("search.title")}
-          onPress={onOpenSearch}
+          onPress={() => onOpenSheet("search")}
           pressedScale={0.98}
           style={styles.search}
           pressedStyle={styles.pressed}
@@ -75,13 +87,7 @@ export function MapTopBar({
             {t("search.title")}
           </Text>
         </Pressable>
-        <IconButton
-          icon={hasHiddenLayers ? filteredLayersIcon : layersIcon}
-          color={hasHiddenLayers ? "accent" : undefined}
-          label={t(hasHiddenLayers ? "layers.openFiltered" : "layers.title")}
-          onPress={onOpenLayers}
-          style={styles.roundButton}
-        />
+        <LayersButton onPress={() => onOpenSheet("layers")} />
       </View>
       <ChipGroup scroll>
         <ExtractionChip />
@@ -89,7 +95,7 @@ export function MapTopBar({
       </ChipGroup>
     </>
   );
-}
+});
 
 const CONTROL_HEIGHT = 50;
 

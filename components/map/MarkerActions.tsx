@@ -13,6 +13,7 @@ import type { MapPoint } from "@/domain/game/types";
 import { getClaimablePoint } from "@/domain/map/claims";
 import { Button } from "@/ui/Button";
 import { spacing } from "@/ui/theme";
+import { useCollectAndMove } from "./useCollectAndMove";
 import { useSetPlayerMarker } from "./useSetPlayerMarker";
 import { useToggleCollected } from "./useToggleCollected";
 
@@ -42,17 +43,19 @@ function ClaimButton({ point }: { point: MapPoint }): ReactElement {
   );
 }
 
-function CollectButton({ point }: { point: MapPoint }): ReactElement {
+/** A search result also moves the player, so that the next search starts from it. */
+function CollectButton({ point, isSearchResult }: { point: MapPoint; isSearchResult: boolean }): ReactElement {
   const { t } = useTranslation("map");
   const isCollected = useWorldData((data) => data.collected.has(point.id));
   const toggleCollected = useToggleCollected();
+  const collectAndMove = useCollectAndMove();
   return (
     <Button
       size="large"
       variant={isCollected ? "raised" : "primary"}
       icon={isCollected ? undoIcon : checkIcon}
       label={t(isCollected ? "card.uncollect" : "card.collect")}
-      onPress={() => void toggleCollected(point)}
+      onPress={() => (isSearchResult && !isCollected ? collectAndMove(point) : void toggleCollected(point))}
       style={styles.button}
     />
   );
@@ -62,11 +65,22 @@ export function MarkerActions({ point, onFindNext }: MarkerActionsProps): ReactE
   const { t } = useTranslation("map");
   const setPlayerMarker = useSetPlayerMarker();
   const claimablePoint = getClaimablePoint(useMapData(), point);
+  const isCollected = useWorldData((data) => data.collected.has(point.id));
   return (
     <View style={styles.actions}>
-      {claimablePoint ? <ClaimButton point={claimablePoint} /> : <CollectButton point={point} />}
+      {claimablePoint ? (
+        <ClaimButton point={claimablePoint} />
+      ) : (
+        <CollectButton point={point} isSearchResult={onFindNext !== undefined} />
+      )}
       {onFindNext ? (
-        <Button size="large" label={t("card.next")} onPress={onFindNext} style={styles.button} />
+        <Button
+          size="large"
+          variant={isCollected ? "primary" : undefined}
+          label={t("card.next")}
+          onPress={onFindNext}
+          style={styles.button}
+        />
       ) : (
         <Button
           size="large"

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import Animated, { Extrapolation, interpolate, useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+import Animated, { Extrapolation, interpolate, useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 import Svg from "react-native-svg";
 import type { MapPoint } from "@/domain/game/types";
 import type { Point2D } from "@/domain/map/mapBounds";
@@ -8,7 +8,6 @@ import { formatPolyline } from "@/domain/map/markerPaths";
 import { PATH_UNITS_PER_DP } from "@/domain/map/markerShapes";
 import type { PointMarks } from "@/domain/map/nearestSearch";
 import { ViewportLayer, type LayerFrame } from "@/ui/PanZoom";
-import type { Camera } from "@/ui/PanZoom/camera";
 import { useMapPalette } from "./mapPalette";
 import { BadgeShapes, buildMarkerPaths, DotShapes, MergedPath } from "./MarkerShapes";
 
@@ -18,7 +17,7 @@ interface MarkerLayerProps {
   layout: MarkerLayout;
   highlightedPoints: readonly MapPoint[] | undefined;
   route: readonly Point2D[] | undefined;
-  liveCamera: SharedValue<Camera>;
+  liveScale: DerivedValue<number>;
 }
 
 /** A pinch stretches the drawing until the camera settles; it fades out at the zoom ratios where that would show. */
@@ -27,11 +26,11 @@ const OPACITIES = [0, 1, 1, 0];
 const ROUTE_DASHES = [3 * PATH_UNITS_PER_DP, 6 * PATH_UNITS_PER_DP];
 
 export const MarkerLayer = memo(function MarkerLayer(props: MarkerLayerProps) {
-  const { frame, layout, marks, highlightedPoints, route = [], liveCamera } = props;
+  const { frame, layout, marks, highlightedPoints, route = [], liveScale } = props;
   const { ink, halo } = useMapPalette();
   const { scale } = layout.frame;
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(liveCamera.get().scale / scale, ZOOM_RATIOS, OPACITIES, Extrapolation.CLAMP),
+    opacity: interpolate(liveScale.get() / scale, ZOOM_RATIOS, OPACITIES, Extrapolation.CLAMP),
   }));
   const paths = buildMarkerPaths(layout, marks, highlightedPoints);
   const routePath = formatPolyline(route.map((vertex) => toFramePoint(layout.frame, vertex)));

@@ -1,15 +1,12 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { formatDistance } from "@/components/claims/offsetWording";
 import { getScaleBar } from "@/domain/map/scaleBar";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useMapPalette } from "./mapPalette";
 
-const METRES_PER_KILOMETRE = 1000;
-
 export function ScaleBar({ scale, left, bottom }: { scale: number; left: number; bottom: number }): ReactElement {
-  const { t } = useTranslation("map");
   const { ink, halo } = useMapPalette();
   const { distanceM, width } = getScaleBar(scale);
   return (
@@ -17,9 +14,7 @@ export function ScaleBar({ scale, left, bottom }: { scale: number; left: number;
       <View style={[styles.backdrop, { backgroundColor: halo }]} />
       <View style={[styles.bar, { width, borderColor: ink }]} />
       <Text variant="captionStrong" maxFontSizeMultiplier={1.3} style={{ color: ink }}>
-        {distanceM >= METRES_PER_KILOMETRE
-          ? t("scale.kilometres", { distance: distanceM / METRES_PER_KILOMETRE })
-          : t("scale.metres", { distance: distanceM })}
+        {formatDistance(distanceM)}
       </Text>
     </View>
   );

@@ -31,6 +31,7 @@ export const DETAIL_SCALE = 0.6;
 /** Nodes are badges at this scale. */
 export const NODE_SCALE = 0.28;
 const FIT_MARGIN = 34;
+const SCALE_BAR_MARGIN = 50;
 /** Also clears the buttons in the corners of the map. */
 const COMPANION_MARGIN = 80;
 const MIN_SCALE_FRACTION = 0.72;
@@ -64,7 +65,12 @@ export function getContentBounds(points: readonly Point2D[]): Rectangle {
 
 /** Leaves room for the markers at the edge of a fitted rectangle. */
 export function addFitMargin({ top, right, bottom, left }: Insets, margin = FIT_MARGIN): Insets {
-  return { top: top + margin, right: right + margin, bottom: bottom + margin, left: left + margin };
+  return {
+    top: top + margin,
+    right: right + margin,
+    bottom: bottom + Math.max(margin, SCALE_BAR_MARGIN),
+    left: left + margin,
+  };
 }
 
 /** The scale that shows `companion` when `centre` is centred, within the range where markers are readable. */

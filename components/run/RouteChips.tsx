@@ -6,7 +6,7 @@ import { formatDistance } from "@/components/claims/offsetWording";
 import { useWorldData } from "@/context/world";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import type { RunStop } from "@/domain/run/collectingRun";
-import { getRouteLength } from "@/domain/run/findRoute";
+import { getRouteLength } from "@/domain/run/legLength";
 import { Chip, ChipGroup } from "@/ui/Chip";
 import { Sheet } from "@/ui/Sheet";
 import { PackingListSheet } from "./PackingListSheet";

@@ -25,7 +25,7 @@ interface RunOptionsFormProps {
 }
 
 export function RunOptionsForm({ options, onChange }: RunOptionsFormProps): ReactElement {
-  const { t } = useTranslation("run");
+  const { t } = useTranslation(["run", "map"]);
   const mapData = useMapData();
   const collected = useWorldData((data) => data.collected);
   const counts = useMemo(() => countCollected(mapData, collected), [collected, mapData]);
@@ -40,7 +40,7 @@ export function RunOptionsForm({ options, onChange }: RunOptionsFormProps): Reac
       <SectionLabel label={t("setup.types")} />
       <ChipGroup>
         {COLLECTIBLE_TYPES.map((type) => {
-          const name = t(`type.${type}`);
+          const name = t(`map:types.${type}`);
           const remaining = formatNumber(counts[type].total - counts[type].collected);
           const isSelected = options.types.includes(type);
           return (

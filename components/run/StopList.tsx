@@ -8,14 +8,17 @@ import { useGame, useWorldData } from "@/context/world";
 import { getOffset } from "@/domain/map/geometry";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import type { RunStop } from "@/domain/run/collectingRun";
+import { Button } from "@/ui/Button";
 import { Row } from "@/ui/Row";
 import { spacing } from "@/ui/theme";
+import { useRunActions } from "./useRunActions";
 
 /** A pending stop shows its offset from the pending stop before it, or from the player. */
 export function StopList({ stops }: { stops: readonly RunStop[] }): ReactElement {
   const { t } = useTranslation("run");
   const game = useGame();
   const player = useWorldData(getPlayerMarker);
+  const { restoreStop } = useRunActions();
 
   function getStopDetail({ point, status }: RunStop, index: number): string | undefined {
     if (status !== "pending") return t(`stops.${status}`);
@@ -34,6 +37,16 @@ export function StopList({ stops }: { stops: readonly RunStop[] }): ReactElement
           title={t("stops.numbered", { number: index + 1, name: getPointName(game, stop.point) })}
           detail={getStopDetail(stop, index)}
           color={stop.status === "pending" ? undefined : "muted"}
+          trailing={
+            stop.status !== "pending" && (
+              <Button
+                variant="text"
+                label={t("stops.restore")}
+                accessibilityLabel={t("stops.restoreLabel", { number: index + 1 })}
+                onPress={() => restoreStop(stop.point)}
+              />
+            )
+          }
           style={styles.row}
         />
       ))}

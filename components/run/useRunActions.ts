@@ -1,19 +1,20 @@
 import { useTranslation } from "react-i18next";
 import { getPointName } from "@/components/claims/pointWording";
 import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
+import { useCollectAndMove } from "@/components/map/useCollectAndMove";
 import { useCommit, useGame } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import {
-  getCollectStopWrites,
   getEndRunWrites,
+  getRestoreStopWrites,
   getRetrySkippedWrites,
   getSkipStopWrites,
 } from "@/domain/run/collectingRun";
-import { playHaptic } from "@/ui/haptics";
 
 export interface RunActions {
   collectStop: (point: MapPoint) => void;
   skipStop: (point: MapPoint) => void;
+  restoreStop: (point: MapPoint) => void;
   retrySkipped: () => void;
   endRun: () => void;
 }
@@ -23,17 +24,17 @@ export function useRunActions(): RunActions {
   const game = useGame();
   const commit = useCommit();
   const commitWithUndo = useUndoableCommit();
+  const collectStop = useCollectAndMove();
 
   return {
-    collectStop: (point) => {
-      playHaptic("completion");
-      void commitWithUndo(t("toast.collected", { name: getPointName(game, point) }), (data) =>
-        getCollectStopWrites(data, point, new Date().toISOString()),
-      );
-    },
+    collectStop,
     skipStop: (point) =>
       void commitWithUndo(t("toast.skipped", { name: getPointName(game, point) }), (data) =>
         getSkipStopWrites(data, point.id),
+      ),
+    restoreStop: (point) =>
+      void commitWithUndo(t("toast.restored", { name: getPointName(game, point) }), (data) =>
+        getRestoreStopWrites(data, point.id),
       ),
     retrySkipped: () => void commit(getRetrySkippedWrites),
     endRun: () => void commitWithUndo(t("toast.ended"), getEndRunWrites),

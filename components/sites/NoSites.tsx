@@ -1,4 +1,5 @@
 import anywhereIcon from "@iconify-icons/material-symbols/explore-outline-rounded";
+import flagIcon from "@iconify-icons/material-symbols/flag-outline-rounded";
 import shortageIcon from "@iconify-icons/material-symbols/location-off-outline-rounded";
 import unsolvedIcon from "@iconify-icons/material-symbols/warning-outline-rounded";
 import type { ReactElement } from "react";
@@ -17,6 +18,8 @@ export function NoSites({ result }: { result: Exclude<PlanSites, { status: "foun
   switch (result.status) {
     case "unsolved":
       return <EmptyState icon={unsolvedIcon} tone="warning" {...getFailureWording(game, result.failure)} />;
+    case "usesClaims":
+      return <EmptyState icon={flagIcon} title={t("usesClaims.title")} message={t("usesClaims.message")} />;
     case "noDemand": {
       const message = t(result.waterPerMin > 0 ? "noDemand.waterMessage" : "noDemand.message");
       return <EmptyState icon={anywhereIcon} title={t("noDemand.title")} message={message} />;

@@ -9,9 +9,11 @@ import { useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import { getRegionAt } from "@/domain/map/terrain";
+import { SITE_COUNT } from "@/domain/sites/findSites";
 import type { Site } from "@/domain/sites/siteSelection";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { SiteCard } from "./SiteCard";
 import { SiteDetails } from "./SiteDetails";
@@ -97,6 +99,11 @@ export function SiteChooser({ sites, waterPerMin, isClaimed, isBusy, onClaim }: 
             <SiteCard key={index} site={option} isSelected={option === site} onPress={() => setSelectedIndex(index)} />
           ))}
         </View>
+      )}
+      {!isClaimed && sites.length < SITE_COUNT && (
+        <Text variant="detail" color="muted">
+          {t("noFurtherSite")}
+        </Text>
       )}
       <SiteDetails site={site} waterPerMin={waterPerMin} />
       {!hasPosition && !isClaimed && <Notice message={t("noPosition")} />}

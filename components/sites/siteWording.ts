@@ -1,6 +1,7 @@
 import { formatDistanceParts } from "@/components/claims/offsetWording";
 import { formatPercent } from "@/components/claims/pointWording";
-import { DEFAULT_CLOCK_PCT, PURITIES } from "@/domain/game/constants";
+import { formatPurityCounts } from "@/components/map/purityWording";
+import { DEFAULT_CLOCK_PCT } from "@/domain/game/constants";
 import type { Site, SiteNode } from "@/domain/sites/siteSelection";
 import { i18n } from "@/locales/i18n";
 
@@ -10,15 +11,14 @@ export function getSiteSizeLabel({ nodes, radiusM }: Site): string {
   return i18n.t("sites:nodeCount", { count: nodes.length, ...formatDistanceParts(radiusM) });
 }
 
-/** "2 pure, 1 normal" or "1 well at 150%", for the nodes of one resource. */
+/** "1 normal, 2 pure" or "1 well at 150%", for the nodes of one resource. */
 export function getNodeKindsLabel(nodes: readonly SiteNode[]): string {
-  const kinds = PURITIES.toReversed().flatMap((purity) => {
-    const count = nodes.filter(({ point }) => point.purity === purity).length;
-    return count > 0 ? [i18n.t(`sites:nodeKind.${purity}`, { count })] : [];
-  });
-  const wellCount = nodes.filter(({ point }) => point.type === "wellCore").length;
-  if (wellCount > 0) kinds.push(i18n.t("sites:wellCount", { count: wellCount }));
+  const points = nodes.map(({ point }) => point);
+  const wellCount = points.filter(({ type }) => type === "wellCore").length;
+  const kinds = [formatPurityCounts(points), wellCount > 0 && i18n.t("sites:wellCount", { count: wellCount })]
+    .filter(Boolean)
+    .join(", ");
   const clockPct = nodes[0]?.settings.clockPct ?? DEFAULT_CLOCK_PCT;
-  if (clockPct === DEFAULT_CLOCK_PCT) return kinds.join(", ");
-  return i18n.t("sites:overclocked", { nodes: kinds.join(", "), clock: formatPercent(clockPct) });
+  if (clockPct === DEFAULT_CLOCK_PCT) return kinds;
+  return i18n.t("sites:overclocked", { nodes: kinds, clock: formatPercent(clockPct) });
 }

@@ -11,7 +11,11 @@ import { findSites, type SiteSearchResult } from "@/domain/sites/findSites";
 import { getSiteDemand } from "@/domain/sites/siteDemand";
 import { readSavedDefinition } from "@/domain/world/plans";
 
-export type PlanSites = { status: "unsolved"; failure: PlanFailure } | (SiteSearchResult & { waterPerMin: number });
+export type PlanSites =
+  | { status: "unsolved"; failure: PlanFailure }
+  /** The plan is maximised from the claims, so each node claimed for it would raise its demand. */
+  | { status: "usesClaims" }
+  | (SiteSearchResult & { waterPerMin: number });
 
 /** Searches for the plan as the editor shows it: its draft if it has one. */
 export function useSiteSearch(planId: string): { result: PlanSites | undefined; isPending: boolean } {
@@ -24,10 +28,11 @@ export function useSiteSearch(planId: string): { result: PlanSites | undefined; 
     () => draft?.definition ?? readSavedDefinition({ plans, overrides }, planId) ?? EMPTY_PLAN_DEFINITION,
     [draft, overrides, planId, plans],
   );
-  const planContext = usePlanContext(definition.maximization?.source === "claims");
+  const planContext = usePlanContext(false);
   const claimContext = useClaimContext();
 
   const searchSites = useCallback((): PlanSites => {
+    if (definition.mode !== "batch" && definition.maximization?.source === "claims") return { status: "usesClaims" };
     const plan = solvePlan(planContext, definition);
     if (plan.status !== "solved") return { status: "unsolved", failure: plan };
     const { resources, waterPerMin } = getSiteDemand(plan);

@@ -1,6 +1,7 @@
 import type { CollectibleType, MapData, MapPoint, SlugColour } from "@/domain/game/types";
 import { deleteRow, putRow, type RowWrite } from "@/domain/world/rowChanges";
 import type { WorldData } from "@/domain/world/worldData";
+import { getSetMarkerWrites } from "./playerMarker";
 
 export const COLLECTIBLE_TYPES: readonly CollectibleType[] = ["slug", "somersloop", "sphere", "crashSite"];
 
@@ -47,7 +48,17 @@ export function getCollectWrites(data: WorldData, point: MapPoint, collectedAt: 
   return [putRow("collected", { pointId: point.id, collectedAt, source: "manual" })];
 }
 
+/** Marks `point` collected and moves the player to it. */
+export function getCollectAndMoveWrites(data: WorldData, point: MapPoint, now: string): RowWrite[] {
+  if (data.collected.has(point.id)) return [];
+  return [...getCollectWrites(data, point, now), ...getSetMarkerWrites(point, now)];
+}
+
+export function getUncollectWrites(data: WorldData, pointId: string): RowWrite[] {
+  const row = data.collected.get(pointId);
+  return row ? [deleteRow("collected", row)] : [];
+}
+
 export function getToggleCollectedWrites(data: WorldData, point: MapPoint, collectedAt: string): RowWrite[] {
-  const row = data.collected.get(point.id);
-  return row ? [deleteRow("collected", row)] : getCollectWrites(data, point, collectedAt);
+  return data.collected.has(point.id) ? getUncollectWrites(data, point.id) : getCollectWrites(data, point, collectedAt);
 }

@@ -1,9 +1,10 @@
+import { getCollectAndMoveWrites } from "@/domain/map/collected";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import { createWorldData, type WorldData } from "@/domain/world/worldData";
 import { applyWrites, createCollectedRow, listPoints, mapData, NOW } from "@/test/mapFixtures";
 import {
   getCollectingRun,
-  getCollectStopWrites,
+  getRestoreStopWrites,
   getRetrySkippedWrites,
   getRunProgress,
   getSkipStopWrites,
@@ -20,12 +21,12 @@ function getProgress(data: WorldData) {
 }
 
 test("collecting a stop advances the run", () => {
-  const data = applyWrites(started, getCollectStopWrites(started, first, NOW));
+  const data = applyWrites(started, getCollectAndMoveWrites(started, first, NOW));
   expect(getProgress(data)).toMatchObject({ pendingPoints: [second, third], collectedCount: 1 });
 });
 
 test("collecting a stop moves the player to it, altitude included", () => {
-  const data = applyWrites(started, getCollectStopWrites(started, first, NOW));
+  const data = applyWrites(started, getCollectAndMoveWrites(started, first, NOW));
   expect(getPlayerMarker(data)).toEqual({ x: first.x, y: first.y, z: first.z, setAt: NOW });
 });
 
@@ -42,4 +43,9 @@ test("retrying makes skipped stops pending again", () => {
 test("a stop that was collected outside the run is passed over", () => {
   const data = applyWrites(createWorldData({ collected: [createCollectedRow(second)] }), startWrites);
   expect(getProgress(data).pendingPoints).toEqual([first, third]);
+});
+
+test("restoring a skipped stop makes it pending again", () => {
+  const skipped = applyWrites(started, getSkipStopWrites(started, first.id));
+  expect(getProgress(applyWrites(skipped, getRestoreStopWrites(skipped, first.id))).pendingPoints).toEqual(route);
 });

@@ -1,6 +1,5 @@
 import type { CollectibleType, MapData, MapPoint } from "@/domain/game/types";
-import { getCollectWrites, isCollectible } from "@/domain/map/collected";
-import { getSetMarkerWrites } from "@/domain/map/playerMarker";
+import { getUncollectWrites, isCollectible } from "@/domain/map/collected";
 import { deleteRow, putRow, type RowWrite } from "@/domain/world/rowChanges";
 import type { CollectingRunRow } from "@/domain/world/rows";
 import { getSingleRow, type WorldData } from "@/domain/world/worldData";
@@ -53,16 +52,18 @@ export function getStartRunWrites(
   return [putRow("collectingRun", { pointTypes, stopPointIds, skippedPointIds: [], startedAt })];
 }
 
-/** Marks `point` collected and moves the player to it. */
-export function getCollectStopWrites(data: WorldData, point: MapPoint, now: string): RowWrite[] {
-  if (data.collected.has(point.id)) return [];
-  return [...getCollectWrites(data, point, now), ...getSetMarkerWrites(point, now)];
-}
-
 export function getSkipStopWrites(data: WorldData, pointId: string): RowWrite[] {
   const run = getCollectingRun(data);
   if (!run || run.skippedPointIds.includes(pointId)) return [];
   return [putRow("collectingRun", { ...run, skippedPointIds: [...run.skippedPointIds, pointId] })];
+}
+
+/** Makes a collected or skipped stop pending again. */
+export function getRestoreStopWrites(data: WorldData, pointId: string): RowWrite[] {
+  const run = getCollectingRun(data);
+  if (!run) return [];
+  const skippedPointIds = run.skippedPointIds.filter((id) => id !== pointId);
+  return [...getUncollectWrites(data, pointId), putRow("collectingRun", { ...run, skippedPointIds })];
 }
 
 export function getEndRunWrites(data: WorldData): RowWrite[] {

@@ -74,6 +74,15 @@ test("neighbouring nodes do not count as different sites", () => {
   expect(getDistance(first.centre, second!.centre)).toBeGreaterThanOrEqual(300);
 });
 
+test("neighbouring nodes are separate sites once no others are free", () => {
+  const nodes = listPoints({ resourceId: IRON_ORE_ID });
+  const isNeighbour = (node: MapPoint, other: MapPoint) => other !== node && getDistance(node, other) < 100;
+  const first = nodes.find((node) => nodes.some((other) => isNeighbour(node, other)))!;
+  const second = nodes.find((other) => isNeighbour(first, other));
+  const claimedPoints = nodes.filter((node) => node !== first && node !== second);
+  expect(getSites(4, { [IRON_ORE_ID]: 30 }, claimedPoints)).toHaveLength(2);
+});
+
 test("claimed nodes are not offered", () => {
   const claimedPoints = listPoints({ resourceId: IRON_ORE_ID, purity: "pure" });
   const points = getSites(4, { [IRON_ORE_ID]: 480 }, claimedPoints).flatMap(({ nodes }) =>

@@ -7,10 +7,10 @@ import type { WorldData } from "@/domain/world/worldData";
 import type { ResourceDemand } from "./siteDemand";
 import { coversDemand, selectSite, type ResourceSupply, type Site, type SiteNode } from "./siteSelection";
 
-const SITE_COUNT = 3;
+export const SITE_COUNT = 3;
 /** Bounds the search time; a site that starts below this rank seldom ends among the best. */
 const TIGHTENED_SITE_COUNT = 40;
-/** Sites whose centres are closer than this are the same place to a player. */
+/** Sites whose centres are closer than this count as one location. */
 const MIN_SEPARATION_M = 300;
 const MAX_SHARED_NODE_FRACTION = 0.5;
 
@@ -20,6 +20,13 @@ export type SiteSearchResult =
   | { status: "noDemand" }
   /** All the unclaimed nodes of these resources together fall short. */
   | { status: "shortage"; shortages: readonly ResourceSupply[] };
+
+function createSupply(
+  { resourceId, demandPerMin }: Pick<ResourceSupply, "resourceId" | "demandPerMin">,
+  nodes: readonly SiteNode[],
+): ResourceSupply {
+  return { resourceId, demandPerMin, supplyPerMin: sumBy(nodes, ({ ratePerMin }) => ratePerMin), nodes };
+}
 
 function getAvailableSupply(
   context: ClaimContext,
@@ -33,8 +40,7 @@ function getAvailableSupply(
     const { machine, deliverablePerMin } = getClaimOutput(context, point, settings);
     if (context.availability.isUnlocked(machine)) nodes.push({ point, settings, ratePerMin: deliverablePerMin });
   }
-  const supplyPerMin = sumBy(nodes, ({ ratePerMin }) => ratePerMin);
-  return { resourceId: demand.resourceId, demandPerMin: demand.ratePerMin, supplyPerMin, nodes };
+  return createSupply({ resourceId: demand.resourceId, demandPerMin: demand.ratePerMin }, nodes);
 }
 
 /** Selects again from the site's own centre for as long as that shrinks it. */
@@ -50,12 +56,42 @@ function areDistinct(site: Site, other: Site): boolean {
   return site.nodes.filter((node) => otherNodes.has(node)).length <= site.nodes.length * MAX_SHARED_NODE_FRACTION;
 }
 
-function takeDistinctSites(rankedSites: readonly Site[]): Site[] {
+function takeDistinctSites(rankedSites: readonly Site[], siteCount: number): Site[] {
   const sites: Site[] = [];
   for (const site of rankedSites) {
-    if (sites.length < SITE_COUNT && sites.every((other) => areDistinct(site, other))) sites.push(site);
+    if (sites.length < siteCount && sites.every((other) => areDistinct(site, other))) sites.push(site);
   }
   return sites;
+}
+
+function listShortages(available: readonly ResourceSupply[]): ResourceSupply[] {
+  return available.filter(({ supplyPerMin, demandPerMin }) => !coversDemand(supplyPerMin, demandPerMin));
+}
+
+/** Returns fewer than `siteCount` sites only if the nodes that they leave cannot cover the demand. */
+function collectSites(
+  available: readonly ResourceSupply[],
+  siteCount: number,
+  compareSites: (a: Site, b: Site) => number,
+): Site[] {
+  // Every site has a node of the rarest resource, so those nodes suffice as starting points.
+  const [rarest] = [...available].sort((a, b) => a.nodes.length - b.nodes.length);
+  if (!rarest || siteCount === 0 || listShortages(available).length > 0) return [];
+  const rankedSites = rarest.nodes
+    .map(({ point }) => selectSite(available, point))
+    .sort(compareSites)
+    .map((site, rank) => (rank < TIGHTENED_SITE_COUNT ? tightenSite(available, site) : site))
+    .sort(compareSites);
+  const sites = takeDistinctSites(rankedSites, siteCount);
+
+  const usedNodes = new Set(sites.flatMap(({ nodes }) => nodes));
+  const remaining = available.map((supply) =>
+    createSupply(
+      supply,
+      supply.nodes.filter((node) => !usedNodes.has(node)),
+    ),
+  );
+  return [...sites, ...collectSites(remaining, siteCount - sites.length, compareSites)].sort(compareSites);
 }
 
 /** Finds groups of unclaimed nodes that cover `demands`. Of equally tight sites, the one nearer `player` is first. */
@@ -66,20 +102,13 @@ export function findSites(
   player: Point2D | null,
 ): SiteSearchResult {
   const available = demands.map((demand) => getAvailableSupply(context, claims, demand));
-  const shortages = available.filter(({ supplyPerMin, demandPerMin }) => !coversDemand(supplyPerMin, demandPerMin));
+  const shortages = listShortages(available);
   if (shortages.length > 0) return { status: "shortage", shortages };
 
-  // Every site has a node of the rarest resource, so those nodes suffice as starting points.
-  const [rarest] = [...available].sort((a, b) => a.nodes.length - b.nodes.length);
   const getPlayerDistance = (site: Site): number => (player ? getDistance(player, site.centre) : 0);
   const compareSites = (a: Site, b: Site): number =>
     a.radiusM - b.radiusM || getPlayerDistance(a) - getPlayerDistance(b);
-  const rankedSites = (rarest?.nodes ?? [])
-    .map(({ point }) => selectSite(available, point))
-    .sort(compareSites)
-    .map((site, rank) => (rank < TIGHTENED_SITE_COUNT ? tightenSite(available, site) : site))
-    .sort(compareSites);
-  const [tightestSite, ...otherSites] = takeDistinctSites(rankedSites);
+  const [tightestSite, ...otherSites] = collectSites(available, SITE_COUNT, compareSites);
   return tightestSite ? { status: "found", sites: [tightestSite, ...otherSites] } : { status: "noDemand" };
 }
 
