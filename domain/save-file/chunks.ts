@@ -3,8 +3,8 @@ import type { BinaryReader, Block, BlockSource } from "./binaryReader";
 import { SaveFormatError } from "./errors";
 
 export const CHUNK_SIZE = 131_072;
-export const CHUNK_SIGNATURE = [0x9e2a83c1, 0x22222222] as const;
-export const ZLIB_ALGORITHM = 3;
+const CHUNK_SIGNATURE = [0x9e2a83c1, 0x22222222] as const;
+const ZLIB_ALGORITHM = 3;
 
 const MAX_CHUNK_COUNT = 2 ** 32 / CHUNK_SIZE;
 const ZLIB_HEADER_SIZE = 2;

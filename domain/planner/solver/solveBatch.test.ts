@@ -119,3 +119,9 @@ test("a supply that only rounding exceeds is topped up by a recipe", () => {
   const { totals } = getSolvedPlan(tier2, createBatchPlan({ "Iron Plate": 3 }, { suppliedInputs }));
   expect(nameAmounts([...totals.supplied, ...totals.raw])).toEqual({ "Iron Ingot": 5, "Iron Ore": 1 });
 });
+
+test("a loop that only a limited supply sustains gets a source of its own when rounding exceeds the supply", () => {
+  const suppliedInputs = [{ itemId: getItemId("Turbofuel"), limit: 40 }];
+  const definition = createBatchPlan({ "Ionized Fuel": 100, "Rocket Fuel": 13 }, { suppliedInputs });
+  expect(listRecipeNames(getSolvedPlan(standardContext, definition))).toContain("Compacted Coal");
+});

@@ -20,19 +20,30 @@ function roundWithTopUps(
   const rounded = roundCrafts(request, flows.selectedRecipes, flows.runs);
   if (rounded.status === "solved") return { ...flows, runs: rounded.runs, blockers: [] };
 
-  const { itemId } = rounded;
-  if (!request.suppliedLimits.has(itemId) || toppedUpIds.includes(itemId)) {
-    const recipeIds = flows.runs.filter(({ process }) => process.itemId === itemId).map(({ process }) => process.id);
-    return { status: "unbalancedLoop", recipeIds, itemIds: [itemId] };
+  // A supply can also sustain a loop that consumes more than it yields. Any item of that loop may then be the short one.
+  const productIds = flows.selectedRecipes.map(({ outputs }) => outputs[0].itemId);
+  const itemId = [rounded.itemId, ...productIds].find(
+    (candidateId) => request.suppliedLimits.has(candidateId) && !toppedUpIds.includes(candidateId),
+  );
+  if (itemId === undefined) {
+    const producers = flows.runs.filter(({ process }) => process.itemId === rounded.itemId);
+    return {
+      status: "unbalancedLoop",
+      recipeIds: producers.map(({ process }) => process.id),
+      itemIds: [rounded.itemId],
+    };
   }
   const shortIds = [...toppedUpIds, itemId];
-  const extendedSelection = selectRecipes({
+  // The item is the only demand, so that its chain does not rely on by-products that the other targets happen to leave.
+  const topUp = selectRecipes({
     ...request,
+    demands: [{ itemId, amount: 1 }],
     keptRecipes: new Set([...request.keptRecipes, ...flows.selectedRecipes]),
     suppliedLimits: new Map([...request.suppliedLimits].filter(([suppliedId]) => !shortIds.includes(suppliedId))),
   });
-  if (extendedSelection?.status !== "solved") return { status: "insufficientSupply", itemId };
-  return roundWithTopUps(request, { ...flows, selectedRecipes: listRecipes(extendedSelection) }, shortIds);
+  if (topUp?.status !== "solved") return { status: "insufficientSupply", itemId };
+  const selectedRecipes = [...new Set([...flows.selectedRecipes, ...listRecipes(topUp)])];
+  return roundWithTopUps(request, { ...flows, selectedRecipes }, shortIds);
 }
 
 const getCheaperSelection = cacheStage(getSelectionKey, (request) => {
