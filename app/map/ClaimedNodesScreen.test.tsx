@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { createSamplePlans } from "@/dev/samplePlans";
 import type { RowLists } from "@/domain/world/worldData";
 import { createClaimRow, findPoint, IRON_ORE_ID } from "@/test/mapFixtures";
@@ -13,9 +13,12 @@ async function openClaimedNodes(rows: Partial<RowLists>) {
   return device;
 }
 
-function createBuiltPlanRows(itemId: string, stepId: string) {
+function createBuiltPlanRows(itemId: string, stepId: string, planFields = {}) {
   return {
-    ...createSamplePlans([{ id: "plan", name: "Plan", targets: [{ itemId, ratePerMin: 60 }] }], new Set()),
+    ...createSamplePlans(
+      [{ id: "plan", name: "Plan", targets: [{ itemId, ratePerMin: 60 }], ...planFields }],
+      new Set(),
+    ),
     builtSteps: [{ planId: "plan", stepId }],
   };
 }
@@ -70,4 +73,22 @@ test("a resource that built plans use more of than is claimed reads as short", a
 test("a built plan without a solution is reported as left out", async () => {
   await openClaimedNodes({ claims: [normalIron], ...createBuiltPlanRows("Desc_Computer_C", "Recipe_Computer_C") });
   expect(screen.getByText(/^1 built plan can't be solved/)).toBeOnTheScreen();
+});
+
+test("a plan that is maximised from the claims uses only what the belt carries", async () => {
+  const pureIron = createClaimRow(findPoint({ resourceId: IRON_ORE_ID, purity: "pure" }));
+  const planRows = createBuiltPlanRows("Desc_IronPlate_C", "Recipe_IngotIron_C", {
+    maximization: { source: "claims" },
+  });
+  await openClaimedNodes({ claims: [pureIron], ...planRows });
+  expect(getIronTotal().getByText("Only 60/min gets through")).toBeOnTheScreen();
+  expect(getIronTotal().getByText("Built plans use 60/min")).toBeOnTheScreen();
+});
+
+test("the totals show no spare amount while the built plans are added up", async () => {
+  const rows = { claims: [normalIron], ...createBuiltPlanRows("Desc_IronPlate_C", "Recipe_IngotIron_C") };
+  await renderApp({ tab: "map", rows });
+  await fireEvent.press(await screen.findByRole("button", { name: /^Extraction/ }));
+  expect(screen.getByLabelText("Adding up your built plans")).toBeOnTheScreen();
+  expect(getIronTotal().queryByText(/spare|short/)).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { createSamplePlans } from "@/dev/samplePlans";
 import { EMPTY_PLAN_DEFINITION } from "@/domain/planner/planDefinition";
 import type { RowLists } from "@/domain/world/worldData";
@@ -7,14 +7,29 @@ import { advanceTime, pressControl, renderApp } from "@/test/renderApp";
 
 const PLATE_ID = "Desc_IronPlate_C";
 
-async function openFindSite(ratePerMin: number, rows: Partial<RowLists> = {}, planFields = {}) {
+async function startWithPlan(ratePerMin: number, rows: Partial<RowLists> = {}, planFields = {}) {
   const plan = { id: "plan", name: "Plates", targets: [{ itemId: PLATE_ID, ratePerMin }], ...planFields };
   await renderApp({ rows: { ...createSamplePlans([plan], new Set()), ...rows } });
+}
+
+async function openPlanActions() {
   await pressControl(/^Plates/);
   await pressControl("More actions");
+}
+
+async function openFindSite(...parameters: Parameters<typeof startWithPlan>) {
+  await startWithPlan(...parameters);
+  await openPlanActions();
   await pressControl("Find a site");
   await advanceTime();
 }
+
+test("the screen shows that it is searching until the sites are found", async () => {
+  await startWithPlan(60);
+  await openPlanActions();
+  await fireEvent.press(screen.getByRole("button", { name: "Find a site" }));
+  expect(screen.getByLabelText("Looking for sites")).toBeOnTheScreen();
+});
 
 test("three sites are listed with their distance from the player", async () => {
   await openFindSite(60, { marker: [{ x: 0, y: -1050, z: 95, setAt: NOW }] });
@@ -61,4 +76,19 @@ test("a plan that is maximised from the claims needs no site", async () => {
   const claims = [createClaimRow(findPoint({ resourceId: IRON_ORE_ID }))];
   await openFindSite(60, { claims }, { maximization: { source: "claims" } });
   expect(screen.getByText("This plan has its nodes")).toBeOnTheScreen();
+});
+
+test("a plan that loses its recipe says why it has no site", async () => {
+  await startWithPlan(1, {}, { targets: [{ itemId: "Desc_Rotor_C", ratePerMin: 1 }] });
+  await pressControl("Progress", "tab");
+  await pressControl("I'm at tier…");
+  await pressControl("I'm at tier 2", "radio");
+  await pressControl("Planner", "tab");
+  await openPlanActions();
+  await pressControl("Find a site");
+
+  await pressControl("Undo");
+  await advanceTime();
+
+  expect(screen.getByText("No unlocked recipe for Rotor")).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ function RequirementBadge({ requirement }: Pick<MapPoint, "requirement">): React
   return <Badge icon={isPower ? boltIcon : keyIcon} label={t("requirement.needs", { requirement: text })} />;
 }
 
-export function HazardBadge({ hazard }: { hazard: Hazard }): ReactElement {
+function HazardBadge({ hazard }: { hazard: Hazard }): ReactElement {
   const { t } = useTranslation("claims");
   return <Badge tone="warning" icon={warningIcon} label={t(`hazard.${hazard}`)} />;
 }

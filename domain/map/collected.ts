@@ -43,7 +43,7 @@ export function countCollected(mapData: MapData, collected: WorldData["collected
 }
 
 /** Returns no writes if `point` is not a collectible or is already collected. */
-export function getCollectWrites(data: WorldData, point: MapPoint, collectedAt: string): RowWrite[] {
+function getCollectWrites(data: WorldData, point: MapPoint, collectedAt: string): RowWrite[] {
   if (!isCollectible(point) || data.collected.has(point.id)) return [];
   return [putRow("collected", { pointId: point.id, collectedAt, source: "manual" })];
 }

@@ -26,7 +26,7 @@ export interface PointLayer {
 }
 
 /** Nodes have one layer per resource and slugs one per colour; a well shares its layer with its satellites. */
-export function getLayerId(point: MapPoint): string {
+function getLayerId(point: MapPoint): string {
   if (point.type === "node") return point.resourceId ?? point.type;
   if (point.type === "wellSatellite") return "wellCore";
   return point.slugColour ?? point.type;

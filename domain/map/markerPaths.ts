@@ -32,7 +32,7 @@ export type MarkerPathBuilder = (
   highlightedPoints?: readonly MapPoint[],
 ) => MarkerPaths;
 
-export function formatMove({ x, y }: Point2D): string {
+function formatMove({ x, y }: Point2D): string {
   return `M${Math.round(x * PATH_UNITS_PER_DP)} ${Math.round(y * PATH_UNITS_PER_DP)}`;
 }
 
