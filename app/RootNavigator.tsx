@@ -1,10 +1,17 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+  type Theme,
+} from "@react-navigation/native";
 import { createStackNavigator, TransitionPresets } from "@react-navigation/stack";
-import { useEffect, useMemo, type ReactElement } from "react";
+import { useEffect, useMemo, type ReactElement, type ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { LoadedWorld } from "@/components/layout/LoadedWorld";
 import type { RootStackParamList } from "@/context/navigation";
 import { useWorldStore } from "@/context/world";
+import { WorldUpdateScope } from "@/context/WorldUpdateScope";
 import { useTheme } from "@/ui/theme";
 import { DeferredMount } from "./DeferredMount";
 import { ClaimedNodesScreen } from "./map/ClaimedNodesScreen";
@@ -43,6 +50,16 @@ function useNavigationTheme(): Theme {
   );
 }
 
+function PushedScreen({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <WorldUpdateScope isPaused={!useIsFocused()}>
+      <DeferredMount>
+        <LoadedWorld>{children}</LoadedWorld>
+      </DeferredMount>
+    </WorldUpdateScope>
+  );
+}
+
 export function RootNavigator(): ReactElement {
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const worldStore = useWorldStore();
@@ -72,13 +89,7 @@ export function RootNavigator(): ReactElement {
         }}
       >
         <Stack.Screen name="Tabs" component={TabsScreen} />
-        <Stack.Group
-          screenLayout={({ children }) => (
-            <DeferredMount>
-              <LoadedWorld>{children}</LoadedWorld>
-            </DeferredMount>
-          )}
-        >
+        <Stack.Group screenLayout={({ children }) => <PushedScreen>{children}</PushedScreen>}>
           {/* getId keeps one editor per plan; a second one would overwrite the draft of the first. */}
           <Stack.Screen name="PlanEditor" getComponent={() => PlanEditorScreen} getId={({ params }) => params.planId} />
           <Stack.Screen name="BuildView" getComponent={() => BuildViewScreen} />

@@ -2,7 +2,7 @@ import { useLayoutEffect, useState, type ReactElement, type ReactNode } from "re
 import { createPausableStore } from "@/stores/pausableStore";
 import { ScopedWorldStoreContext, useWorldStore } from "./world";
 
-/** While `isPaused`, commits do not re-render `children`, so that a hidden tab adds nothing to the cost of a tap. */
+/** While `isPaused`, commits do not re-render `children`, so that a hidden screen adds nothing to the cost of a tap. */
 export function WorldUpdateScope({ isPaused, children }: { isPaused: boolean; children: ReactNode }): ReactElement {
   const worldStore = useWorldStore();
   const [scopedStore] = useState(() => createPausableStore(worldStore));

@@ -7,9 +7,12 @@ import { ItemRow, NoMatchingItems } from "@/components/game/ItemRow";
 import { useItemSearch } from "@/components/game/useItemSearch";
 import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";
 import { useAppNavigation } from "@/context/useAppNavigation";
+import { useFirstBatch } from "@/ui/IncrementalList";
 import { Screen } from "@/ui/Screen";
 import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
+
+const FIRST_BATCH_SIZE = 6;
 
 export function ItemSearch(): ReactElement {
   const { t } = useTranslation(["lookup", "game"]);
@@ -17,7 +20,7 @@ export function ItemSearch(): ReactElement {
   const openItemLookup = useOpenItemLookup();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState("");
-  const entries = useItemSearch(query);
+  const entries = useFirstBatch(useItemSearch(query), FIRST_BATCH_SIZE);
 
   const handlePress = useCallback(
     (itemId: string) => {

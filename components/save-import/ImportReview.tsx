@@ -2,20 +2,18 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useRuntime } from "@/context/runtime";
-import { useSaveImportActions, type ImportDestinations } from "@/context/saveImport";
+import type { ImportDestinations } from "@/context/saveImport";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useGame } from "@/context/world";
 import { applyNodeOverrides } from "@/domain/game/mapData";
 import type { LoadedSave } from "@/domain/save-file/readSaveFile";
 import { summarizeImport } from "@/domain/save-import/importSummary";
 import { getDefaultOptions, listNodeOverrides } from "@/domain/save-import/importWrites";
-import { Button } from "@/ui/Button";
-import { playHaptic } from "@/ui/haptics";
 import { Screen } from "@/ui/Screen";
 import { spacing, useIsWide } from "@/ui/theme";
-import { showToast } from "@/ui/Toast";
 import { NewMarks, RemainingChanges } from "./ChangeList";
 import { DestinationPicker } from "./DestinationPicker";
+import { ImportActions } from "./ImportActions";
 import { ImportOptionRows } from "./ImportOptionRows";
 import { SaveOverview } from "./SaveOverview";
 
@@ -25,16 +23,14 @@ interface ImportReviewProps {
 }
 
 export function ImportReview({ loadedSave, destinations }: ImportReviewProps): ReactElement {
-  const { t } = useTranslation(["saveImport", "common"]);
+  const { t } = useTranslation("saveImport");
   const navigation = useAppNavigation();
-  const { applyImport } = useSaveImportActions();
   const isWide = useIsWide();
   const game = useGame();
   const { getDefaultMap } = useRuntime().selectors;
   const { save } = loadedSave;
   const [destination, setDestination] = useState(destinations[0]);
   const [options, setOptions] = useState(() => getDefaultOptions(save));
-  const [isApplying, setIsApplying] = useState(false);
 
   const mapData = useMemo(
     () => applyNodeOverrides(getDefaultMap(), listNodeOverrides(save, game)),
@@ -44,17 +40,6 @@ export function ImportReview({ loadedSave, destinations }: ImportReviewProps): R
     () => summarizeImport(destination.data, { save, options, game, mapData }),
     [destination, save, options, game, mapData],
   );
-
-  async function confirmImport(): Promise<void> {
-    setIsApplying(true);
-    if (await applyImport(destination, { ...loadedSave, options, game, mapData })) {
-      playHaptic("completion");
-      showToast(t("applied"));
-      navigation.openTab("progress");
-    } else {
-      setIsApplying(false);
-    }
-  }
 
   const overview = (
     <>
@@ -70,19 +55,7 @@ export function ImportReview({ loadedSave, destinations }: ImportReviewProps): R
   const newMarks = <NewMarks summary={summary} mapData={mapData} />;
   const remainingChanges = <RemainingChanges summary={summary} mapData={mapData} />;
   const optionRows = <ImportOptionRows save={save} options={options} onChange={setOptions} />;
-  const footer = (
-    <View style={[styles.actions, isWide && styles.wideActions]}>
-      <Button label={t("common:cancel")} size="large" disabled={isApplying} onPress={navigation.goBack} />
-      <Button
-        label={t(destination.world ? "apply" : "addWorld")}
-        variant="primary"
-        size="large"
-        busy={isApplying}
-        onPress={() => void confirmImport()}
-        style={styles.fill}
-      />
-    </View>
-  );
+  const footer = <ImportActions destination={destination} input={{ ...loadedSave, options, game, mapData }} />;
 
   return (
     <Screen title={t("title")} onBack={navigation.goBack} scroll fullWidth={isWide} footer={footer}>
@@ -110,9 +83,6 @@ export function ImportReview({ loadedSave, destinations }: ImportReviewProps): R
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  actions: { flexDirection: "row", gap: spacing.sm },
-  wideActions: { width: "50%", alignSelf: "flex-end", paddingLeft: spacing.sm },
   columns: { flexDirection: "row", gap: spacing.lg },
   column: { flex: 1, gap: spacing.md },
 });

@@ -11,7 +11,6 @@ export const HARD_DRIVE_ID = "Desc_HardDrive_C";
 
 export const PACKAGER_ID = "Build_Packager_C";
 export const OIL_EXTRACTOR_ID = "Build_OilPump_C";
-export const WATER_EXTRACTOR_ID = "Build_WaterPump_C";
 export const WELL_EXTRACTOR_ID = "Build_FrackingExtractor_C";
 export const WELL_PRESSURIZER_ID = "Build_FrackingSmasher_C";
 export const GEOTHERMAL_GENERATOR_ID = "Build_GeneratorGeoThermal_C";

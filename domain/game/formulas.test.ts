@@ -1,5 +1,5 @@
 import { loadBundledGame } from "./bundledData";
-import { OIL_EXTRACTOR_ID, PACKAGER_ID, WATER_EXTRACTOR_ID } from "./constants";
+import { OIL_EXTRACTOR_ID, PACKAGER_ID } from "./constants";
 import {
   getClockedPowerMW,
   getExtractorRatePerMin,
@@ -25,7 +25,7 @@ test.each([
   ["Build_MinerMk1_C", "impure", 100, 30],
   ["Build_MinerMk3_C", "pure", 250, 1200],
   [OIL_EXTRACTOR_ID, "pure", 100, 240],
-  [WATER_EXTRACTOR_ID, "pure", 100, 120],
+  ["Build_WaterPump_C", "pure", 100, 120],
 ] as const)("%s on a %s node at %i percent extracts %i per minute", (machineId, purity, clockPct, ratePerMin) => {
   expect(getExtractorRatePerMin(getMachine(game, machineId), purity, clockPct)).toBe(ratePerMin);
 });

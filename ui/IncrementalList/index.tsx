@@ -1,5 +1,7 @@
 import { Children, startTransition, useEffect, useState, type ReactNode } from "react";
 
+export { useFirstBatch } from "./useFirstBatch";
+
 interface IncrementalListProps {
   /** How many children mount at a time; enough to fill the first screen. */
   batchSize: number;

@@ -7,7 +7,6 @@ import { createThemedStyles, fontFamilies, radii, spacing } from "@/ui/theme";
 import { TextInput, type TextInputProps } from "./TextInput";
 
 export { SearchField } from "./SearchField";
-export { TextInput, type TextInputProps };
 
 export function FieldError({ message }: { message: string }): ReactElement {
   const styles = useStyles();

@@ -1,4 +1,4 @@
-export { createTheme, type SemanticTone, type Theme, type Tone, type ToneName } from "./createTheme";
+export type { SemanticTone, Theme, Tone, ToneName } from "./createTheme";
 export { getForegroundColor, type Foreground } from "./foreground";
 export { DEFAULT_HUE, getColorScale, HUES, type ColorScheme, type Hue } from "./hues";
 export { createThemedStyles, ThemeProvider, useIsWide, useTheme } from "./ThemeProvider";
