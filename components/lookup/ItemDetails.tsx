@@ -78,7 +78,8 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
     linksByPane[pane].length > 0 ? `${t(`${pane}.label`)} · ${linksByPane[pane].length}` : t(`${pane}.label`);
 
   const renderPane = (pane: Pane, header: ReactElement): ReactElement => (
-    <View style={styles.pane}>
+    // The key gives each pane its own list, since FlashList does not support a deferred change of its data.
+    <View key={pane} style={styles.pane}>
       <ItemLinkList
         links={linksByPane[pane]}
         header={header}

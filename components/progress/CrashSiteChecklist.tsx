@@ -1,6 +1,8 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useDebounce } from "use-debounce";
 import { useShallow } from "zustand/react/shallow";
+import { SEARCH_DEBOUNCE_MS } from "@/components/game/useItemSearch";
 import { useWorldData } from "@/context/world";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import {
@@ -28,15 +30,15 @@ export function CrashSiteChecklist(): ReactElement {
   const sites = useCrashSites();
   const marker = useWorldData(getPlayerMarker);
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
+  const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
   const [isUnopenedOnly, setIsUnopenedOnly] = useState(false);
   const [isNearestFirst, setIsNearestFirst] = useState(true);
   const [requirement, setRequirement] = useState(ANY_REQUIREMENT);
 
   const matchingSites = useMemo(() => {
-    const matches = filterCrashSites(sites, deferredQuery, requirement);
+    const matches = filterCrashSites(sites, debouncedQuery, requirement);
     return isNearestFirst && marker ? sortByDistance(matches, marker) : matches;
-  }, [deferredQuery, isNearestFirst, marker, requirement, sites]);
+  }, [debouncedQuery, isNearestFirst, marker, requirement, sites]);
   const shownSites = useWorldData(
     useShallow(({ collected }) => matchingSites.filter(({ point }) => !(isUnopenedOnly && collected.has(point.id)))),
   );

@@ -1,4 +1,6 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
+import { useDebounce } from "use-debounce";
+import { SEARCH_DEBOUNCE_MS } from "@/components/game/useItemSearch";
 import { useGame } from "@/context/world";
 import type { Unlockable } from "@/domain/game/types";
 import { listSearchTerms, searchUnlockables } from "@/domain/progress/unlockSearch";
@@ -14,11 +16,11 @@ interface UnlockSearch {
 export function useUnlockSearch(unlockables: readonly Unlockable[], revealed?: Unlockable): UnlockSearch {
   const game = useGame();
   const [query, setQuery] = useState(revealed?.name ?? "");
-  const deferredQuery = useDeferredValue(query).trim();
+  const [debouncedQuery] = useDebounce(query.trim(), SEARCH_DEBOUNCE_MS);
   const results = useMemo(() => {
-    if (deferredQuery === "") return null;
-    if (deferredQuery === revealed?.name) return [revealed];
-    return searchUnlockables(deferredQuery, listSearchTerms(game, unlockables));
-  }, [deferredQuery, game, revealed, unlockables]);
+    if (debouncedQuery === "") return null;
+    if (debouncedQuery === revealed?.name) return [revealed];
+    return searchUnlockables(debouncedQuery, listSearchTerms(game, unlockables));
+  }, [debouncedQuery, game, revealed, unlockables]);
   return { query, setQuery, results };
 }
