@@ -3,7 +3,6 @@ import redoIcon from "@iconify-icons/material-symbols/redo-rounded";
 import undoIcon from "@iconify-icons/material-symbols/undo-rounded";
 import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useDebounce } from "use-debounce";
 import type { ScreenProps } from "@/app/screenProps";
 import { EditorBody } from "@/components/editor/EditorBody";
 import { FirstTargetSearch } from "@/components/editor/inputs/FirstTargetSearch";
@@ -15,8 +14,6 @@ import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { useIsWide } from "@/ui/theme";
 
-const BODY_UPDATE_DEBOUNCE_MS = 200;
-
 export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactElement {
   const { t } = useTranslation(["editor", "common"]);
   const navigation = useAppNavigation();
@@ -24,11 +21,9 @@ export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactEle
   const editor = usePlanEditor(route.params.planId);
   const [openSheets, sheets] = useSheetStack();
   const { mode, targets } = editor.definition;
-  const needsTarget = mode !== "power" && targets.length === 0;
-  // The list and the network lie under the Step sheet, so they wait for a pause in a slider drag.
-  const [debouncedEditor] = useDebounce(editor, BODY_UPDATE_DEBOUNCE_MS);
-  const settledEditor = useDeferredValue(debouncedEditor);
-  const bodyEditor = openSheets.some(({ kind }) => kind === "step") ? settledEditor : editor;
+  const hasNoTarget = mode !== "power" && targets.length === 0;
+  // The search stays until the first result has rendered, in an interruptible pass.
+  const needsTarget = useDeferredValue(hasNoTarget) || hasNoTarget;
 
   return (
     <Screen
@@ -54,7 +49,7 @@ export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactEle
       {needsTarget ? (
         <FirstTargetSearch editor={editor} />
       ) : (
-        <EditorBody editor={bodyEditor} sheets={sheets} openSheets={openSheets} />
+        <EditorBody editor={editor} sheets={sheets} openSheets={openSheets} />
       )}
       <EditorSheets editor={editor} sheets={sheets} openSheets={openSheets} />
     </Screen>

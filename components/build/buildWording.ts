@@ -23,7 +23,7 @@ export function formatClock(clockPct: number): string {
   return i18n.t("build:clock", { amount: formatNumber(clockPct, CLOCK_FRACTION_DIGITS) });
 }
 
-export function formatBoosterCount(kind: "shards" | "somersloops", count: number): string {
+function formatBoosterCount(kind: "shards" | "somersloops", count: number): string {
   return i18n.t(`build:${kind}`, { count, amount: formatNumber(count) });
 }
 

@@ -1,8 +1,9 @@
 import networkIcon from "@iconify-icons/material-symbols/account-tree-outline-rounded";
-import { memo, useCallback, useMemo, useState, type ReactElement } from "react";
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDebounce } from "use-debounce";
 import { PlanNetwork } from "@/components/network/PlanNetwork";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
@@ -17,6 +18,11 @@ import { useSaveFlow } from "./useSaveFlow";
 
 const VIEWS = ["list", "network"] as const;
 const LIST_PANE_WIDTH = 400;
+const SLIDER_PAUSE_MS = 200;
+
+interface EditorBodyProps extends EditorProps {
+  openSheets: readonly EditorSheet[];
+}
 
 function MainAction(props: EditorProps): ReactElement {
   const { t } = useTranslation(["editor", "common"]);
@@ -40,10 +46,7 @@ function MainAction(props: EditorProps): ReactElement {
   );
 }
 
-export const EditorBody = memo(function EditorBody({
-  openSheets,
-  ...props
-}: EditorProps & { openSheets: readonly EditorSheet[] }) {
+const EditorPanes = memo(function EditorPanes({ openSheets, ...props }: EditorBodyProps) {
   const { t } = useTranslation("editor");
   const styles = useStyles();
   const isWide = useIsWide();
@@ -100,6 +103,14 @@ export const EditorBody = memo(function EditorBody({
     </View>
   );
 });
+
+export function EditorBody({ editor, ...props }: EditorBodyProps): ReactElement {
+  // The list and the network lie under the Step sheet, so they wait for a pause in a slider drag.
+  const [debouncedEditor] = useDebounce(editor, SLIDER_PAUSE_MS);
+  const settledEditor = useDeferredValue(debouncedEditor);
+  const isStepOpen = props.openSheets.some(({ kind }) => kind === "step");
+  return <EditorPanes editor={isStepOpen ? settledEditor : editor} {...props} />;
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },

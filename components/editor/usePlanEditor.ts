@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 import { useStore } from "zustand";
 import { useEditorStore, type EditorStore, type PlanEdit } from "@/context/useEditorStore";
@@ -54,7 +54,12 @@ function useGivenName(planId: string, context: EditContext): string | null {
   return givenName;
 }
 
-function useEditorActions(store: EditorStore, planId: string, context: EditContext): EditorActions {
+function useEditorActions(
+  store: EditorStore,
+  planId: string,
+  context: EditContext,
+  onTyped: (definition: PlanDefinition) => void,
+): EditorActions {
   const worldStore = useWorldStore();
   const scheduleCloseGroup = useDebouncedCallback(store.getState().closeGroup, UNDO_GROUP_TIMEOUT_MS);
   return useMemo(() => {
@@ -68,6 +73,7 @@ function useEditorActions(store: EditorStore, planId: string, context: EditConte
       },
       applyFieldEdit: (edit, groupKey) => {
         applyEdit(edit, groupKey);
+        onTyped(store.getState().definition);
         scheduleCloseGroup();
       },
       discardChanges: () =>
@@ -84,7 +90,7 @@ function useEditorActions(store: EditorStore, planId: string, context: EditConte
         return true;
       },
     };
-  }, [context, planId, scheduleCloseGroup, store, worldStore]);
+  }, [context, onTyped, planId, scheduleCloseGroup, store, worldStore]);
 }
 
 export function usePlanEditor(planId: string): PlanEditor {
@@ -98,8 +104,12 @@ export function usePlanEditor(planId: string): PlanEditor {
   const isSaved = plans.has(planId);
   const planContext = usePlanContext(definition.maximization?.source === "claims");
   const context = useMemo(() => ({ ...planContext, isSaved }), [planContext, isSaved]);
-  const result = useMemo(() => solvePlan(context, definition), [context, definition]);
-  const actions = useEditorActions(store, planId, context);
+  // A typed number is painted before the plan is solved. Other edits change the structure, so they solve at once.
+  const [typedDefinition, setTypedDefinition] = useState<PlanDefinition | null>(null);
+  const deferredDefinition = useDeferredValue(definition);
+  const solvedDefinition = definition === typedDefinition ? deferredDefinition : definition;
+  const result = useMemo(() => solvePlan(context, solvedDefinition), [context, solvedDefinition]);
+  const actions = useEditorActions(store, planId, context, setTypedDefinition);
 
   const givenName = useGivenName(planId, context);
   const name = plans.get(planId)?.name ?? givenName ?? suggestPlanName(context.game, definition);

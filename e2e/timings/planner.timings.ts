@@ -23,6 +23,9 @@ defineTiming("new plan", async (page, { timeAction, timeTap }) => {
 
 defineTiming("largest plan", async (page, { timeAction, timeTap }) => {
   await timeTap("open the largest plan", getButton(page, new RegExp(`^${LARGEST_PLAN}`)), 3000);
+  await tapControl(page, "More actions");
+  await timeTap("leave for Find a site", getButton(page, "Find a site"), 3000);
+  await timeTap("return to the plan", getButton(page, "Back"), 3000);
   await timeTap("totals", getButton(page, /^Show totals/));
   await closeSheet(page);
   await timeTap("Step sheet", getButton(page, / step$/));

@@ -67,11 +67,10 @@ function ClaimedSupply({ editor }: { editor: PlanEditor }): ReactElement {
   return (
     <>
       <Card variant="filled">
-        {amounts.length > 0 ? (
-          <ItemAmountList amounts={amounts} perMinute size="large" />
-        ) : (
-          <Text color="muted">{t("maximize.noClaims")}</Text>
-        )}
+        {amounts.length > 0 && <ItemAmountList amounts={amounts} perMinute size="large" />}
+        <Text variant="detail" color="muted">
+          {t(amounts.length > 0 ? "maximize.claimsNote" : "maximize.noClaims")}
+        </Text>
       </Card>
       <Button label={t("maximize.openMap")} icon={mapIcon} onPress={() => navigation.push("Map", {})} />
     </>
