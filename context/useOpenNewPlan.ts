@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import { useCallback, useRef } from "react";
+import { useCallback } from "react";
 import type { PlanDefinition } from "@/domain/planner/planDefinition";
 import { findIdenticalDraft } from "@/domain/world/drafts";
 import { putRow } from "@/domain/world/rowChanges";

@@ -76,7 +76,10 @@ const EditorPanes = memo(function EditorPanes({ openSheets, ...props }: EditorBo
     [hasTabs, t, view],
   );
   const network = plan && <PlanNetwork plan={plan} selectedStepId={selectedStepId} onSelectStep={selectStep} />;
-  const listHeader = <ListHeader {...props} improvement={improvement} tabs={tabs} />;
+  const listHeader = useMemo(
+    () => <ListHeader editor={editor} sheets={sheets} improvement={improvement} tabs={tabs} />,
+    [editor, improvement, sheets, tabs],
+  );
 
   return (
     <View style={styles.panes}>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Improvement } from "@/domain/planner/improvement";
 import { sizes, spacing } from "@/ui/theme";
@@ -18,7 +18,7 @@ interface ListHeaderProps extends EditorProps {
 }
 
 /** The inputs and the messages about the whole plan, which scroll away with the steps. */
-export const ListHeader = memo(function ListHeader({ improvement, tabs, ...props }: ListHeaderProps) {
+export function ListHeader({ improvement, tabs, ...props }: ListHeaderProps): ReactElement {
   const { editor, sheets } = props;
   const { definition, result, plan } = editor;
   return (
@@ -36,7 +36,7 @@ export const ListHeader = memo(function ListHeader({ improvement, tabs, ...props
       {tabs}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { gap: 8, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },

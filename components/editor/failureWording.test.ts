@@ -10,10 +10,6 @@ test("targets that one locked item blocks share an entry", () => {
 
   const entries = describeBlockers(loadBundledGame(), { batch: { slowestStepId: null, durationMin: 0, blockers } });
 
-  expect(entries).toMatchObject([
-    {
-      title: "No unlocked recipe for Cooling System",
-      message: expect.stringMatching(/^Supercomputer and Turbo Motor need it\./),
-    },
-  ]);
+  expect(entries.map(({ title }) => title)).toEqual(["No unlocked recipe for Cooling System"]);
+  expect(entries[0]?.message).toMatch(/^Supercomputer and Turbo Motor need it\./);
 });

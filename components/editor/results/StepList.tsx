@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useDeferredValue, useMemo, type ReactElement } from "react";
+import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { FrozenWhileCovered } from "@/components/layout/FrozenWhileCovered";
 import type { PlanStep, SolvedPlan } from "@/domain/planner/planResult";
 import { sizes, spacing } from "@/ui/theme";
 import { StepCard } from "./StepCard";
@@ -17,7 +18,7 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 const getStepKey = ({ id }: PlanStep): string => id;
 
 /** Lists the steps from product to ore. */
-export function StepList({ plan, header, selectedStepId, onSelectStep }: StepListProps): ReactElement {
+export const StepList = memo(function StepList({ plan, header, selectedStepId, onSelectStep }: StepListProps) {
   // The cards render in an interruptible pass, after the field that the player is typing in.
   const listedPlan = useDeferredValue(plan, null);
   const steps = useMemo(() => listedPlan?.steps.toReversed() ?? [], [listedPlan]);
@@ -31,18 +32,20 @@ export function StepList({ plan, header, selectedStepId, onSelectStep }: StepLis
     [isRate, selectedStepId, onSelectStep],
   );
   return (
-    <FlashList
-      testID="step-list"
-      data={steps}
-      keyExtractor={getStepKey}
-      renderItem={renderStep}
-      ListHeaderComponent={header}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <FrozenWhileCovered>
+      <FlashList
+        testID="step-list"
+        data={steps}
+        keyExtractor={getStepKey}
+        renderItem={renderStep}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </FrozenWhileCovered>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xs },
