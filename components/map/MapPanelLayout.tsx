@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { sizes, spacing, useIsWide } from "@/ui/theme";
 
 const WIDE_PANEL_WIDTH = 400;
+/** A panel above the map holds the answer, so the map yields more to it. */
+const MIN_MAP_HEIGHTS = { above: "25%", below: "30%" } as const;
 
 interface MapPanelLayoutProps {
   map: ReactNode;
@@ -37,7 +39,7 @@ export function MapPanelLayout({ map, panelPosition = "below", actions, children
   return (
     <View style={styles.column}>
       {panelPosition === "above" && panel}
-      <View style={styles.map}>{map}</View>
+      <View style={[styles.map, { minHeight: MIN_MAP_HEIGHTS[panelPosition] }]}>{map}</View>
       {panelPosition === "below" && panel}
       {actionRow}
     </View>
@@ -49,7 +51,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: spacing.sm },
   row: { flex: 1, flexDirection: "row" },
   sidePane: { width: WIDE_PANEL_WIDTH, gap: spacing.sm },
-  map: { flex: 1, minHeight: "25%", marginHorizontal: sizes.gutter },
+  map: { flex: 1, marginHorizontal: sizes.gutter },
   wideMap: { flex: 1, marginRight: sizes.gutter, marginBottom: spacing.sm },
   panel: { flexGrow: 0, flexShrink: 1 },
   panelContent: { gap: spacing.sm, paddingHorizontal: sizes.gutter },

@@ -7,7 +7,9 @@ import { expect, tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
 import { doubleTap } from "@/e2e/support/touch";
 
-async function zoom(page: Page, direction: "in" | "out") {
+const CAMERA_MOVE_MS = 500;
+
+async function zoomMap(page: Page, direction: "in" | "out") {
   const { scale } = (await readMapView(page))!;
   await tapControl(page, `Zoom ${direction}`);
   await expect.poll(async () => (await readMapView(page))?.scale).not.toBe(scale);
@@ -17,11 +19,11 @@ async function zoom(page: Page, direction: "in" | "out") {
 defineScene("map zoom levels", { tab: "map" }, async (page, capture) => {
   await waitForMap(page);
   await capture("map-first-view");
-  await zoom(page, "out");
+  await zoomMap(page, "out");
   await capture("map-whole");
-  await zoom(page, "in");
+  await zoomMap(page, "in");
   for (const zoomLevel of [1, 2, 3]) {
-    await zoom(page, "in");
+    await zoomMap(page, "in");
     await capture(`map-zoom-${zoomLevel}`);
   }
   await findNearestPureIron(page);
@@ -35,6 +37,8 @@ defineScene("map search and cards", { world: "mid", tab: "map" }, async (page, c
   await capture("map-search");
   await tapControl(page, "Close");
   await findNearestPureIron(page);
+  await page.waitForTimeout(CAMERA_MOVE_MS);
+  await waitForMap(page);
   await capture("map-nearest-node");
   await tapControl(page, "Claim");
   await capture("map-claimed-node");
@@ -46,7 +50,7 @@ defineScene("map search and cards", { world: "mid", tab: "map" }, async (page, c
   await tapControl(page, "Wells", "radio");
   await tapControl(page, "Find");
   await capture("map-well");
-  await zoom(page, "in");
+  await zoomMap(page, "in");
   await capture("map-well-satellites");
 });
 
@@ -63,7 +67,7 @@ defineScene("map layers", { world: "mid", tab: "map" }, async (page, capture) =>
 
 defineScene("map chooser", { tab: "map" }, async (page, capture) => {
   await waitForMap(page);
-  await zoom(page, "in");
+  await zoomMap(page, "in");
   const { centre } = (await readMapView(page))!;
   const slugs = loadBundledMap().points.filter(({ type }) => type === "slug");
   const hasNeighbour = (slug: MapPoint) => slugs.some((other) => other !== slug && getDistance(slug, other) < 30);

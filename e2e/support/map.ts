@@ -23,6 +23,8 @@ export async function openMap(page: Page, world: SampleName, view?: MapView) {
 export async function waitForMap(page: Page) {
   await expect(page.getByRole("img", { name: /^World map, centred on/ })).toBeVisible();
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  // Markers and names follow the tiles in a background render.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
 }
 
 export async function getScreenPoint(page: Page, { x, y }: Point2D) {
