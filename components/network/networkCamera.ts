@@ -15,7 +15,7 @@ export const MAX_FIT_SCALE = 1.1;
 export const READING_SCALE = 0.75;
 
 const MIN_READABLE_SCALE = 0.6;
-const MIN_OPENING_STEP_COUNT = 4;
+const MIN_OPENING_STEP_COUNT = 6;
 
 /** The centre of the last step, which makes the product. */
 function getProductPoint({ steps }: NetworkScene): Point {

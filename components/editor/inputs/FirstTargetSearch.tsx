@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { memo, useCallback, useDeferredValue, useState, type ReactElement } from "react";
+import { memo, useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -39,7 +39,7 @@ export function FirstTargetSearch({ editor }: { editor: PlanEditor }): ReactElem
   const { t } = useTranslation(["editor", "game"]);
   const { applyEdit, context } = editor;
   const [query, setQuery] = useState("");
-  const entries = useDeferredValue(useItemSearch(query));
+  const entries = useItemSearch(query);
   const selectItem = useCallback(
     (itemId: string) => {
       Keyboard.dismiss();

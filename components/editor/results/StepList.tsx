@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from "react";
+import { memo, useCallback, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useDebounce } from "use-debounce";
 import { FrozenWhileCovered } from "@/components/layout/FrozenWhileCovered";
 import type { PlanStep, SolvedPlan } from "@/domain/planner/planResult";
 import { sizes, spacing } from "@/ui/theme";
@@ -19,8 +20,8 @@ const getStepKey = ({ id }: PlanStep): string => id;
 
 /** Lists the steps from product to ore. */
 export const StepList = memo(function StepList({ plan, header, selectedStepId, onSelectStep }: StepListProps) {
-  // The cards render in an interruptible pass, after the field that the player is typing in.
-  const listedPlan = useDeferredValue(plan, null);
+  // The cards render in a task of their own. `plan` can change in a transition, which FlashList's data must not.
+  const [listedPlan] = useDebounce(plan, 0);
   const steps = useMemo(() => listedPlan?.steps.toReversed() ?? [], [listedPlan]);
   const isRate = listedPlan?.mode !== "batch";
   const renderStep = useCallback<ListRenderItem<PlanStep>>(
