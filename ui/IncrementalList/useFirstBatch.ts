@@ -1,12 +1,20 @@
 import { useEffect, useState } from "react";
 
-/** The first `batchSize` items on mounting, then all. FlashList fills its viewport in one task, which this splits in two. */
+// Later items lie beyond the viewport, where the list does not render them.
+const MAX_BATCH_COUNT = 5;
+
+/** Starts with `batchSize` items and adds a batch per task, as FlashList would otherwise fill its viewport in one. */
 export function useFirstBatch<Item>(items: readonly Item[], batchSize: number): readonly Item[] {
-  const [isMounted, setIsMounted] = useState(false);
+  const [batchCount, setBatchCount] = useState(1);
+  const isComplete = batchCount > MAX_BATCH_COUNT;
+  if (!isComplete && items.length > 0 && batchCount * batchSize >= items.length) setBatchCount(Infinity);
+
   // Not a transition: FlashList mutates its layout while rendering, so an interrupted change of its data crashes it.
   useEffect(() => {
-    const timer = setTimeout(() => setIsMounted(true), 0);
+    if (isComplete) return;
+    const timer = setTimeout(() => setBatchCount(batchCount + 1), 0);
     return () => clearTimeout(timer);
-  }, []);
-  return isMounted ? items : items.slice(0, batchSize);
+  }, [batchCount, isComplete]);
+
+  return isComplete ? items : items.slice(0, batchCount * batchSize);
 }

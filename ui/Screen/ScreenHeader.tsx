@@ -25,7 +25,14 @@ export function ScreenHeader({ title, eyebrow, onBack, actions }: ScreenHeaderPr
             {eyebrow}
           </Text>
         )}
-        <Text role="heading" variant={onBack ? "figure" : "display"} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant={onBack ? "figure" : "display"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
       </View>
