@@ -7,12 +7,12 @@ import { ItemRow, NoMatchingItems } from "@/components/game/ItemRow";
 import { useItemSearch } from "@/components/game/useItemSearch";
 import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";
 import { useAppNavigation } from "@/context/useAppNavigation";
-import { useFirstBatch } from "@/ui/IncrementalList";
+import { useIncrementalItems } from "@/ui/IncrementalList";
 import { Screen } from "@/ui/Screen";
 import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
 
-const FIRST_BATCH_SIZE = 6;
+const ROWS_PER_BATCH = 6;
 
 export function ItemSearch(): ReactElement {
   const { t } = useTranslation(["lookup", "game"]);
@@ -20,7 +20,7 @@ export function ItemSearch(): ReactElement {
   const openItemLookup = useOpenItemLookup();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState("");
-  const entries = useFirstBatch(useItemSearch(query), FIRST_BATCH_SIZE);
+  const entries = useIncrementalItems(useItemSearch(query), ROWS_PER_BATCH);
 
   const handlePress = useCallback(
     (itemId: string) => {

@@ -11,14 +11,14 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
-import { useFirstBatch } from "@/ui/IncrementalList";
+import { useIncrementalItems } from "@/ui/IncrementalList";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
 
 // The default keeps the first visible row in position, which would scroll the list when a filter changes.
 const MAINTAIN_POSITION = { disabled: true };
-const FIRST_BATCH_SIZE = 2;
+const ROWS_PER_BATCH = 2;
 
 interface ChecklistProps<Item> {
   segment: ProgressSegment;
@@ -59,7 +59,7 @@ export function Checklist<Item>({
 
   const pendingItems = items.filter((item) => !isDone(item));
   const doneItems = items.filter(isDone);
-  const shownItems = useFirstBatch([...pendingItems, ...doneItems], FIRST_BATCH_SIZE);
+  const shownItems = useIncrementalItems([...pendingItems, ...doneItems], ROWS_PER_BATCH);
 
   function closeSearch(): void {
     setWasSearchOpened(false);

@@ -1,6 +1,6 @@
 import { Children, startTransition, useEffect, useState, type ReactNode } from "react";
 
-export { useFirstBatch } from "./useFirstBatch";
+export { useIncrementalItems } from "./useIncrementalItems";
 
 interface IncrementalListProps {
   /** How many children mount at a time; enough to fill the first screen. */

@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 const MAX_BATCH_COUNT = 5;
 
 /** Starts with `batchSize` items and adds a batch per task, as FlashList would otherwise fill its viewport in one. */
-export function useFirstBatch<Item>(items: readonly Item[], batchSize: number): readonly Item[] {
+export function useIncrementalItems<Item>(items: readonly Item[], batchSize: number): readonly Item[] {
   const [batchCount, setBatchCount] = useState(1);
   const isComplete = batchCount > MAX_BATCH_COUNT;
   if (!isComplete && items.length > 0 && batchCount * batchSize >= items.length) setBatchCount(Infinity);
