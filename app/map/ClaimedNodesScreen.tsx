@@ -7,6 +7,7 @@ import { ClaimCard } from "@/components/claims/ClaimCard";
 import { ClaimSheet } from "@/components/claims/ClaimSheet";
 import { ClaimTotalsCard } from "@/components/claims/ClaimTotalsCard";
 import { useClaimBalances } from "@/components/claims/useClaimBalances";
+import { FrozenWhileCovered } from "@/components/layout/FrozenWhileCovered";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useClaimTotals } from "@/context/useClaims";
 import { useGame } from "@/context/world";
@@ -89,7 +90,7 @@ export function ClaimedNodesScreen(): ReactElement {
       eyebrow={t("screen.eyebrow", { amount: formatNumber(totals.ratePerMin) })}
       onBack={navigation.goBack}
     >
-      {isEmpty ? <NoClaims /> : panes}
+      {isEmpty ? <NoClaims /> : <FrozenWhileCovered>{panes}</FrozenWhileCovered>}
       {sheet && <ClaimSheet {...sheet} onClose={closeSheet} onShowOnMap={() => showOnMap(sheet.point)} />}
     </Screen>
   );
