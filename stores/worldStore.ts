@@ -76,14 +76,14 @@ export async function openWorldStore(options: WorldStoreOptions): Promise<WorldS
   return createStore<WorldState>((set, get) => {
     let queueTail: Promise<unknown> = Promise.resolve();
 
-    function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
       const result = queueTail.then(task);
       queueTail = result.catch(() => undefined);
       return result;
     }
 
     function enqueueWrite(task: () => Promise<void>): Promise<boolean> {
-      return enqueue(task).then(
+      return enqueueTask(task).then(
         () => true,
         (error: unknown) => {
           onWriteError(error);
@@ -158,7 +158,7 @@ export async function openWorldStore(options: WorldStoreOptions): Promise<WorldS
     return {
       ...startupSnapshot,
       completeLoad: () =>
-        enqueue(async () => set({ data: await readData(get().activeWorldId), loadStatus: "complete" })).catch(() =>
+        enqueueTask(async () => set({ data: await readData(get().activeWorldId), loadStatus: "complete" })).catch(() =>
           set({ loadStatus: "failed" }),
         ),
       commit: (createWrites) => commitToWorld(get().activeWorldId, createWrites),
@@ -174,9 +174,9 @@ export async function openWorldStore(options: WorldStoreOptions): Promise<WorldS
       renameWorld: (worldId, name) => updateWorld(worldId, { name }),
       deleteWorld: (worldId) => enqueueWrite(() => deleteWorld(worldId)),
       replaceWorlds: (contents) => enqueueWrite(() => replaceWorlds(contents)),
-      readWorldData: (worldId) => enqueue(() => readData(worldId)),
+      readWorldData: (worldId) => enqueueTask(() => readData(worldId)),
       readSaveLinks: () =>
-        enqueue(async () => {
+        enqueueTask(async () => {
           const linksByWorldId = new Map<string, SaveLinkRow>();
           for (const { id } of get().worlds) {
             const link = await repository.readSaveLink(id);
@@ -185,7 +185,7 @@ export async function openWorldStore(options: WorldStoreOptions): Promise<WorldS
           return linksByWorldId;
         }),
       readAllWorlds: () =>
-        enqueue(() =>
+        enqueueTask(() =>
           Promise.all(get().worlds.map(async (world) => ({ world, rows: await repository.readRows(world.id) }))),
         ),
     };

@@ -13,12 +13,12 @@ import { Screen } from "@/ui/Screen";
 export function ImportSaveScreen(): ReactElement {
   const { t } = useTranslation(["saveImport", "common"]);
   const { goBack } = useAppNavigation();
-  const { state, isPicking, chooseFile, cancel } = useSaveReader();
+  const { state, isPicking, chooseFile, cancelReading } = useSaveReader();
   if (state.step === "summary") return <ImportReview loadedSave={state.loadedSave} destinations={state.destinations} />;
 
   const footer =
     state.step === "reading" ? (
-      <Button label={t("common:cancel")} size="large" onPress={cancel} />
+      <Button label={t("common:cancel")} size="large" onPress={cancelReading} />
     ) : (
       <Button
         label={t(state.step === "failed" ? "chooseAnother" : "choose")}

@@ -17,7 +17,7 @@ interface SaveReader {
   /** The system picker can take a while to copy a file from a cloud drive. */
   isPicking: boolean;
   chooseFile: () => Promise<void>;
-  cancel: () => void;
+  cancelReading: () => void;
 }
 
 const INITIAL_STATE: SaveReaderState = { step: "instructions" };
@@ -68,10 +68,10 @@ export function useSaveReader(): SaveReader {
     }
   }
 
-  function cancel(): void {
+  function cancelReading(): void {
     controllerRef.current?.abort();
     setState(INITIAL_STATE);
   }
 
-  return { state, isPicking, chooseFile, cancel };
+  return { state, isPicking, chooseFile, cancelReading };
 }

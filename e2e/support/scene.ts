@@ -5,7 +5,14 @@ import type { SampleName } from "@/dev/sampleWorlds";
 import { openPreview, test } from "./preview";
 
 const OUTPUT_DIRECTORY = join(__dirname, "../../screenshots");
-const SETTLE_MS = 700;
+const ANIMATION_MS = 350;
+
+/** Content mounts in background renders, each of which can start an animation. */
+async function waitUntilSettled(page: Page) {
+  await page.waitForTimeout(ANIMATION_MS);
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 3000 })));
+  await page.waitForTimeout(ANIMATION_MS);
+}
 
 /** React Native Web ignores the system font scale, so this enlarges each text element as a phone would. */
 function enlargeText(scale: number) {
@@ -37,10 +44,10 @@ export function defineScene(
     });
     await openPreview(page, start.world, start.tab);
     await run(page, async (name) => {
-      await page.waitForTimeout(SETTLE_MS);
+      await waitUntilSettled(page);
       if (textScale !== 1) {
         await page.evaluate(enlargeText, textScale);
-        await page.waitForTimeout(SETTLE_MS);
+        await waitUntilSettled(page);
       }
       await page.screenshot({ path: join(OUTPUT_DIRECTORY, project.name.replace("scenes-", ""), `${name}.png`) });
     });

@@ -164,7 +164,7 @@ function substituteProducer(row: Row, producer: Column): Substitution {
  * Shrinks `program` without changing its optimum, in one pass from the resources to the demands. What remains are
  * the items whose best producer depends on a by-product, a loop or a limit. Returns null if a demand has no producer.
  */
-export function presolve(program: LinearProgram): PresolvedProgram | null {
+export function presolveProgram(program: LinearProgram): PresolvedProgram | null {
   const { columns, rows } = createMatrix(program);
   const presolved: PresolvedProgram = { columns, rows: [], substitutions: [] };
   const pendingRows = rows.filter((row) => row.demand > 0 || row.isExact);
@@ -200,7 +200,7 @@ export function presolve(program: LinearProgram): PresolvedProgram | null {
 }
 
 /** Derives the eliminated columns from the values of the remaining ones, and returns the values of all. */
-export function postsolve({ columns, substitutions }: PresolvedProgram): number[] {
+export function restoreSolution({ columns, substitutions }: PresolvedProgram): number[] {
   for (const { column, constant, terms } of substitutions.toReversed()) {
     column.value = terms.reduce((sum, { consumer, weight }) => sum + weight * consumer.value, constant);
   }

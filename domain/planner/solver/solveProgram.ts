@@ -3,7 +3,7 @@ import { solve, type Constraint } from "yalps";
 import type { ItemAmount } from "@/domain/game/types";
 import { scaleAmounts } from "@/domain/planner/amounts";
 
-import { postsolve, presolve, type Column, type LinearProgram, type Row } from "./presolve";
+import { restoreSolution, presolveProgram, type Column, type LinearProgram, type Row } from "./presolve";
 import { listSurplus } from "./surplus";
 
 /** yalps has one absolute tolerance and rounds its results to it, so demands are scaled to a fixed magnitude. */
@@ -63,8 +63,8 @@ function runSimplex(rows: readonly Row[]): boolean {
 }
 
 function solveJointly(program: LinearProgram): number[] | null {
-  const presolved = presolve(program);
-  return presolved && runSimplex(presolved.rows) ? postsolve(presolved) : null;
+  const presolved = presolveProgram(program);
+  return presolved && runSimplex(presolved.rows) ? restoreSolution(presolved) : null;
 }
 
 /** Meets the other demands first, and then `minorDemands`, which may use what the others leave over. */
