@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { UpNextCard } from "@/components/progress/UpNextCard";
 import { useIsWorldLoaded, useWorldData } from "@/context/world";
 import { getPlanId, sortByLastEdit, type ListedPlan } from "@/domain/world/planList";
+import { useIncrementalItems } from "@/ui/IncrementalList";
 import { FLOATING_ACTION_CLEARANCE } from "@/ui/Screen";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { Text } from "@/ui/Text";
@@ -18,6 +19,7 @@ import { usePlanActions } from "./usePlanActions";
 /** A section label or a plan. */
 type ListItem = string | ListedPlan;
 
+const ROWS_PER_BATCH = 3;
 const MIN_PLAN_COUNT_FOR_FILTER = 12;
 // A duplicate appears at the top, where the list's scroll anchoring would keep it out of view.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -47,7 +49,7 @@ export function PlanList(): ReactElement {
   const { t } = useTranslation("plans");
   const actions = usePlanActions();
   const [query, setQuery] = useState("");
-  const items = useListItems(query);
+  const items = useIncrementalItems(useListItems(query), ROWS_PER_BATCH);
   const hasManyPlans = useWorldData(({ plans }) => plans.size >= MIN_PLAN_COUNT_FOR_FILTER);
   const [menu, setMenu] = useState<{ plan: ListedPlan; isOpen: boolean } | null>(null);
   const openMenu = useCallback((plan: ListedPlan) => setMenu({ plan, isOpen: true }), []);

@@ -8,10 +8,13 @@ import { ItemRow, NoMatchingItems } from "@/components/game/ItemRow";
 import { useItemSearch } from "@/components/game/useItemSearch";
 import type { ItemEntry } from "@/domain/game/itemAccess";
 import { setTargets } from "@/domain/planner/edits/targetEdits";
+import { useIncrementalItems } from "@/ui/IncrementalList";
 import { Text } from "@/ui/Text";
 import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
 import { ModeSwitch } from "./ModeSwitch";
+
+const ROWS_PER_BATCH = 4;
 
 interface ItemListProps {
   entries: readonly ItemEntry[];
@@ -39,7 +42,7 @@ export function FirstTargetSearch({ editor }: { editor: PlanEditor }): ReactElem
   const { t } = useTranslation(["editor", "game"]);
   const { applyEdit, context } = editor;
   const [query, setQuery] = useState("");
-  const entries = useItemSearch(query);
+  const entries = useIncrementalItems(useItemSearch(query), ROWS_PER_BATCH);
   const selectItem = useCallback(
     (itemId: string) => {
       Keyboard.dismiss();

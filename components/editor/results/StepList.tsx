@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
 import { FrozenWhileCovered } from "@/components/layout/FrozenWhileCovered";
 import type { PlanStep, SolvedPlan } from "@/domain/planner/planResult";
+import { useIncrementalItems } from "@/ui/IncrementalList";
 import { sizes, spacing } from "@/ui/theme";
 import { StepCard } from "./StepCard";
 
@@ -14,6 +15,7 @@ interface StepListProps {
   onSelectStep: (stepId: string) => void;
 }
 
+const ROWS_PER_BATCH = 1;
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
 const getStepKey = ({ id }: PlanStep): string => id;
@@ -23,6 +25,7 @@ export const StepList = memo(function StepList({ plan, header, selectedStepId, o
   // The cards render in a task of their own. `plan` can change in a transition, which FlashList's data must not.
   const [listedPlan] = useDebounce(plan, 0);
   const steps = useMemo(() => listedPlan?.steps.toReversed() ?? [], [listedPlan]);
+  const shownSteps = useIncrementalItems(steps, ROWS_PER_BATCH);
   const isRate = listedPlan?.mode !== "batch";
   const renderStep = useCallback<ListRenderItem<PlanStep>>(
     ({ item: step }) => (
@@ -36,7 +39,7 @@ export const StepList = memo(function StepList({ plan, header, selectedStepId, o
     <FrozenWhileCovered>
       <FlashList
         testID="step-list"
-        data={steps}
+        data={shownSteps}
         keyExtractor={getStepKey}
         renderItem={renderStep}
         ListHeaderComponent={header}
