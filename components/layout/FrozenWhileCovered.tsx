@@ -10,7 +10,7 @@ const LastFocusedContent = memo<{ isFocused: boolean; children: ReactNode }>(
 
 /**
  * Ignores new `children` while another screen covers this one. Without a transition, as under reduced motion, the
- * stack hides that screen with `display: none`, and a FlashList that then measures empty rows mounts all of them.
+ * stack hides that screen with `display: none`, and a FlashList that then renders measures empty rows and mounts all.
  */
 export function FrozenWhileCovered({ children }: { children: ReactNode }): ReactElement {
   return <LastFocusedContent isFocused={useIsFocused()}>{children}</LastFocusedContent>;

@@ -1,8 +1,12 @@
 import type { Locator, Page } from "@playwright/test";
 import { expect, tapControl } from "./preview";
 
+const SEARCH_SETTLE_MS = 250;
+
 export async function pickItem(page: Page, itemName: string) {
   await page.getByRole("searchbox").fill(itemName);
+  // The item's row can be on screen before the debounced search moves it. A page timer fires after the debounce's.
+  await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), SEARCH_SETTLE_MS);
   await tapControl(page, new RegExp(`^${itemName}(, locked)?$`));
 }
 
