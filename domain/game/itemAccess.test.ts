@@ -32,3 +32,7 @@ test.each([
 ])("the usual machine of %s is the %s", (itemName, machineName) => {
   expect(findEntry(itemName).machine?.name).toBe(machineName);
 });
+
+test("equipment has no machine while only the workshop can make it", () => {
+  expect(findEntry("Portable Miner")).toMatchObject({ machine: undefined, isLocked: false });
+});

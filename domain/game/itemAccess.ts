@@ -63,16 +63,27 @@ function indexUsualMachineIds(game: GameData): Map<string, string> {
   ]);
 }
 
-function getRank({ item, isLocked }: ItemEntry): number {
+/** Equipment that the player can craft by hand and no unlocked machine can make yet. */
+function findWorkshopOnlyItemIds(game: GameData, availability: Availability): Set<string> {
+  const itemIds = new Set(game.workshopRecipes.filter(availability.isUnlocked).map(({ output }) => output.itemId));
+  for (const recipe of game.recipes.values()) {
+    const { itemId } = recipe.outputs[0];
+    if (itemIds.has(itemId) && availability.isRecipeUsable(recipe)) itemIds.delete(itemId);
+  }
+  return itemIds;
+}
+
+function getRank({ item, machine, isLocked }: ItemEntry): number {
   if (isLocked) return 3;
-  if (item.isHandGathered || item.isHandCrafted) return 2;
-  return item.isRaw ? 1 : 0;
+  if (item.isRaw) return 1;
+  return machine ? 0 : 2;
 }
 
 /** Every item by name, within these groups: machine-made, raw, obtained by hand, locked. */
 export function listItemEntries(game: GameData, availability: Availability): ItemEntry[] {
   const obtainableIds = findObtainableItemIds(game, availability);
   const machineIdsByItemId = indexUsualMachineIds(game);
+  for (const itemId of findWorkshopOnlyItemIds(game, availability)) machineIdsByItemId.delete(itemId);
   return Array.from(game.items.values(), (item) => {
     const machineId = machineIdsByItemId.get(item.id);
     return {
