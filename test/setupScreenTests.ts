@@ -35,7 +35,7 @@ const EXPECTED_LIBRARY_WARNINGS = [
 ];
 
 for (const level of ["warn", "error"] as const) {
-  const printMessages = console[level];
+  const printMessages = console[level].bind(console);
   console[level] = (...messages: unknown[]) => {
     if (!EXPECTED_LIBRARY_WARNINGS.some((warning) => String(messages[0]).includes(warning))) printMessages(...messages);
   };
