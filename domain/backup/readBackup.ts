@@ -1,15 +1,14 @@
-import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
-import * as z from "zod";
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import * as v from "valibot";
 import type { GameData, MapData } from "@/domain/game/types";
 import { completeInTimeSlices, yieldToEventLoop, type Task } from "@/domain/scheduling/timeSlices";
 import type { TableName } from "@/domain/world/rows";
 import { TABLE_NAMES, type WorldContent } from "@/domain/world/worldData";
 import { BACKUP_FORMAT, BACKUP_VERSION, computeChecksum, type ComputeSha256 } from "./backupFormat";
-import { ROW_SCHEMAS, timestampSchema, worldSchema } from "./rowSchemas";
+import { positiveIntegerSchema, ROW_SCHEMAS, timestampSchema, worldSchema } from "./rowSchemas";
 import { createUnknownIdFilter } from "./unknownIds";
 
 export const MAX_BACKUP_SIZE_MB = 100;
-const DECODE_CHUNK_BYTES = 2 ** 16;
 
 export interface Backup {
   status: "valid";
@@ -34,24 +33,27 @@ interface BackupContext {
 
 type JsonObject = Record<string, unknown>;
 
-const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
-const headerSchema = z.object({
+const envelopeSchema = v.looseObject({ format: v.literal(BACKUP_FORMAT), version: positiveIntegerSchema });
+const headerSchema = v.object({
   createdAt: timestampSchema,
-  gameDataVersion: z.string(),
-  worlds: z
-    .array(worldSchema)
-    .min(1)
-    .refine((worlds) => new Set(worlds.map(({ id }) => id)).size === worlds.length),
+  gameDataVersion: v.string(),
+  worlds: v.pipe(
+    v.array(worldSchema),
+    v.nonEmpty(),
+    v.check((worlds) => new Set(worlds.map(({ id }) => id)).size === worlds.length),
+  ),
 });
 
-function createInvalidData(path: readonly PropertyKey[]): BackupFailure {
-  return { status: "invalidData", path: z.core.toDotPath(path) };
+function createInvalidData(parentKeys: readonly unknown[], issue?: v.GenericIssue): BackupFailure {
+  const keys = [...parentKeys, ...(issue?.path?.map(({ key }) => key) ?? [])];
+  const segments = keys.map((key) => (typeof key === "number" ? `[${key}]` : `.${String(key)}`));
+  return { status: "invalidData", path: segments.join("").slice(1) };
 }
 
 function* validateContent(content: JsonObject, { game, mapData }: BackupContext): Task<BackupResult> {
-  const header = headerSchema.safeParse(content);
-  if (!header.success) return createInvalidData(header.error.issues[0]?.path ?? []);
-  const { worlds, ...metadata } = header.data;
+  const header = v.safeParse(headerSchema, content);
+  if (!header.success) return createInvalidData([], header.issues[0]);
+  const { worlds, ...metadata } = header.output;
   const { filterRow, skippedIds } = createUnknownIdFilter(game, mapData);
   const rowsByWorldId = new Map<unknown, Partial<Record<TableName, object[]>>>(worlds.map(({ id }) => [id, {}]));
 
@@ -59,29 +61,19 @@ function* validateContent(content: JsonObject, { game, mapData }: BackupContext)
     const fileRows = content[table];
     if (!Array.isArray(fileRows)) return createInvalidData([table]);
     for (const [index, fileRow] of (fileRows as JsonObject[]).entries()) {
-      const parsed = ROW_SCHEMAS[table].safeParse(fileRow);
-      if (!parsed.success) return createInvalidData([table, index, ...(parsed.error.issues[0]?.path ?? [])]);
+      const parsed = v.safeParse(ROW_SCHEMAS[table], fileRow);
+      if (!parsed.success) return createInvalidData([table, index], parsed.issues[0]);
       // The parsed copy has its keys reordered, so the row is kept as the file has it.
       const { worldId, ...fields } = fileRow;
       const worldRows = rowsByWorldId.get(worldId);
       if (!worldRows) return createInvalidData([table, index, "worldId"]);
-      const row = filterRow(table, fields as unknown as typeof parsed.data);
+      const row = filterRow(table, fields as unknown as typeof parsed.output);
       if (row) (worldRows[table] ??= []).push(row);
       yield;
     }
   }
   const contents = worlds.map((world) => ({ world, rows: rowsByWorldId.get(world.id) }) as WorldContent);
   return { status: "valid", ...metadata, contents, skippedIdCount: skippedIds.size };
-}
-
-/** Hermes has no native decoder, so the bytes are decoded in chunks. */
-function* decodeText(bytes: Uint8Array): Task<string> {
-  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? "utf-8");
-  const chunks: string[] = [];
-  for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_BYTES) {
-    yield chunks.push(decoder.decode(bytes.subarray(offset, offset + DECODE_CHUNK_BYTES), { stream: true }));
-  }
-  return chunks.join("") + decoder.decode();
 }
 
 function parseJson(text: string): unknown {
@@ -112,16 +104,15 @@ export async function readBackup(
   context: BackupContext,
 ): Promise<BackupResult> {
   if (file.sizeBytes > MAX_BACKUP_SIZE_MB * 2 ** 20) return { status: "tooLarge" };
-  const text = await completeInTimeSlices(decodeText(await file.readBytes()));
+  const text = legacyHookDecode(await file.readBytes());
   await yieldToEventLoop();
   const json = parseJson(text);
   if (json === undefined) return { status: text.includes(BACKUP_FORMAT) ? "malformedJson" : "notABackup" };
-  const envelope = envelopeSchema.safeParse(json);
-  if (!envelope.success) return { status: "notABackup" };
-  const { version } = envelope.data;
+  if (!v.is(envelopeSchema, json)) return { status: "notABackup" };
+  const { version } = json;
   if (version > BACKUP_VERSION) return { status: "newerVersion", version };
   const content =
-    (await verifyChecksum(envelope.data, context.computeSha256)) ??
+    (await verifyChecksum(json, context.computeSha256)) ??
     (await verifyChecksum(JSON.parse(text, restoreWrittenForm) as JsonObject, context.computeSha256));
   if (!content) return { status: "checksumMismatch" };
   return completeInTimeSlices(validateContent(content, context));

@@ -1,20 +1,23 @@
-import * as z from "zod";
+import * as v from "valibot";
 import { MAX_CLOCK_PCT, MIN_CLOCK_PCT, PURITIES } from "@/domain/game/constants";
 import type { RowByTable, RowChange, TableName, World } from "@/domain/world/rows";
 
 // Amounts have no upper bound here: a backup must restore whatever an earlier release allowed.
-const id = z.string().min(1);
-const amount = z.number().positive();
-const count = z.int().nonnegative();
-const clockPct = z.number().min(MIN_CLOCK_PCT).max(MAX_CLOCK_PCT);
-const purity = z.enum(PURITIES);
-const source = z.enum(["manual", "import"]);
+const number = v.pipe(v.number(), v.finite());
+const nonNegative = v.pipe(number, v.minValue(0));
+const amount = v.pipe(number, v.gtValue(0));
+const count = v.pipe(nonNegative, v.integer());
+const id = v.pipe(v.string(), v.nonEmpty());
+const clockPct = v.pipe(number, v.minValue(MIN_CLOCK_PCT), v.maxValue(MAX_CLOCK_PCT));
+const purity = v.picklist(PURITIES);
+const source = v.picklist(["manual", "import"]);
 
-export const timestampSchema = z.iso.datetime();
+export const positiveIntegerSchema = v.pipe(amount, v.integer());
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.endsWith("Z"));
 
-export const worldSchema: z.ZodType<World> = z.object({
+export const worldSchema: v.GenericSchema<World> = v.object({
   id,
-  name: z.string().nullable(),
+  name: v.nullable(v.string()),
   createdAt: timestampSchema,
   openedAt: timestampSchema,
 });
@@ -22,104 +25,104 @@ export const worldSchema: z.ZodType<World> = z.object({
 const overrideFields = {
   recipeId: id,
   itemId: id,
-  isPinned: z.boolean(),
+  isPinned: v.boolean(),
   clockPct,
   somersloops: count,
-  batchMachineCount: z.int().positive(),
+  batchMachineCount: positiveIntegerSchema,
 };
 
 const planFields = {
-  mode: z.enum(["rate", "batch", "power"]),
-  objective: z.enum(["fewestResources", "standardRecipes", "spareRareResources", "leastPower"]),
-  targets: z.array(z.object({ itemId: id, ratePerMin: amount.optional(), quantity: amount.optional() })),
-  power: z
-    .object({
+  mode: v.picklist(["rate", "batch", "power"]),
+  objective: v.picklist(["fewestResources", "standardRecipes", "spareRareResources", "leastPower"]),
+  targets: v.array(v.object({ itemId: id, ratePerMin: v.optional(amount), quantity: v.optional(amount) })),
+  power: v.nullable(
+    v.object({
       generatorId: id,
       fuelItemId: id,
-      basis: z.enum(["generatorCount", "grossMW", "netMW"]),
+      basis: v.picklist(["generatorCount", "grossMW", "netMW"]),
       amount,
       clockPct,
-    })
-    .nullable(),
-  selectedRecipeIds: z.array(id),
-  extractors: z.array(z.object({ itemId: id, machineId: id, purity, clockPct })),
-  suppliedInputs: z.array(z.object({ itemId: id, limit: z.number().nonnegative().nullable() })),
-  maximization: z
-    .discriminatedUnion("source", [
-      z.object({
-        source: z.literal("inputs"),
-        limits: z.array(z.object({ itemId: id, ratePerMin: z.number().nonnegative() })),
+    }),
+  ),
+  selectedRecipeIds: v.array(id),
+  extractors: v.array(v.object({ itemId: id, machineId: id, purity, clockPct })),
+  suppliedInputs: v.array(v.object({ itemId: id, limit: v.nullable(nonNegative) })),
+  maximization: v.nullable(
+    v.variant("source", [
+      v.object({
+        source: v.literal("inputs"),
+        limits: v.array(v.object({ itemId: id, ratePerMin: nonNegative })),
       }),
-      z.object({ source: z.literal("claims") }),
-    ])
-    .nullable(),
+      v.object({ source: v.literal("claims") }),
+    ]),
+  ),
 };
 
 type UndoableTable = Exclude<TableName, "importSnapshot">;
 
-const UNDOABLE_ROW_SCHEMAS: { [Table in UndoableTable]: z.ZodType<RowByTable[Table]> } = {
-  plans: z.object({
+const UNDOABLE_ROW_SCHEMAS: { [Table in UndoableTable]: v.GenericSchema<RowByTable[Table]> } = {
+  plans: v.object({
     ...planFields,
     id,
-    name: z.string().min(1),
+    name: v.pipe(v.string(), v.nonEmpty()),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   }),
-  overrides: z.object({ ...overrideFields, planId: id }),
-  drafts: z.object({
+  overrides: v.object({ ...overrideFields, planId: id }),
+  drafts: v.object({
     planId: id,
-    suggestedName: z.string().nullable(),
-    definition: z.object({ ...planFields, overrides: z.array(z.object(overrideFields)) }),
+    suggestedName: v.nullable(v.string()),
+    definition: v.object({ ...planFields, overrides: v.array(v.object(overrideFields)) }),
     updatedAt: timestampSchema,
   }),
-  builtSteps: z.object({ planId: id, stepId: id }),
-  collected: z.object({ pointId: id, collectedAt: timestampSchema, source }),
-  claims: z.object({
+  builtSteps: v.object({ planId: id, stepId: id }),
+  collected: v.object({ pointId: id, collectedAt: timestampSchema, source }),
+  claims: v.object({
     pointId: id,
-    minerTier: z.int().min(1).max(3).nullable(),
+    minerTier: v.nullable(v.picklist([1, 2, 3])),
     clockPct,
     claimedAt: timestampSchema,
     source,
   }),
-  unlocks: z.object({ unlockableId: id, unlocked: z.boolean(), source }),
-  deliveries: z.object({ phaseId: id, itemId: id, amount: count, source }),
-  marker: z.object({ x: z.number(), y: z.number(), z: z.number(), setAt: timestampSchema }),
-  worldSettings: z.object({
+  unlocks: v.object({ unlockableId: id, unlocked: v.boolean(), source }),
+  deliveries: v.object({ phaseId: id, itemId: id, amount: count, source }),
+  marker: v.object({ x: number, y: number, z: number, setAt: timestampSchema }),
+  worldSettings: v.object({
     recipeCostMultiplier: amount,
     powerConsumptionMultiplier: amount,
     elevatorCostMultiplier: amount,
   }),
-  nodeOverrides: z.object({ pointId: id, resourceId: id.nullable(), purity: purity.nullable() }),
-  collectingRun: z.object({
-    pointTypes: z.array(z.enum(["slug", "somersloop", "sphere", "crashSite"])),
-    stopPointIds: z.array(id),
-    skippedPointIds: z.array(id),
+  nodeOverrides: v.object({ pointId: id, resourceId: v.nullable(id), purity: v.nullable(purity) }),
+  collectingRun: v.object({
+    pointTypes: v.array(v.picklist(["slug", "somersloop", "sphere", "crashSite"])),
+    stopPointIds: v.array(id),
+    skippedPointIds: v.array(id),
     startedAt: timestampSchema,
   }),
   // The save file supplies savedAt, which can lie outside the years that the ISO schema accepts.
-  saveLink: z.object({ saveIdentifier: z.string(), playDurationSec: z.number(), savedAt: z.string(), fileHash: id }),
+  saveLink: v.object({ saveIdentifier: v.string(), playDurationSec: number, savedAt: v.string(), fileHash: id }),
 };
 
-const changeSchemas = Object.entries<z.ZodType>(UNDOABLE_ROW_SCHEMAS).map(([table, row]) =>
-  z
-    .object({ table: z.literal(table), before: row.nullable(), after: row.nullable() })
-    .refine(({ before, after }) => before !== null || after !== null),
+const changeSchema = v.pipe(
+  v.variant(
+    "table",
+    Object.entries<v.GenericSchema>(UNDOABLE_ROW_SCHEMAS).map(([table, row]) =>
+      v.object({ table: v.literal(table), before: v.nullable(row), after: v.nullable(row) }),
+    ),
+  ),
+  v.check(({ before, after }) => before !== null || after !== null),
 );
 
-type ChangeSchema = (typeof changeSchemas)[number];
-
-const changeSchema = z.discriminatedUnion("table", changeSchemas as [ChangeSchema, ...ChangeSchema[]]);
-
-export const ROW_SCHEMAS: { [Table in TableName]: z.ZodType<RowByTable[Table]> } = {
+export const ROW_SCHEMAS: { [Table in TableName]: v.GenericSchema<RowByTable[Table]> } = {
   ...UNDOABLE_ROW_SCHEMAS,
-  importSnapshot: z.object({
+  importSnapshot: v.object({
     id,
-    fileName: z.string(),
+    fileName: v.string(),
     fileHash: id,
-    sessionName: z.string(),
+    sessionName: v.string(),
     importedAt: timestampSchema,
-    applied: z.boolean(),
-    createdWorld: z.boolean(),
-    changes: z.array(changeSchema as unknown as z.ZodType<RowChange>),
+    applied: v.boolean(),
+    createdWorld: v.boolean(),
+    changes: v.array(changeSchema as unknown as v.GenericSchema<RowChange>),
   }),
 };
