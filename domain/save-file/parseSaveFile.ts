@@ -1,5 +1,5 @@
 import type { MapPoint } from "@/domain/game/types";
-import { runInTimeSlices, type Task } from "@/domain/scheduling/timeSlices";
+import { runInTimeSlices, yieldToEventLoop, type Task } from "@/domain/scheduling/timeSlices";
 import { BinaryReader, createArraySource } from "./binaryReader";
 import { readBody, readBodySize } from "./body";
 import { CHUNK_SIZE, createBodySource, indexChunks, verifyChunk } from "./chunks";
@@ -32,9 +32,11 @@ async function parseOrThrow(bytes: Uint8Array, options: ParseOptions): Promise<P
   const chunks = indexChunks(fileReader);
   const reader = new BinaryReader(createBodySource(chunks));
   readBodySize(reader);
+  await yieldToEventLoop();
 
   // The MD5 covers the chunks that parsing skips. Editors leave it stale, so a mismatch alone does not prove damage.
   const isUnedited = md5 !== null && md5 === (await options.computeMd5(chunkBytes));
+  await yieldToEventLoop();
   const collector = new ContentsCollector(options.mapPoints);
   let verifiedCount = 0;
   function* verifyAndRead(): Task {
