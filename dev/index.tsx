@@ -7,16 +7,23 @@ import { openWorldRepository } from "@/storage/worldRepository";
 import { createSampleWorlds, isSampleName } from "./sampleWorlds";
 import { openBrowserDatabase } from "./standIns/browserDatabase";
 import { browserFiles, browserSharing } from "./standIns/browserFiles";
+import { emulateFontScale } from "./standIns/browserFontScale";
 import { browserHashing } from "./standIns/browserHashing";
+
+const previewUrl = new URL(location.href);
+
+const fontScale = previewUrl.searchParams.get("fontScale");
+if (fontScale) emulateFontScale(Number(fontScale));
 
 /** `?world=<sample name>` replaces the stored data. The parameter is then removed, so that a reload keeps edits. */
 async function openPreviewDatabase(): Promise<SqlDriver> {
   const driver = await openBrowserDatabase();
-  const sampleName = new URLSearchParams(location.search).get("world");
+  const sampleName = previewUrl.searchParams.get("world");
   if (isSampleName(sampleName)) {
     const repository = await openWorldRepository(driver);
     await repository.replaceWorlds(createSampleWorlds(sampleName));
-    history.replaceState(null, "", location.pathname);
+    previewUrl.searchParams.delete("world");
+    history.replaceState(null, "", previewUrl);
   }
   return driver;
 }

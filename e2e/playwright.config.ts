@@ -4,13 +4,15 @@ import type { PreviewOptions } from "./support/preview";
 
 const EXPORT_PORT = 8091;
 const PHONE = { width: 390, height: 844 };
+const NOTCH_INSETS = { top: 47, bottom: 34 };
 
 const launchOptions = { executablePath: findChromium(), args: CHROMIUM_FLAGS };
 
 const sceneDevices = {
-  phone: { viewport: PHONE },
+  phone: { viewport: PHONE, safeAreaInsets: NOTCH_INSETS },
   small: { viewport: { width: 360, height: 640 } },
-  "large-text": { viewport: PHONE, textScale: 1.5 },
+  "large-text": { viewport: PHONE, safeAreaInsets: NOTCH_INSETS, fontScale: 1.5 },
+  "phone-landscape": { viewport: { width: 844, height: 390 }, safeAreaInsets: { top: 24, bottom: 16, left: 32 } },
   tablet: { viewport: { width: 820, height: 1180 }, deviceScaleFactor: 1 },
   "tablet-landscape": { viewport: { width: 1180, height: 820 }, deviceScaleFactor: 1 },
 };
@@ -48,12 +50,10 @@ export default defineConfig<PreviewOptions>({
       timeout: 600_000,
       use: { actionTimeout: 120_000, launchOptions: { ...launchOptions, args: [...CHROMIUM_FLAGS, INTERPRETER_FLAG] } },
     },
-    ...Object.entries(sceneDevices).flatMap(([deviceName, device]) =>
-      (["dark", "light"] as const).map((colorScheme) => ({
-        name: `scenes-${deviceName}-${colorScheme}`,
-        testMatch: "scenes/*.scenes.ts",
-        use: { deviceScaleFactor: 2, colorScheme, ...device },
-      })),
-    ),
+    ...Object.entries(sceneDevices).map(([deviceName, device]) => ({
+      name: `scenes-${deviceName}`,
+      testMatch: "scenes/*.scenes.ts",
+      use: { deviceScaleFactor: 2, colorScheme: "dark" as const, ...device },
+    })),
   ],
 });

@@ -5,12 +5,14 @@ import type { SampleName } from "@/dev/sampleWorlds";
 export { expect };
 
 export interface PreviewOptions {
-  textScale: number;
+  fontScale?: number;
+  safeAreaInsets: { top: number; bottom: number; left?: number; right?: number };
 }
 
 /** Every test fails on an uncaught error, and on any request beyond the app's own files. */
 export const test = baseTest.extend<PreviewOptions & { guardPage: undefined }>({
-  textScale: [1, { option: true }],
+  fontScale: [undefined, { option: true }],
+  safeAreaInsets: [{ top: 24, bottom: 16 }, { option: true }],
   guardPage: [
     async ({ page, baseURL }, runTest) => {
       const violations: string[] = [];
@@ -45,7 +47,8 @@ export async function openTab(page: Page, tab: TabName) {
 }
 
 export async function openPreview(page: Page, world: SampleName = "fresh", tab: TabName = "planner") {
-  await page.goto(`/?world=${world}`, { timeout: 0 });
+  const { fontScale } = test.info().project.use as PreviewOptions;
+  await page.goto(`/?world=${world}${fontScale ? `&fontScale=${fontScale}` : ""}`, { timeout: 0 });
   await page.getByRole("tab", { name: TAB_LABELS.planner }).waitFor();
   if (tab !== "planner") await openTab(page, tab);
 }
