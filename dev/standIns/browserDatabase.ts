@@ -1,15 +1,9 @@
-import { get, set } from "idb-keyval";
-import initSqlJs from "sql.js";
-import wasmUrl from "sql.js/dist/sql-wasm-browser.wasm";
+import { proxy, wrap } from "comlink";
 import type { SqlDriver } from "@/services/types";
-import { createSqlJsDriver } from "./sqlJsDriver";
 
-const STORAGE_KEY = "oreline.db";
-
+/** Runs SQLite in a worker, because expo-sqlite also runs it off the JavaScript thread. */
 export async function openBrowserDatabase(): Promise<SqlDriver> {
-  const [sqlJs, storedFile] = await Promise.all([
-    initSqlJs({ locateFile: () => wasmUrl }),
-    get<Uint8Array>(STORAGE_KEY),
-  ]);
-  return createSqlJsDriver(new sqlJs.Database(storedFile), (file) => set(STORAGE_KEY, file));
+  const worker = new Worker(new URL("./sqliteWorker", window.location.href));
+  const { executeScript, execute, query, runTransaction } = await wrap<() => Promise<SqlDriver>>(worker)();
+  return { executeScript, execute, query, runTransaction: (task) => runTransaction(proxy(task)) };
 }
