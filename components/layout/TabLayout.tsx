@@ -1,12 +1,14 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
 import { BackHandler, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
-import { createThemedStyles, radii, spacing, useIsWide } from "@/ui/theme";
+import { createThemedStyles, radii, spacing, useIsShort, useIsWide } from "@/ui/theme";
+import { FOOTER_CLEARANCE, useToastClearance } from "@/ui/Toast";
 import { Sidebar } from "./Sidebar";
 import { TabBar } from "./TabBar";
 import type { TabNavigationProps } from "./tabs";
 
+const TAB_BAR_HEIGHT = 65;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Android Back leaves the app only from the first tab. */
@@ -32,7 +34,12 @@ export function TabLayout({
   useBackToPlanner(navigationProps);
   const styles = useStyles();
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  // Of the tabs, only Planner has a floating action button.
+  const buttonClearance = navigationProps.selectedTab === "planner" ? FOOTER_CLEARANCE : 0;
+  useToastClearance(isFocused && !isWide ? insets.bottom + TAB_BAR_HEIGHT + buttonClearance : 0);
   // The content pads only the insets that this layout has not consumed.
   const contentInsets = useMemo(() => (isWide ? NO_INSETS : { ...insets, bottom: 0 }), [insets, isWide]);
   const widePadding = {
@@ -44,7 +51,7 @@ export function TabLayout({
   return (
     <View style={[styles.layout, isWide && [styles.wideLayout, widePadding]]}>
       {isWide && <Sidebar {...navigationProps} />}
-      <View style={[styles.content, isWide && styles.panel]}>
+      <View style={[styles.content, isWide && styles.panel, isWide && isShort && styles.shortPanel]}>
         <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
       </View>
       {!isWide && <TabBar {...navigationProps} />}
@@ -64,4 +71,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     overflow: "hidden",
   },
+  shortPanel: { marginVertical: 0 },
 }));

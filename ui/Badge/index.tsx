@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Icon, type IconSource } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
-import { radii, spacing, useTheme, type Foreground, type ToneName } from "@/ui/theme";
+import { createThemedStyles, radii, spacing, useTheme, type Foreground, type ToneName } from "@/ui/theme";
 
 interface BadgeProps {
   label: string;
@@ -13,9 +13,10 @@ interface BadgeProps {
 
 /** A short fact or state that cannot be pressed. */
 export function Badge({ label, icon, tone, iconColor = tone }: BadgeProps): ReactElement {
-  const backgroundColor = useTheme().getTone(tone ?? "neutral").surfacePressed;
+  const styles = useStyles();
+  const { getTone } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
+    <View style={[styles.badge, tone && { backgroundColor: getTone(tone).surfacePressed }]}>
       {icon && <Icon icon={icon} size={16} color={iconColor} />}
       <Text variant="chip" color={tone} style={styles.label}>
         {label}
@@ -24,7 +25,7 @@ export function Badge({ label, icon, tone, iconColor = tone }: BadgeProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   badge: {
     flexDirection: "row",
     alignItems: "center",
@@ -33,6 +34,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 4,
     borderRadius: radii.chip,
+    backgroundColor: colors.controlRaised,
   },
   label: { flexShrink: 1 },
-});
+}));

@@ -1,32 +1,44 @@
-import type { Foreground, Theme } from "@/ui/theme";
+import type { ViewStyle } from "react-native";
+import { createThemedStyles, type Foreground } from "@/ui/theme";
 
 export type ButtonVariant = "primary" | "tonal" | "raised" | "text" | "destructive";
 
 interface ButtonAppearance {
-  fill: string;
-  pressedFill: string;
+  fillStyle: ViewStyle;
+  pressedStyle: ViewStyle;
   foreground: Foreground;
-  borderColor?: string;
 }
 
-export function getButtonAppearance(theme: Theme, variant: ButtonVariant, isDisabled: boolean): ButtonAppearance {
-  const { colors } = theme;
-  if (isDisabled) {
-    const borderColor = variant === "text" ? undefined : colors.border;
-    return { fill: "transparent", pressedFill: "transparent", foreground: "muted", borderColor };
-  }
-  switch (variant) {
-    case "primary":
-      return { fill: colors.accent, pressedFill: colors.accentPressed, foreground: "onAccent" };
-    case "tonal":
-      return { fill: colors.control, pressedFill: colors.controlPressed, foreground: "default" };
-    case "raised":
-      return { fill: colors.controlPressed, pressedFill: colors.selected, foreground: "default" };
-    case "text":
-      return { fill: "transparent", pressedFill: colors.controlPressed, foreground: "accent" };
-    case "destructive": {
-      const tone = theme.getTone("error");
-      return { fill: tone.surface, pressedFill: tone.surfacePressed, foreground: "error" };
-    }
-  }
+const FOREGROUND_BY_VARIANT: Record<ButtonVariant, Foreground> = {
+  primary: "onAccent",
+  tonal: "default",
+  raised: "default",
+  text: "accent",
+  destructive: "error",
+};
+
+export function useButtonAppearance(variant: ButtonVariant, isDisabled: boolean): ButtonAppearance {
+  const fillStyles = useFillStyles();
+  return {
+    fillStyle: fillStyles[isDisabled && variant !== "text" ? "disabled" : variant],
+    pressedStyle: usePressedStyles()[variant],
+    foreground: isDisabled ? "muted" : FOREGROUND_BY_VARIANT[variant],
+  };
 }
+
+const useFillStyles = createThemedStyles(({ colors, getTone }) => ({
+  primary: { backgroundColor: colors.accent },
+  tonal: { backgroundColor: colors.control },
+  raised: { backgroundColor: colors.controlPressed },
+  text: {},
+  destructive: { backgroundColor: getTone("error").surface },
+  disabled: { borderColor: colors.border },
+}));
+
+const usePressedStyles = createThemedStyles(({ colors, getTone }) => ({
+  primary: { backgroundColor: colors.accentPressed },
+  tonal: { backgroundColor: colors.controlPressed },
+  raised: { backgroundColor: colors.selected },
+  text: { backgroundColor: colors.controlPressed },
+  destructive: { backgroundColor: getTone("error").surfacePressed },
+}));

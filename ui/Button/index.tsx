@@ -4,8 +4,8 @@ import { Icon, type IconSource } from "@/ui/Icon";
 import { Pressable } from "@/ui/Pressable";
 import { Spinner } from "@/ui/Spinner";
 import { Text } from "@/ui/Text";
-import { radii, sizes, spacing, useTheme } from "@/ui/theme";
-import { getButtonAppearance, type ButtonVariant } from "./appearance";
+import { radii, sizes, spacing } from "@/ui/theme";
+import { useButtonAppearance, type ButtonVariant } from "./appearance";
 
 export type { ButtonVariant };
 
@@ -34,7 +34,7 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const { fill, pressedFill, foreground, borderColor } = getButtonAppearance(useTheme(), variant, disabled);
+  const { fillStyle, pressedStyle, foreground } = useButtonAppearance(variant, disabled);
   return (
     <Pressable
       label={accessibilityLabel}
@@ -42,8 +42,8 @@ export function Button({
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, styles[size], { backgroundColor: fill, borderColor: borderColor ?? "transparent" }, style]}
-      pressedStyle={{ backgroundColor: pressedFill }}
+      style={[styles.button, styles[size], fillStyle, style]}
+      pressedStyle={pressedStyle}
     >
       {busy && <Spinner color={foreground} />}
       {icon && !busy && <Icon icon={icon} size={22} color={foreground === "default" ? "muted" : foreground} />}
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
+    borderColor: "transparent",
   },
   regular: { minHeight: sizes.touchTarget, paddingHorizontal: 17 },
   large: { minHeight: 54, paddingHorizontal: spacing.lg },

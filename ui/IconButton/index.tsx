@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { getButtonAppearance, type ButtonVariant } from "@/ui/Button/appearance";
+import { useButtonAppearance, type ButtonVariant } from "@/ui/Button/appearance";
 import { Icon, type IconSource } from "@/ui/Icon";
 import { Pressable } from "@/ui/Pressable";
 import { radii, sizes, useTheme, type Foreground } from "@/ui/theme";
@@ -23,19 +23,19 @@ export function IconButton({
   style,
   ...pressableProps
 }: IconButtonProps): ReactElement {
-  const theme = useTheme();
-  const { fill, pressedFill, foreground, borderColor } = getButtonAppearance(theme, variant, disabled);
+  const { colors } = useTheme();
+  const { fillStyle, pressedStyle, foreground } = useButtonAppearance(variant, disabled);
   const defaultColor = variant === "primary" || variant === "destructive" ? foreground : "muted";
   return (
     <Pressable
       role="button"
       disabled={disabled}
       pressedScale={0.9}
-      style={[styles.button, { backgroundColor: fill, borderColor: borderColor ?? "transparent" }, style]}
-      pressedStyle={{ backgroundColor: pressedFill }}
+      style={[styles.button, fillStyle, style]}
+      pressedStyle={pressedStyle}
       {...pressableProps}
     >
-      <Icon icon={icon} color={color ?? defaultColor} tint={disabled ? theme.colors.track : undefined} />
+      <Icon icon={icon} color={color ?? defaultColor} tint={disabled ? colors.track : undefined} />
     </Pressable>
   );
 }
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radii.pill,
     borderWidth: 1,
+    borderColor: "transparent",
   },
 });

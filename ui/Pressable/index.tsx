@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import {
   Animated,
   Pressable as NativePressable,
+  StyleSheet,
   type PressableProps as NativePressableProps,
   type Role,
   type StyleProp,
@@ -28,6 +29,7 @@ export interface PressableProps extends Omit<
   haptic?: HapticEvent;
   pressedScale?: number;
   style?: StyleProp<ViewStyle>;
+  /** Without it, a press under reduced motion dims the control in place of scaling it. */
   pressedStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -64,8 +66,14 @@ export function Pressable({
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       unstable_pressDelay={PRESS_DELAY_MS}
-      style={[style, isPressed && pressedStyle, scale && { transform: [{ scale }] }]}
+      style={[
+        style,
+        isPressed && (pressedStyle ?? (isMotionReduced && styles.dimmed)),
+        scale && { transform: [{ scale }] },
+      ]}
       {...pressableProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ dimmed: { opacity: 0.6 } });

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon, type IconSource } from "@/ui/Icon";
 import { Pressable, type PressableProps } from "@/ui/Pressable";
-import { SectionLabel } from "@/ui/SectionLabel";
+import { Section } from "@/ui/SectionLabel";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, spacing, type Foreground } from "@/ui/theme";
 
@@ -85,10 +85,9 @@ export function Row({
 export function RowGroup({ label, children }: { label?: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.section}>
-      {label !== undefined && <SectionLabel label={label} />}
+    <Section label={label}>
       <View style={styles.group}>{children}</View>
-    </View>
+    </Section>
   );
 }
 
@@ -104,6 +103,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pressed: { backgroundColor: colors.controlPressed },
   lines: { flex: 1 },
-  section: { gap: 8 },
   group: { paddingVertical: spacing.xxs, borderRadius: radii.card, backgroundColor: colors.control },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
-import { sizes, spacing } from "@/ui/theme";
+import { sizes, spacing, useIsShort } from "@/ui/theme";
 
 export interface ScreenHeaderProps {
   title: string;
@@ -16,10 +16,12 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, eyebrow, onBack, actions }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isShort = useIsShort();
+  const isLarge = !onBack && !isShort;
   return (
-    <View style={[styles.header, !onBack && styles.largeHeader]}>
+    <View style={[styles.header, isLarge && styles.largeHeader, isShort && styles.shortHeader]}>
       {onBack && <IconButton icon={backIcon} label={t("back")} onPress={onBack} />}
-      <View style={onBack ? styles.compactTitles : styles.largeTitles}>
+      <View style={isLarge ? styles.largeTitles : styles.compactTitles}>
         {eyebrow !== undefined && (
           <Text variant="eyebrow" numberOfLines={1}>
             {eyebrow}
@@ -27,7 +29,7 @@ export function ScreenHeader({ title, eyebrow, onBack, actions }: ScreenHeaderPr
         )}
         <Text
           role="heading"
-          variant={onBack ? "figure" : "display"}
+          variant={isLarge ? "display" : "figure"}
           numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.75}
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   largeHeader: { flexWrap: "wrap", paddingTop: spacing.md },
+  shortHeader: { minHeight: sizes.touchTarget + 2 * spacing.xs, paddingVertical: spacing.xs },
   compactTitles: { flex: 1 },
   largeTitles: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: "row", alignItems: "center", gap: 8 },

@@ -14,7 +14,18 @@ export function SectionLabel({ label, trailing }: { label: string; trailing?: Re
   );
 }
 
+/** A label with the card or grid that it names. */
+export function Section({ label, children }: { label?: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.section}>
+      {label !== undefined && <SectionLabel label={label} />}
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  section: { gap: 8 },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingLeft: spacing.xs, paddingTop: spacing.xs },
   label: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { View } from "react-native";
+import type { ChoiceProps } from "@/ui/Choice";
 import { Pressable } from "@/ui/Pressable";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
@@ -7,33 +8,12 @@ import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
 // A longer label widens its segment, so that it does not break inside a word.
 const EQUAL_WIDTH_CHARACTERS = 6;
 
-export interface ChoiceOption<Value> {
-  value: Value;
-  label: string;
-  disabled?: boolean;
-}
-
-export interface ChoiceProps<Value> {
-  /** Names the group for screen readers. */
-  label: string;
-  options: readonly ChoiceOption<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function SegmentedControl<Value extends string | number>({
-  label,
-  options,
-  value,
-  onChange,
-  style,
-}: ChoiceProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string | number>(props: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
+    <View role="radiogroup" aria-label={props.label} style={[styles.track, props.style]}>
+      {props.options.map((option) => {
+        const isSelected = option.value === props.value;
         return (
           <Pressable
             key={option.value}
@@ -42,7 +22,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             disabled={option.disabled}
             haptic="selection"
-            onPress={() => onChange(option.value)}
+            onPress={() => props.onChange(option.value)}
             style={[styles.target, { flex: Math.max(option.label.length, EQUAL_WIDTH_CHARACTERS) }]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>

@@ -1,40 +1,31 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Pressable } from "@/ui/Pressable";
-import type { ChoiceProps } from "@/ui/SegmentedControl";
+import { TabTarget, type ChoiceProps } from "@/ui/Choice";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, sizes } from "@/ui/theme";
 
 export { ChipTabs } from "./ChipTabs";
 
-export function Tabs<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-  style,
-}: ChoiceProps<Value>): ReactElement {
+export function Tabs<Value extends string>(props: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={[styles.list, style]}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
+    <View role="tablist" aria-label={props.label} style={[styles.list, props.style]}>
+      {props.options.map(({ value, label, disabled }) => {
+        const isSelected = value === props.value;
         return (
-          <Pressable
-            key={option.value}
-            role="tab"
-            label={option.label}
-            aria-selected={isSelected}
-            disabled={option.disabled}
-            haptic="navigation"
-            onPress={() => onChange(option.value)}
+          <TabTarget
+            key={value}
+            label={label}
+            isSelected={isSelected}
+            disabled={disabled}
+            onPress={() => props.onChange(value)}
             style={styles.tab}
           >
             <Text variant={isSelected ? "bodyStrong" : "body"} color={isSelected ? "default" : "muted"} align="center">
-              {option.label}
+              {label}
             </Text>
             {isSelected && <View style={styles.underline} />}
-          </Pressable>
+          </TabTarget>
         );
       })}
     </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 import { getForegroundColor, textRoles, useTheme, type Foreground, type TextVariant } from "@/ui/theme";
 
 export const MAX_FONT_SCALE = 2;
@@ -12,6 +12,19 @@ export interface TextProps extends NativeTextProps {
   align?: "center" | "right";
 }
 
+const stylesByKey = new Map<string, TextStyle>();
+
+/** One shared object per combination, which the renderer compares by identity and need not flatten. */
+function getTextStyle(variant: TextVariant, color: string, textAlign: TextProps["align"]): TextStyle {
+  const key = `${variant} ${color} ${textAlign}`;
+  let style = stylesByKey.get(key);
+  if (!style) {
+    style = StyleSheet.create({ text: { ...textRoles[variant], color, textAlign } }).text;
+    stylesByKey.set(key, style);
+  }
+  return style;
+}
+
 export function Text({
   variant = "body",
   color = variant === "eyebrow" ? "muted" : "default",
@@ -19,11 +32,11 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const theme = useTheme();
+  const textStyle = getTextStyle(variant, getForegroundColor(useTheme(), color), align);
   return (
     <NativeText
       maxFontSizeMultiplier={variant === "display" || variant === "title" ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
-      style={[textRoles[variant], { color: getForegroundColor(theme, color), textAlign: align }, style]}
+      style={style ? [textStyle, style] : textStyle}
       {...textProps}
     />
   );

@@ -10,14 +10,14 @@ import { create } from "zustand";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
-import { createThemedStyles, floatingShadow, radii, sizes, spacing, useIsWide } from "@/ui/theme";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
 
 // One id, so that a new toast replaces the visible one.
 const TOAST_ID = "toast";
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 6000;
-// Clears a footer or a floating action button, and on a narrow screen the tab bar under it.
-const BOTTOM_OFFSETS = { wide: 90, narrow: 150 };
+/** The height above the safe area that a toast leaves to a footer or a floating action button. */
+export const FOOTER_CLEARANCE = 80;
 
 const ICON_BY_TONE = { success: successIcon, error: errorIcon, neutral: infoIcon };
 
@@ -63,14 +63,15 @@ function dismissToast(): void {
   toast.dismiss(TOAST_ID);
 }
 
-const useClearanceStore = create(() => ({ clearance: 0 }));
+const useClearanceStore = create<{ panels: readonly { top: number }[] }>(() => ({ panels: [] }));
 
 /** Keeps toasts above a panel whose top edge is `clearance` dp above the bottom of the window. Pass 0 while it is hidden. */
 export function useToastClearance(clearance: number): void {
   useEffect(() => {
     if (clearance === 0) return;
-    useClearanceStore.setState({ clearance });
-    return () => useClearanceStore.setState({ clearance: 0 });
+    const panel = { top: clearance };
+    useClearanceStore.setState(({ panels }) => ({ panels: [...panels, panel] }));
+    return () => useClearanceStore.setState(({ panels }) => ({ panels: panels.filter((other) => other !== panel) }));
   }, [clearance]);
 }
 
@@ -86,10 +87,9 @@ function subscribeToKeyboard(onChange: () => void): () => void {
 export const ToastHost = memo(function ToastHost({ hasOpenOverlay }: { hasOpenOverlay: boolean }) {
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
   const position = hasOpenOverlay || isKeyboardVisible ? "top" : "bottom";
-  const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  const { clearance } = useClearanceStore();
-  const bottomOffset = Math.max(insets.bottom + BOTTOM_OFFSETS[isWide ? "wide" : "narrow"], clearance + spacing.sm);
+  const { panels } = useClearanceStore();
+  const bottomOffset = Math.max(insets.bottom + FOOTER_CLEARANCE, ...panels.map(({ top }) => top)) + spacing.sm;
   return (
     <Toaster
       position={`${position}-center`}

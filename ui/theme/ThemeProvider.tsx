@@ -1,8 +1,7 @@
-import { createContext, use, useMemo, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { createContext, use, type ReactElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { createTheme, type Theme } from "./createTheme";
 import { DEFAULT_HUE, type ColorScheme, type Hue } from "./hues";
-import { sizes } from "./tokens";
 
 const ThemeContext = createContext<Theme | null>(null);
 
@@ -12,9 +11,18 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
+const themesByKey = new Map<string, Theme>();
+
+/** A theme keeps its identity, so that its tones and style sheets are built once. */
+function getTheme(hue: Hue, colorScheme: ColorScheme): Theme {
+  const key = `${hue} ${colorScheme}`;
+  const theme = themesByKey.get(key) ?? createTheme(hue, colorScheme);
+  themesByKey.set(key, theme);
+  return theme;
+}
+
 export function ThemeProvider({ colorScheme, hue = DEFAULT_HUE, children }: ThemeProviderProps): ReactElement {
-  const theme = useMemo(() => createTheme(hue, colorScheme), [hue, colorScheme]);
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  return <ThemeContext value={getTheme(hue, colorScheme)}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {
@@ -37,8 +45,4 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     }
     return styles;
   };
-}
-
-export function useIsWide(): boolean {
-  return useWindowDimensions().width > sizes.wideBreakpoint;
 }

@@ -8,6 +8,7 @@ export const sizes = {
   maxContentWidth: 600,
   maxSheetWidth: 500,
   wideBreakpoint: 768,
+  shortBreakpoint: 500,
 } as const;
 
 export const springs = {

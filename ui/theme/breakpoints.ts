@@ -1,0 +1,11 @@
+import { useWindowDimensions } from "react-native";
+import { sizes } from "./tokens";
+
+export function useIsWide(): boolean {
+  return useWindowDimensions().width > sizes.wideBreakpoint;
+}
+
+/** True on a phone in landscape, where headers and footers must leave room for the content. */
+export function useIsShort(): boolean {
+  return useWindowDimensions().height < sizes.shortBreakpoint;
+}
