@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { FittedMap } from "@/components/map/FittedMap";
 import { MapPanelLayout } from "@/components/map/MapPanelLayout";
 import { usePreference, type Preference } from "@/context/preferences";
-import { useDeferredResult } from "@/context/useDeferredResult";
+import { useTaskResult } from "@/context/useTaskResult";
 import { useCommit, useMapData, useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { COLLECTIBLE_TYPES } from "@/domain/map/collected";
@@ -13,6 +13,7 @@ import { getPlayerMarker } from "@/domain/map/playerMarker";
 import { filterPoints } from "@/domain/map/nearestSearch";
 import { getStartRunWrites, type RunStop } from "@/domain/run/collectingRun";
 import { findRoute } from "@/domain/run/findRoute";
+import type { Task } from "@/domain/scheduling/timeSlices";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { useIsWide } from "@/ui/theme";
@@ -42,9 +43,13 @@ export function RunSetup(): ReactElement {
     () => filterPoints(mapData, { collected, claims }, { types, isUncollectedOnly: true }),
     [claims, collected, mapData, types],
   );
-  const { result: points = NO_POINTS, isPending } = useDeferredResult(
-    useCallback(() => (player ? findRoute(player, candidates, stopCount) : NO_POINTS), [candidates, player, stopCount]),
+  const planRoute = useCallback(
+    function* (): Task<readonly MapPoint[]> {
+      return player ? yield* findRoute(player, candidates, stopCount) : NO_POINTS;
+    },
+    [candidates, player, stopCount],
   );
+  const { result: points = NO_POINTS, isPending } = useTaskResult(planRoute);
   const route = useMemo(() => (player ? [player, ...points] : NO_POINTS), [player, points]);
   const stops = points.map((point): RunStop => ({ point, status: "pending" }));
 

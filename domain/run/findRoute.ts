@@ -1,4 +1,5 @@
 import type { Position } from "@/domain/game/types";
+import type { Task } from "@/domain/scheduling/timeSlices";
 import { getLegLength } from "./legLength";
 import { getPathLength, improvePath, type DistanceMatrix, type Path } from "./routeImprovement";
 import { findShortestRoute } from "./shortestRoute";
@@ -40,7 +41,7 @@ function createSuccessorLookup(distances: DistanceMatrix): (path: Path) => reado
  * Beam search that extends each path to its nearest unvisited vertices. It keeps the shortest path per end vertex,
  * not overall, so that a dense cluster behind a long approach stays in the beam. Returns paths shortest first.
  */
-function searchPaths(distances: DistanceMatrix, stopCount: number): Path[] {
+function* searchPaths(distances: DistanceMatrix, stopCount: number): Task<Path[]> {
   const listSuccessors = createSuccessorLookup(distances);
   let beam: BeamState[] = [{ path: [0], length: 0 }];
   for (let depth = 0; depth < stopCount; depth++) {
@@ -52,6 +53,7 @@ function searchPaths(distances: DistanceMatrix, stopCount: number): Path[] {
         if (newLength >= (statesByEndVertex[vertex]?.length ?? Infinity) || path.includes(vertex)) continue;
         statesByEndVertex[vertex] = { path: [...path, vertex], length: newLength };
       }
+      yield;
     }
     beam = statesByEndVertex.filter((state) => state !== null).sort((a, b) => a.length - b.length);
   }
@@ -62,21 +64,26 @@ function searchPaths(distances: DistanceMatrix, stopCount: number): Path[] {
  * Selects and orders `stopCount` of `points`, or all of them if there are fewer, so that the length of the route
  * from `origin` is the minimum, or near it above `MAX_EXACT_STOP_COUNT`. The route does not return to `origin`.
  */
-export function findRoute<Point extends Position>(
+export function* findRoute<Point extends Position>(
   origin: Position,
   points: readonly Point[],
   stopCount: number,
-): readonly Point[] {
+): Task<readonly Point[]> {
   const candidates = points
     .map((point) => ({ point, distance: getLegLength(origin, point) }))
     .sort((a, b) => a.distance - b.distance)
     .slice(0, Math.max(MIN_CANDIDATE_COUNT, stopCount * CANDIDATES_PER_STOP))
     .map(({ point }) => point);
+  yield;
   const distances = createDistanceMatrix([origin, ...candidates]);
-  const shortestPath = searchPaths(distances, Math.min(stopCount, candidates.length))
-    .slice(0, Math.ceil(IMPROVED_STOP_BUDGET / stopCount))
-    .map((path) => improvePath(distances, path))
-    .reduce((best, path) => (getPathLength(distances, path) < getPathLength(distances, best) ? path : best));
+  const paths = yield* searchPaths(distances, Math.min(stopCount, candidates.length));
+  const improvedPaths: Path[] = [];
+  for (const path of paths.slice(0, Math.ceil(IMPROVED_STOP_BUDGET / stopCount))) {
+    improvedPaths.push(yield* improvePath(distances, path));
+  }
+  const shortestPath = improvedPaths.reduce((best, path) =>
+    getPathLength(distances, path) < getPathLength(distances, best) ? path : best,
+  );
   const route = shortestPath.slice(1).flatMap((vertex) => candidates[vertex - 1] ?? []);
-  return route.length <= MAX_EXACT_STOP_COUNT ? findShortestRoute(origin, points, route) : route;
+  return route.length <= MAX_EXACT_STOP_COUNT ? yield* findShortestRoute(origin, points, route) : route;
 }

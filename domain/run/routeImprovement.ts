@@ -1,3 +1,5 @@
+import type { Task } from "@/domain/scheduling/timeSlices";
+
 /** `distances[a][b]` is the distance between the vertices `a` and `b`. Vertex 0 is the start. */
 export type DistanceMatrix = readonly Float64Array[];
 
@@ -93,8 +95,13 @@ function replaceTail(distances: DistanceMatrix, path: Path): Path | null {
 }
 
 /** Applies local search moves until none shortens the path. The number of vertices does not change. */
-export function improvePath(distances: DistanceMatrix, path: Path): Path {
-  const shorterPath =
-    reverseSegment(distances, path) ?? relocateSegment(distances, path) ?? replaceTail(distances, path);
-  return shorterPath ? improvePath(distances, shorterPath) : path;
+export function* improvePath(distances: DistanceMatrix, initialPath: Path): Task<Path> {
+  let path = initialPath;
+  for (;;) {
+    const shorterPath =
+      reverseSegment(distances, path) ?? relocateSegment(distances, path) ?? replaceTail(distances, path);
+    if (!shorterPath) return path;
+    path = shorterPath;
+    yield;
+  }
 }

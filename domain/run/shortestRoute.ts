@@ -1,4 +1,5 @@
 import type { Position } from "@/domain/game/types";
+import type { Task } from "@/domain/scheduling/timeSlices";
 import { getLegLength, getRouteLength } from "./legLength";
 
 interface Vertex<Point> {
@@ -21,11 +22,11 @@ function sortEdges<Point>(edges: Edge<Point>[]): Edge<Point>[] {
 }
 
 /** Keeps only the vertices and edges that a route shorter than `maxLength` can use. */
-function createGraph<Point extends Position>(
+function* createGraph<Point extends Position>(
   origin: Position,
   points: readonly Point[],
   maxLength: number,
-): Vertex<Point>[] {
+): Task<Vertex<Point>[]> {
   const vertices: Vertex<Point>[] = [];
   for (const point of points) {
     const originDistance = getLegLength(origin, point);
@@ -37,8 +38,12 @@ function createGraph<Point extends Position>(
       if (other.originDistance + length < maxLength) other.edges.push({ target: vertex, length });
     }
     vertices.push(vertex);
+    yield;
   }
-  for (const { edges } of vertices) sortEdges(edges);
+  for (const { edges } of vertices) {
+    sortEdges(edges);
+    yield;
+  }
   return vertices;
 }
 
@@ -60,13 +65,13 @@ function addLowerBounds<Point>(vertices: readonly Vertex<Point>[], stopCount: nu
  * Returns the shortest route from `origin` over as many of `points` as `knownRoute` has, by branch and bound.
  * The time is exponential in that number, and falls with the length of `knownRoute`.
  */
-export function findShortestRoute<Point extends Position>(
+export function* findShortestRoute<Point extends Position>(
   origin: Position,
   points: readonly Point[],
   knownRoute: readonly Point[],
-): readonly Point[] {
+): Task<readonly Point[]> {
   let best = { route: knownRoute, length: getRouteLength([origin, ...knownRoute]) };
-  const vertices = createGraph(origin, points, best.length);
+  const vertices = yield* createGraph(origin, points, best.length);
   addLowerBounds(vertices, knownRoute.length);
   const route: Point[] = [];
 
@@ -85,6 +90,9 @@ export function findShortestRoute<Point extends Position>(
     }
   }
 
-  extendRoute(sortEdges(vertices.map((target) => ({ target, length: target.originDistance }))), 0);
+  for (const firstEdge of sortEdges(vertices.map((target) => ({ target, length: target.originDistance })))) {
+    extendRoute([firstEdge], 0);
+    yield;
+  }
   return best.route;
 }

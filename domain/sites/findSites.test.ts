@@ -1,6 +1,7 @@
 import type { MapPoint } from "@/domain/game/types";
 import { getDistance } from "@/domain/map/geometry";
 import { createWorldData } from "@/domain/world/worldData";
+import { completeTask } from "@/test/completeTask";
 import {
   applyWrites,
   createClaimRow,
@@ -20,7 +21,7 @@ const player = { x: 0, y: -1050 };
 function searchSites(tier: number, rates: Record<string, number>, claimedPoints: MapPoint[] = [], clockPct = 100) {
   const { claims } = createWorldData({ claims: claimedPoints.map((point) => createClaimRow(point)) });
   const demands = Object.entries(rates).map(([resourceId, ratePerMin]) => ({ resourceId, ratePerMin, clockPct }));
-  return findSites(createContextAtTier(tier), claims, demands, player);
+  return completeTask(findSites(createContextAtTier(tier), claims, demands, player));
 }
 
 function getSites(...parameters: Parameters<typeof searchSites>) {

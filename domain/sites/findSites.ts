@@ -2,6 +2,7 @@ import { getClaimOutput, getClaimWrites, getDefaultClaimSettings, type ClaimCont
 import { getDistance } from "@/domain/map/geometry";
 import type { Point2D } from "@/domain/map/mapBounds";
 import { sumBy } from "@/domain/planner/amounts";
+import type { Task } from "@/domain/scheduling/timeSlices";
 import type { RowWrite } from "@/domain/world/rowChanges";
 import type { WorldData } from "@/domain/world/worldData";
 import type { ResourceDemand } from "./siteDemand";
@@ -69,20 +70,25 @@ function listShortages(available: readonly ResourceSupply[]): ResourceSupply[] {
 }
 
 /** Returns fewer than `siteCount` sites only if the nodes that they leave cannot cover the demand. */
-function collectSites(
+function* collectSites(
   available: readonly ResourceSupply[],
   siteCount: number,
   compareSites: (a: Site, b: Site) => number,
-): Site[] {
+): Task<Site[]> {
   // Every site has a node of the rarest resource, so those nodes suffice as starting points.
   const [rarest] = [...available].sort((a, b) => a.nodes.length - b.nodes.length);
   if (!rarest || siteCount === 0 || listShortages(available).length > 0) return [];
-  const rankedSites = rarest.nodes
-    .map(({ point }) => selectSite(available, point))
-    .sort(compareSites)
-    .map((site, rank) => (rank < TIGHTENED_SITE_COUNT ? tightenSite(available, site) : site))
-    .sort(compareSites);
-  const sites = takeDistinctSites(rankedSites, siteCount);
+  const initialSites: Site[] = [];
+  for (const { point } of rarest.nodes) {
+    initialSites.push(selectSite(available, point));
+    yield;
+  }
+  const candidateSites: Site[] = [];
+  for (const [rank, site] of initialSites.sort(compareSites).entries()) {
+    candidateSites.push(rank < TIGHTENED_SITE_COUNT ? tightenSite(available, site) : site);
+    yield;
+  }
+  const sites = takeDistinctSites(candidateSites.sort(compareSites), siteCount);
 
   const usedNodes = new Set(sites.flatMap(({ nodes }) => nodes));
   const remaining = available.map((supply) =>
@@ -91,16 +97,17 @@ function collectSites(
       supply.nodes.filter((node) => !usedNodes.has(node)),
     ),
   );
-  return [...sites, ...collectSites(remaining, siteCount - sites.length, compareSites)].sort(compareSites);
+  const furtherSites = yield* collectSites(remaining, siteCount - sites.length, compareSites);
+  return [...sites, ...furtherSites].sort(compareSites);
 }
 
 /** Finds groups of unclaimed nodes that cover `demands`. Of equally tight sites, the one nearer `player` is first. */
-export function findSites(
+export function* findSites(
   context: ClaimContext,
   claims: WorldData["claims"],
   demands: readonly ResourceDemand[],
   player: Point2D | null,
-): SiteSearchResult {
+): Task<SiteSearchResult> {
   const available = demands.map((demand) => getAvailableSupply(context, claims, demand));
   const shortages = listShortages(available);
   if (shortages.length > 0) return { status: "shortage", shortages };
@@ -108,7 +115,7 @@ export function findSites(
   const getPlayerDistance = (site: Site): number => (player ? getDistance(player, site.centre) : 0);
   const compareSites = (a: Site, b: Site): number =>
     a.radiusM - b.radiusM || getPlayerDistance(a) - getPlayerDistance(b);
-  const [tightestSite, ...otherSites] = collectSites(available, SITE_COUNT, compareSites);
+  const [tightestSite, ...otherSites] = yield* collectSites(available, SITE_COUNT, compareSites);
   return tightestSite ? { status: "found", sites: [tightestSite, ...otherSites] } : { status: "noDemand" };
 }
 

@@ -37,12 +37,23 @@ export function coversDemand(supplyPerMin: number, demandPerMin: number): boolea
 /** Takes the nodes nearest to `origin` until they cover the demand, then drops those that are redundant. */
 function selectNodes(available: ResourceSupply, origin: Point2D): ResourceSupply {
   const { demandPerMin } = available;
-  const nearestFirst = available.nodes
-    .map((node) => ({ node, distance: getDistance(origin, node.point) }))
-    .sort((a, b) => a.distance - b.distance);
+  // A typed array is sorted and searched natively, which without a JIT is several times faster than a comparator.
+  const squaredDistances = new Float64Array(available.nodes.length);
+  let nodeIndex = 0;
+  for (const { point } of available.nodes) {
+    const deltaX = point.x - origin.x;
+    const deltaY = point.y - origin.y;
+    squaredDistances[nodeIndex++] = deltaX * deltaX + deltaY * deltaY;
+  }
+
   const takenNodes: SiteNode[] = [];
   let supplyPerMin = 0;
-  for (const { node } of nearestFirst) {
+  for (const squaredDistance of squaredDistances.slice().sort()) {
+    const nearestIndex = squaredDistances.indexOf(squaredDistance);
+    const node = available.nodes[nearestIndex];
+    if (!node) break;
+    // Another node at the same distance is found next.
+    squaredDistances[nearestIndex] = Infinity;
     takenNodes.push(node);
     supplyPerMin += node.ratePerMin;
     if (coversDemand(supplyPerMin, demandPerMin)) break;

@@ -11,18 +11,27 @@ export function readMapView(page: Page) {
   );
 }
 
-/** Opens the Map tab with `view` as its remembered camera. */
-export async function openMap(page: Page, world: SampleName, view?: MapView) {
+/** Makes `view` the remembered camera from the next page load on, unless the app has remembered one. */
+export async function rememberMapView(page: Page, view: MapView) {
   await page.addInitScript((mapView) => {
-    if (!localStorage.getItem("preferences")) localStorage.setItem("preferences", JSON.stringify({ mapView }));
+    const preferences = JSON.parse(localStorage.getItem("preferences") ?? "{}") as object;
+    localStorage.setItem("preferences", JSON.stringify({ mapView, ...preferences }));
   }, view);
+}
+
+export async function openMap(page: Page, world: SampleName, view: MapView) {
+  await rememberMapView(page, view);
   await openPreview(page, world, "map");
   await waitForMap(page);
 }
 
 export async function waitForMap(page: Page) {
   await expect(page.getByRole("img", { name: /^World map, centred on/ })).toBeVisible();
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(() => {
+    // A lazy image never loads while its screen is covered or its tile is clipped.
+    for (const image of document.images) image.loading = "eager";
+    return [...document.images].every((image) => image.complete);
+  });
   // Markers and names follow the tiles in a background render.
   await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
 }

@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
-import { waitForMap } from "@/e2e/support/map";
+import { getScreenPoint, rememberMapView, waitForMap } from "@/e2e/support/map";
 import { openTab, tapControl } from "@/e2e/support/preview";
 import { defineTiming } from "@/e2e/support/timing";
+import { doubleTap, dragTouch, longPress, pinchTouch } from "@/e2e/support/touch";
+import { ISOLATED_SLUG } from "@/test/mapPoints";
 
 function getControl(page: Page, name: string | RegExp, role: Parameters<Page["getByRole"]>[0] = "button") {
   return page.getByRole(role, { name, exact: true });
@@ -25,6 +27,24 @@ defineTiming("map", async (page, { timeTap }) => {
   await timeTap("map, find the nearest sphere", getControl(page, "Find"));
   await timeTap("map, toggle collected", getControl(page, /^(Collected|Unmark)$/));
   await timeTap("map, next nearest", getControl(page, "Next nearest"));
+});
+
+defineTiming("map gestures", async (page, { timeAction }) => {
+  await openMapTab(page);
+  const centre = { x: 195, y: 400 };
+  await timeAction("map, pan", () => dragTouch(page, centre, { x: 60, y: 250 }));
+  await timeAction("map, pinch out to the whole map", () => pinchTouch(page, centre, 160, 30));
+  await timeAction("map, pinch in", () => pinchTouch(page, centre, 30, 160));
+  await timeAction("map, long-press", () => longPress(page, centre));
+});
+
+defineTiming("map taps", async (page, { timeAction }) => {
+  await rememberMapView(page, { centre: ISOLATED_SLUG, scale: 0.6 });
+  await page.reload();
+  await openMapTab(page);
+  const slug = await getScreenPoint(page, ISOLATED_SLUG);
+  await timeAction("map, double-tap a slug", () => doubleTap(page, slug));
+  await timeAction("map, tap a slug", () => page.touchscreen.tap(slug.x, slug.y));
 });
 
 defineTiming("claimed nodes", async (page, { timeTap }) => {
