@@ -1,16 +1,16 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import closeIcon from "@iconify-icons/material-symbols/close-rounded";
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import { IconButton } from "@/ui/IconButton";
-import { createThemedStyles, floatingShadow, radii, sizes, spacing, springs } from "@/ui/theme";
+import { BaseSheet } from "@/ui/Sheet/BaseSheet";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
 
-export const SIDE_PANEL_WIDTH = 360;
+export const SIDE_PANEL_WIDTH = 370;
 export const PANEL_MARGIN = spacing.sm;
 
 const HANDLE_HEIGHT = 18;
-const OPENING_TIMEOUT_MS = 700;
 
 interface PanelProps {
   onClose: () => void;
@@ -29,33 +29,14 @@ export function BottomPanel(props: BottomPanelProps): ReactElement {
   const { containerWidth, maxHeight, bottomInset, onHeightChange, onClose, children } = props;
   const { t } = useTranslation("map");
   const styles = useStyles();
-  const sheetRef = useRef<BottomSheet>(null);
-  const [hasOpened, setHasOpened] = useState(false);
-
-  // On Android a sheet that mounts while the JS thread is busy can stay off-screen (gorhom/bottom-sheet#2721).
-  useEffect(() => {
-    if (hasOpened) return;
-    const timer = setTimeout(() => sheetRef.current?.snapToIndex(0), OPENING_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [hasOpened]);
-
   return (
-    <BottomSheet
-      ref={sheetRef}
+    <BaseSheet
       detached
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
       bottomInset={bottomInset + PANEL_MARGIN}
       maxDynamicContentSize={maxHeight}
-      enableOverDrag={false}
-      overDragResistanceFactor={0}
-      enablePanDownToClose
-      animationConfigs={springs.control}
       handleComponent={null}
       backgroundComponent={null}
       style={[styles.card, { marginHorizontal: Math.max(PANEL_MARGIN, (containerWidth - sizes.maxSheetWidth) / 2) }]}
-      onChange={() => setHasOpened(true)}
       onClose={onClose}
     >
       <BottomSheetScrollView onContentSizeChange={(_, height) => onHeightChange(Math.min(height, maxHeight))}>
@@ -68,9 +49,11 @@ export function BottomPanel(props: BottomPanelProps): ReactElement {
         >
           <View style={styles.grabber} />
         </Pressable>
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content} onAccessibilityEscape={onClose}>
+          {children}
+        </View>
       </BottomSheetScrollView>
-    </BottomSheet>
+    </BaseSheet>
   );
 }
 
