@@ -1,7 +1,7 @@
 import { createAvailability } from "@/domain/game/availability";
 import type { PlanContext } from "@/domain/planner/planContext";
 import type { PlanResult } from "@/domain/planner/planResult";
-import { solvePlan } from "@/domain/planner/solvePlan";
+import { solvePlan, solveSelection } from "@/domain/planner/solvePlan";
 import type { Alternate } from "./alternates";
 import { findChainItemIds } from "./chainItems";
 import { comparePlans, type PlanEffect } from "./planEffect";
@@ -53,9 +53,11 @@ export function createTrialRunner(context: PlanContext, unlockedIds: ReadonlySet
     return memoizeByIdentity((subject: Subject) => {
       const chainItemIds = findChainItemIds(trialContext, subject.definition);
       if (!newRecipes.some(({ outputs }) => outputs.some(({ itemId }) => chainItemIds.has(itemId)))) return null;
+      const selection = solveSelection(trialContext, subject.definition);
+      if (selection.status !== "solved" || !newRecipes.some(({ id }) => selection.selectedRecipeIds.includes(id)))
+        return null;
       const plan = solvePlan(trialContext, subject.definition);
-      if (plan.status !== "solved" || !newRecipes.some(({ id }) => plan.selectedRecipeIds.includes(id))) return null;
-      return comparePlans(game, subject, solveBaseline(subject), plan);
+      return plan.status === "solved" ? comparePlans(game, subject, solveBaseline(subject), plan) : null;
     });
   });
 

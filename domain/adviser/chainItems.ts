@@ -1,7 +1,6 @@
-import { getItem } from "@/domain/game/lookups";
+import { getItem, listRecipesByOutput } from "@/domain/game/lookups";
 import type { PlanContext } from "@/domain/planner/planContext";
 import type { PlanDefinition } from "@/domain/planner/planDefinition";
-import { listRecipesByOutput } from "@/domain/planner/recipeIndex";
 
 /** Every item that any selection of usable recipes could need for the plan. A recipe for another item cannot matter. */
 export function findChainItemIds({ game, availability }: PlanContext, definition: PlanDefinition): Set<string> {

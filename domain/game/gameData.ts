@@ -1,4 +1,5 @@
 import { GAME_DATA_VERSION } from "./constants";
+import { createGameIndexes, indexById } from "./indexes";
 import { assertTable, getProperty } from "./tableValidation";
 import type { GameData, GameTables } from "./types";
 
@@ -26,15 +27,12 @@ function assertGameTables(tables: unknown): asserts tables is GameTables {
   }
 }
 
-export function indexById<T extends { id: string }>(records: readonly T[]): Map<string, T> {
-  return new Map(records.map((record) => [record.id, record]));
-}
-
 /** Indexes the parsed content of assets/game/game.json. Throws if `tables` is malformed. */
 export function createGameData(tables: unknown): GameData {
   assertGameTables(tables);
   return {
     ...tables,
+    ...createGameIndexes(tables.recipes, tables.machines),
     items: indexById(tables.items),
     recipes: indexById(tables.recipes),
     machines: indexById(tables.machines),

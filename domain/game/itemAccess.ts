@@ -91,5 +91,5 @@ export function listItemEntries(game: GameData, availability: Availability): Ite
       machine: machineId ? getMachine(game, machineId) : undefined,
       isLocked: !obtainableIds.has(item.id),
     };
-  }).sort((a, b) => getRank(a) - getRank(b));
+  }).sort((first, second) => getRank(first) - getRank(second));
 }

@@ -29,10 +29,13 @@ export function getMiner(game: GameData, minerTier: number): Machine {
 }
 
 /** The extractors of `resourceId`: miners by ascending tier, then the fluid extractors, the well extractor last. */
-export function listExtractors(game: GameData, resourceId: string): Machine[] {
-  return [...game.machines.values()].filter(
-    (machine) => machine.kind === "extractor" && machine.resourceIds?.includes(resourceId),
-  );
+export function listExtractors(game: GameData, resourceId: string): readonly Machine[] {
+  return game.extractorsByResourceId.get(resourceId) ?? [];
+}
+
+/** Every recipe that outputs `itemId`, as its main product or as a by-product. */
+export function listRecipesByOutput(game: GameData, itemId: string): readonly Recipe[] {
+  return game.recipesByOutputId.get(itemId) ?? [];
 }
 
 export function isFluid(item: Item): boolean {

@@ -1,4 +1,4 @@
-import { indexById } from "./gameData";
+import { appendValue, indexById } from "./indexes";
 import { assertTable, getProperty } from "./tableValidation";
 import type { MapData, MapPoint, MapPointType, NodeOverride, Position } from "./types";
 
@@ -10,18 +10,25 @@ interface MapPointTable {
   points: readonly [name: string, type: MapPointType, x: number, y: number, z: number, details?: PointDetails][];
 }
 
-const COLUMN_TYPES = ["string", "string", "number", "number", "number"];
+function isPointRow(row: unknown): boolean {
+  return (
+    Array.isArray(row) &&
+    typeof row[0] === "string" &&
+    typeof row[1] === "string" &&
+    typeof row[2] === "number" &&
+    typeof row[3] === "number" &&
+    typeof row[4] === "number"
+  );
+}
 
 function assertMapPointTable(table: unknown): asserts table is MapPointTable {
   if (typeof getProperty(table, "idPrefix") !== "string") throw new Error('Map point table has no "idPrefix"');
-  assertTable(table, "points", (row) => Array.isArray(row) && COLUMN_TYPES.every((type, i) => typeof row[i] === type));
+  assertTable(table, "points", isPointRow);
 }
 
 function indexPoints(points: readonly MapPoint[]): MapData {
   const satellitesByWellId = new Map<string, MapPoint[]>();
-  for (const point of points) {
-    if (point.wellId) satellitesByWellId.set(point.wellId, [...(satellitesByWellId.get(point.wellId) ?? []), point]);
-  }
+  for (const point of points) if (point.wellId) appendValue(satellitesByWellId, point.wellId, point);
   return { points, pointsById: indexById(points), satellitesByWellId };
 }
 

@@ -115,8 +115,14 @@ export interface ResearchTree {
   name: string;
 }
 
+/** Derived from `recipes` and `machines`, and read through the functions in lookups.ts. */
+export interface GameIndexes {
+  recipesByOutputId: ReadonlyMap<string, readonly Recipe[]>;
+  extractorsByResourceId: ReadonlyMap<string, readonly Machine[]>;
+}
+
 /** The read-only game tables of one world, with its multipliers applied. Maps iterate in display order. */
-export interface GameData {
+export interface GameData extends GameIndexes {
   version: string;
   items: ReadonlyMap<string, Item>;
   recipes: ReadonlyMap<string, Recipe>;
@@ -135,7 +141,7 @@ export interface GameData {
 /** The schema of assets/game/game.json. */
 export interface GameTables extends Omit<
   GameData,
-  "items" | "recipes" | "machines" | "unlockables" | "mapSupplyPerMin"
+  "items" | "recipes" | "machines" | "unlockables" | "mapSupplyPerMin" | keyof GameIndexes
 > {
   items: readonly Item[];
   recipes: readonly Recipe[];

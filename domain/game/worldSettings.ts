@@ -1,4 +1,5 @@
 import { LITRES_PER_CUBIC_METRE, PACKAGER_ID } from "./constants";
+import { createGameIndexes } from "./indexes";
 import { getItem, isFluid } from "./lookups";
 import type { GameData, ItemAmount, PowerRange, WorldSettings } from "./types";
 
@@ -68,5 +69,7 @@ function applyElevatorCost(game: GameData, multiplier: number): GameData {
 export function applyWorldSettings(game: GameData, settings: WorldSettings): GameData {
   const withRecipeCost = applyRecipeCost(game, settings.recipeCostMultiplier);
   const withPowerConsumption = applyPowerConsumption(withRecipeCost, settings.powerConsumptionMultiplier);
-  return applyElevatorCost(withPowerConsumption, settings.elevatorCostMultiplier);
+  const scaled = applyElevatorCost(withPowerConsumption, settings.elevatorCostMultiplier);
+  if (scaled === game) return game;
+  return { ...scaled, ...createGameIndexes([...scaled.recipes.values()], [...scaled.machines.values()]) };
 }

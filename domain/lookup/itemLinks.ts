@@ -1,5 +1,5 @@
 import type { Availability } from "@/domain/game/availability";
-import { listExtractors } from "@/domain/game/lookups";
+import { listExtractors, listRecipesByOutput } from "@/domain/game/lookups";
 import type {
   GameData,
   GeneratorFuel,
@@ -10,7 +10,6 @@ import type {
   WorkshopRecipe,
 } from "@/domain/game/types";
 import { hasItem } from "@/domain/planner/amounts";
-import { listRecipesByOutput } from "@/domain/planner/recipeIndex";
 
 /** One way in which an item is made or used. */
 export type ItemLink = { id: string } & (

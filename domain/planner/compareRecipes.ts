@@ -1,3 +1,4 @@
+import { listRecipesByOutput } from "@/domain/game/lookups";
 import type { Recipe, UnlockRequirements } from "@/domain/game/types";
 
 import { findPin, pinRecipe, unpinRecipe } from "./edits/pinEdits";
@@ -5,7 +6,6 @@ import { keepSelection } from "./edits/selectionEdits";
 import type { EditContext, PlanContext } from "./planContext";
 import type { PlanDefinition } from "./planDefinition";
 import type { PlanResult } from "./planResult";
-import { listRecipesByOutput } from "./recipeIndex";
 import { solvePlan } from "./solvePlan";
 
 export interface RecipeOption {

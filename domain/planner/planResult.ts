@@ -203,6 +203,8 @@ export type PlanFailure =
 
 export type PlanResult = SolvedPlan | PlanFailure;
 
+export type SelectionResult = Pick<SolvedPlan, "status" | "selectedRecipeIds"> | PlanFailure;
+
 export function isMachineStep(step: PlanStep): step is MachineStep {
   return "machineId" in step;
 }

@@ -2,7 +2,7 @@ import { solve } from "yalps";
 
 import { createFullModel } from "@/benchmarks/fullModel";
 import { findObtainableItemIds } from "@/domain/game/itemAccess";
-import { getMachine, getRecipe } from "@/domain/game/lookups";
+import { getMachine, getRecipe, listRecipesByOutput } from "@/domain/game/lookups";
 import { createContext, everythingContext, game, getSolvedPlan } from "@/test/planFixtures";
 import { createRandom } from "@/test/random";
 
@@ -11,7 +11,6 @@ import { pinRecipe } from "./edits/pinEdits";
 import { keepSelection } from "./edits/selectionEdits";
 import { EMPTY_PLAN_DEFINITION, type Objective, type PlanDefinition } from "./planDefinition";
 import { isMachineStep, type SolvedPlan } from "./planResult";
-import { listRecipesByOutput } from "./recipeIndex";
 import { solvePlan } from "./solvePlan";
 
 const OBJECTIVES: Objective[] = ["fewestResources", "standardRecipes", "spareRareResources", "leastPower"];

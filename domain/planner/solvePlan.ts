@@ -4,7 +4,7 @@ import { mergeAmounts, scaleAmounts } from "./amounts";
 import { assemblePlan } from "./assemblePlan";
 import type { PlanContext } from "./planContext";
 import type { PlanDefinition } from "./planDefinition";
-import type { PlanResult } from "./planResult";
+import type { PlanResult, SelectionResult } from "./planResult";
 import { solvePowerPlan } from "./solvePowerPlan";
 import { createRequest, type PlanRequest } from "./solver/request";
 import { solveBatch } from "./solver/solveBatch";
@@ -41,16 +41,30 @@ function solveBatchPlan(request: PlanRequest, definition: PlanDefinition, target
 
 /**
  * Solves a plan of any mode. The stages are cached, so a call that differs from a recent one only in a clock solves
- * no linear program. The items in `openItemIds` get a new selection even if the plan keeps a recipe for them.
+ * no linear program.
  */
-export function solvePlan(
+export function solvePlan(context: PlanContext, definition: PlanDefinition): PlanResult {
+  if (definition.mode === "power") return solvePowerPlan(context, definition);
+  const targets = listTargetAmounts(definition);
+  if (targets.length === 0) return { status: "empty" };
+  const request = createRequest(context, definition, targets);
+  return request.isBatch ? solveBatchPlan(request, definition, targets) : solveRatePlan(request, definition, targets);
+}
+
+/**
+ * The recipes that `solvePlan` uses, without the cost of deriving its steps. The items in `openItemIds` get a new
+ * selection even if the plan keeps a recipe for them.
+ */
+export function solveSelection(
   context: PlanContext,
   definition: PlanDefinition,
   openItemIds: readonly string[] = [],
-): PlanResult {
+): SelectionResult {
   if (definition.mode === "power") return solvePowerPlan(context, definition, openItemIds);
   const targets = listTargetAmounts(definition);
   if (targets.length === 0) return { status: "empty" };
   const request = createRequest(context, definition, targets, openItemIds);
-  return request.isBatch ? solveBatchPlan(request, definition, targets) : solveRatePlan(request, definition, targets);
+  const flows = request.isBatch ? solveBatch(request) : solveRequest(request);
+  if (flows.status !== "solved") return flows;
+  return { status: "solved", selectedRecipeIds: flows.selectedRecipes.map(({ id }) => id) };
 }

@@ -77,7 +77,7 @@ function solveNetTarget(
 export function solvePowerPlan(
   context: PlanContext,
   definition: PlanDefinition,
-  openItemIds: readonly string[],
+  openItemIds: readonly string[] = [],
 ): PlanResult {
   const { game, availability } = context;
   const { power } = definition;

@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import type { SheetControls } from "@/components/editor/editorSheet";
 import type { PlanEditor } from "@/components/editor/usePlanEditor";
 import { useAvailability, useGame } from "@/context/world";
+import { listRecipesByOutput } from "@/domain/game/lookups";
 import { setSuppliedInput } from "@/domain/planner/edits/inputEdits";
 import type { PlanStep } from "@/domain/planner/planResult";
-import { listRecipesByOutput } from "@/domain/planner/recipeIndex";
 import { Button } from "@/ui/Button";
 
 interface StepActionsProps {

@@ -1,7 +1,7 @@
 import type { GameData } from "@/domain/game/types";
 import type { EditContext, PlanContext } from "@/domain/planner/planContext";
 import type { PlanDefinition, StepOverride } from "@/domain/planner/planDefinition";
-import { solvePlan } from "@/domain/planner/solvePlan";
+import { solveSelection } from "@/domain/planner/solvePlan";
 
 import { updateOverride } from "./overrides";
 import { clearSelection, keepRecipes } from "./selectionEdits";
@@ -34,17 +34,19 @@ export function pinRecipe(
   itemId: string,
   recipeId: string,
 ): PlanDefinition {
-  const released = releaseItem(context.game, keepRecipes(definition, solvePlan(context, definition)), itemId);
+  const released = releaseItem(context.game, keepRecipes(definition, solveSelection(context, definition)), itemId);
   const pinned = updateOverride(released, { id: recipeId, itemId }, { isPinned: true, itemId });
-  const result = solvePlan(context, pinned);
+  const result = solveSelection(context, pinned);
   if (result.status !== "unbalancedLoop") return keepRecipes(pinned, result);
   const withoutLoop = releaseRecipes(pinned, (keptId) => result.recipeIds.includes(keptId));
-  return keepRecipes(pinned, solvePlan(context, withoutLoop));
+  return keepRecipes(pinned, solveSelection(context, withoutLoop));
 }
 
 /** Lets the solver select the item's recipe again. */
 export function unpinRecipe(context: EditContext, definition: PlanDefinition, itemId: string): PlanDefinition {
   if (!findPin(definition, itemId)) return definition;
   const released = releaseItem(context.game, definition, itemId);
-  return context.isSaved ? keepRecipes(released, solvePlan(context, released, [itemId])) : clearSelection(released);
+  return context.isSaved
+    ? keepRecipes(released, solveSelection(context, released, [itemId]))
+    : clearSelection(released);
 }

@@ -1,9 +1,9 @@
 import type { EditContext, PlanContext } from "@/domain/planner/planContext";
 import type { Objective, PlanDefinition } from "@/domain/planner/planDefinition";
-import type { PlanResult } from "@/domain/planner/planResult";
-import { solvePlan } from "@/domain/planner/solvePlan";
+import type { PlanResult, SelectionResult } from "@/domain/planner/planResult";
+import { solveSelection } from "@/domain/planner/solvePlan";
 
-export function keepRecipes(definition: PlanDefinition, result: PlanResult): PlanDefinition {
+export function keepRecipes(definition: PlanDefinition, result: SelectionResult): PlanDefinition {
   return result.status === "solved" ? { ...definition, selectedRecipeIds: result.selectedRecipeIds } : definition;
 }
 
@@ -24,7 +24,7 @@ export function clearSelection(definition: PlanDefinition): PlanDefinition {
 /** Selects every unpinned recipe again and keeps the outcome. */
 export function selectAfresh(context: PlanContext, definition: PlanDefinition): PlanDefinition {
   const cleared = clearSelection(definition);
-  return keepRecipes(cleared, solvePlan(context, cleared));
+  return keepRecipes(cleared, solveSelection(context, cleared));
 }
 
 export function setObjective(context: EditContext, definition: PlanDefinition, objective: Objective): PlanDefinition {

@@ -1,12 +1,12 @@
 import { getCraftsPerMin } from "@/domain/game/formulas";
+import { listRecipesByOutput } from "@/domain/game/lookups";
 import type { GameData } from "@/domain/game/types";
 import type { EditContext } from "@/domain/planner/planContext";
 import type { PlanDefinition, PlanMode, PlanTarget, PowerTarget } from "@/domain/planner/planDefinition";
 import { toEditableRate } from "@/domain/planner/planLimits";
 import { createDefaultPowerTarget } from "@/domain/planner/powerChoices";
-import { listRecipesByOutput } from "@/domain/planner/recipeIndex";
 import { isUnpackaging } from "@/domain/planner/solver/candidates";
-import { solvePlan } from "@/domain/planner/solvePlan";
+import { solveSelection } from "@/domain/planner/solvePlan";
 
 import { clearSelection } from "./selectionEdits";
 
@@ -42,7 +42,7 @@ function updateSelection(context: EditContext, previous: PlanDefinition, edited:
     ...edited.selectedRecipeIds.map((recipeId) => context.game.recipes.get(recipeId)?.outputs[0].itemId),
   ]);
   const newItemIds = listDemandedItemIds(edited).filter((itemId) => !settledIds.has(itemId));
-  const result = newItemIds.length > 0 ? solvePlan(context, edited, newItemIds) : null;
+  const result = newItemIds.length > 0 ? solveSelection(context, edited, newItemIds) : null;
   if (result?.status !== "solved") return edited;
   return { ...edited, selectedRecipeIds: [...new Set([...edited.selectedRecipeIds, ...result.selectedRecipeIds])] };
 }

@@ -1,9 +1,8 @@
-import { getItem, getMachine } from "@/domain/game/lookups";
+import { getItem, getMachine, listRecipesByOutput } from "@/domain/game/lookups";
 import type { Recipe, UnlockRequirements } from "@/domain/game/types";
 import { hasItem } from "@/domain/planner/amounts";
 import type { PlanContext } from "@/domain/planner/planContext";
 import type { Blocker } from "@/domain/planner/planResult";
-import { listRecipesByOutput } from "@/domain/planner/recipeIndex";
 
 import { isUnpackaging } from "./candidates";
 import type { Chain } from "./chain";

@@ -1,8 +1,7 @@
 import { PACKAGER_ID } from "@/domain/game/constants";
-import { getItem, getMachine } from "@/domain/game/lookups";
+import { getItem, getMachine, listRecipesByOutput } from "@/domain/game/lookups";
 import type { Recipe } from "@/domain/game/types";
 import { resolveExtractor } from "@/domain/planner/extractors";
-import { listRecipesByOutput } from "@/domain/planner/recipeIndex";
 
 import {
   createExtractionProcess,

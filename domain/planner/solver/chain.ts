@@ -34,5 +34,5 @@ export function createChain(request: PlanRequest): Chain {
 export function isFeasible({ request: { demands }, candidates, makeableIds }: Chain): boolean {
   if (demands.every(({ itemId }) => makeableIds.has(itemId))) return true;
   const columns = candidates.map(({ inputs, outputs }) => ({ inputs, outputs, cost: 1 }));
-  return solveProgram({ columns, demands, exactItemIds: new Set() }) !== null;
+  return solveProgram({ columns, demands }) !== null;
 }

@@ -1,6 +1,6 @@
+import { indexByOutput } from "@/domain/game/indexes";
 import type { ItemAmount, Recipe } from "@/domain/game/types";
-import { hasItem } from "@/domain/planner/amounts";
-import { findComponents } from "@/domain/planner/collections";
+import { findComponents } from "@/domain/planner/findComponents";
 import type { PlanFailure } from "@/domain/planner/planResult";
 
 import { findBlocker } from "./blockers";
@@ -11,7 +11,8 @@ import { solveProgram } from "./solveProgram";
 
 /** A loop that cannot yield its items even when everything from outside it is free. */
 function findUnbalancedLoop({ request, candidates, makeableIds }: Chain): PlanFailure | undefined {
-  const listProducers = (itemId: string): Process[] => candidates.filter(({ outputs }) => hasItem(outputs, itemId));
+  const producersByItemId = indexByOutput(candidates);
+  const listProducers = (itemId: string): Process[] => producersByItemId.get(itemId) ?? [];
   const listUnmakeableIds = (amounts: readonly ItemAmount[]): string[] =>
     amounts.map(({ itemId }) => itemId).filter((itemId) => !makeableIds.has(itemId));
   const components = findComponents(listUnmakeableIds(request.demands), (itemId) =>
@@ -26,7 +27,7 @@ function findUnbalancedLoop({ request, candidates, makeableIds }: Chain): PlanFa
       outputs,
     }));
     const demands = itemIds.map((itemId) => ({ itemId, amount: 1 }));
-    if (producers.length > 0 && !solveProgram({ columns, demands, exactItemIds: new Set() })) {
+    if (producers.length > 0 && !solveProgram({ columns, demands })) {
       return { status: "unbalancedLoop", recipeIds: producers.map(({ id }) => id), itemIds };
     }
   }
@@ -36,7 +37,7 @@ function findUnbalancedLoop({ request, candidates, makeableIds }: Chain): PlanFa
 /** As the only process with a cost, a limited supply exceeds its limit only if nothing else can provide the rest. */
 function findShortSupply({ request, candidates }: Chain): PlanFailure | undefined {
   const columns = candidates.map(({ inputs, outputs, limit }) => ({ inputs, outputs, cost: limit < Infinity ? 1 : 0 }));
-  const values = solveProgram({ columns, demands: request.demands, exactItemIds: new Set() });
+  const values = solveProgram({ columns, demands: request.demands });
   const short = values && candidates.find(({ limit }, index) => (values[index] ?? 0) > limit);
   return short ? { status: "insufficientSupply", itemId: short.itemId } : undefined;
 }

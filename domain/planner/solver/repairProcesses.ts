@@ -1,5 +1,6 @@
+import { appendValue } from "@/domain/game/indexes";
 import { sumBy } from "@/domain/planner/amounts";
-import { appendValue, findComponents } from "@/domain/planner/collections";
+import { findComponents } from "@/domain/planner/findComponents";
 
 import { getObjectiveCost } from "./objectives";
 import { getNetOutput, type Process } from "./processes";

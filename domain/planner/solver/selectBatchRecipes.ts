@@ -1,7 +1,7 @@
 // `selectRecipes` counts fractional crafts. In a small batch, the recipe that is cheapest per part may make three where
 // one is needed. An integer program would take seconds, so the most wasteful recipes are excluded by trial instead.
+import { listRecipesByOutput } from "@/domain/game/lookups";
 import type { Recipe } from "@/domain/game/types";
-import { listRecipesByOutput } from "@/domain/planner/recipeIndex";
 
 import { getFallbackPenalty, getTotalCost } from "./objectives";
 import type { ProcessRun } from "./processes";

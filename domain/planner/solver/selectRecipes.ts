@@ -33,7 +33,9 @@ function closeUsedOutputs(request: PlanRequest): ClosedItemPredicate {
  */
 export function selectRecipes(fullRequest: PlanRequest): FlowResult {
   const request = removeSomersloops(fullRequest);
-  const flows = solveFlows(request, collectCandidates(request, closeUsedOutputs(request)));
+  const candidates = collectCandidates(request, closeUsedOutputs(request));
+  const flows = solveFlows(request, candidates);
   if (flows || request.keptRecipes.size === 0) return flows;
-  return solveFlows(request, collectCandidates(request, closeProducts(request)));
+  const widerCandidates = collectCandidates(request, closeProducts(request));
+  return widerCandidates.length > candidates.length ? solveFlows(request, widerCandidates) : null;
 }

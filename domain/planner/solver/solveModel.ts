@@ -1,6 +1,6 @@
 import type { ItemAmount } from "@/domain/game/types";
 
-import type { ProgramColumn } from "./presolve";
+import type { ProgramColumn } from "./matrix";
 import type { Process, ProcessRun } from "./processes";
 import type { PlanRequest } from "./request";
 import { solveProgram } from "./solveProgram";
@@ -33,7 +33,7 @@ export function solveModel({ request, processes, getCost, limitCost, exactItemId
     columns.push({ cost: limitCost * Math.max(...stocks.map(({ amount }) => amount)), inputs: [], outputs: stocks });
   }
 
-  const values = solveProgram({ columns, demands, exactItemIds: new Set(exactItemIds) });
+  const values = solveProgram({ columns, demands, exactItemIds });
   if (!values) return null;
   const runs = processes.map((process, index) => ({ process, craftCount: values[index] ?? 0 }));
   return runs.filter(({ craftCount }) => craftCount > 0);

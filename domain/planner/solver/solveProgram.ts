@@ -3,7 +3,8 @@ import { solve, type Constraint } from "yalps";
 import type { ItemAmount } from "@/domain/game/types";
 import { scaleAmounts } from "@/domain/planner/amounts";
 
-import { restoreSolution, presolveProgram, type Column, type LinearProgram, type Row } from "./presolve";
+import { createMatrix, isRequired, type Column, type LinearProgram, type Row } from "./matrix";
+import { presolveMatrix, restoreEliminatedColumns } from "./presolve";
 import { listSurplus } from "./surplus";
 
 /** yalps has one absolute tolerance and rounds its results to it, so demands are scaled to a fixed magnitude. */
@@ -18,13 +19,12 @@ const COST_KEY = "cost";
 
 /** The columns that can contribute to a demand, and the rows that constrain them. */
 function collectColumns(rows: readonly Row[]): { neededRows: Set<Row>; columns: Set<Column> } {
-  const neededRows = new Set(rows.filter((row) => row.demand > 0 || row.isExact));
+  const neededRows = new Set(rows.filter(isRequired));
   const columns = new Set<Column>();
   for (const row of neededRows) {
-    for (const column of row.producers) {
-      if (column.isRemoved) continue;
+    for (const { column } of row.producers) {
       columns.add(column);
-      column.inputs.forEach((_, input) => neededRows.add(input));
+      column.inputs.forEach((input) => neededRows.add(input.row));
     }
   }
   return { neededRows, columns };
@@ -34,6 +34,7 @@ function collectColumns(rows: readonly Row[]): { neededRows: Set<Row>; columns: 
 function runSimplex(rows: readonly Row[]): boolean {
   const demands = rows.map((row) => row.demand).filter((demand) => demand > 0);
   if (demands.length === 0) return true;
+  if (rows.some((row) => row.demand > 0 && row.producers.length === 0)) return false;
   const demandScale = SCALED_DEMAND / Math.sqrt(Math.min(...demands) * Math.max(...demands));
 
   const { neededRows, columns } = collectColumns(rows);
@@ -42,10 +43,10 @@ function runSimplex(rows: readonly Row[]): boolean {
     row.isExact ? { equal: row.demand * demandScale } : { min: row.demand * demandScale },
   ]);
   const variables = Array.from(columns, (column) => {
-    const unit = Math.max(...column.outputs.values());
+    const unit = Math.max(...column.outputs.map(({ amount }) => amount));
     const coefficients: [Row | string, number][] = [[COST_KEY, column.cost / unit]];
-    column.outputs.forEach((amount, row) => coefficients.push([row, amount / unit]));
-    column.inputs.forEach((amount, row) => coefficients.push([row, -amount / unit]));
+    column.outputs.forEach(({ row, amount }) => coefficients.push([row, amount / unit]));
+    column.inputs.forEach(({ row, amount }) => coefficients.push([row, -amount / unit]));
     return [{ column, unit }, coefficients] as const;
   });
 
@@ -63,8 +64,11 @@ function runSimplex(rows: readonly Row[]): boolean {
 }
 
 function solveJointly(program: LinearProgram): number[] | null {
-  const presolved = presolveProgram(program);
-  return presolved && runSimplex(presolved.rows) ? restoreSolution(presolved) : null;
+  const matrix = createMatrix(program);
+  const presolved = presolveMatrix(matrix);
+  if (!runSimplex(presolved.rows)) return null;
+  restoreEliminatedColumns(presolved);
+  return matrix.columns.map(({ value }) => value);
 }
 
 /** Meets the other demands first, and then `minorDemands`, which may use what the others leave over. */

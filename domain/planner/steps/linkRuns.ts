@@ -1,6 +1,6 @@
+import { appendValue } from "@/domain/game/indexes";
 import type { ItemAmount } from "@/domain/game/types";
 import { hasItem } from "@/domain/planner/amounts";
-import { appendValue } from "@/domain/planner/collections";
 import type { StepInput, StepOutput } from "@/domain/planner/planResult";
 import type { ProcessRun } from "@/domain/planner/solver/processes";
 

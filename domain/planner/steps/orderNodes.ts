@@ -1,7 +1,7 @@
 import { getItem, isFluid } from "@/domain/game/lookups";
 import type { GameData } from "@/domain/game/types";
 import { sumBy } from "@/domain/planner/amounts";
-import { findComponents } from "@/domain/planner/collections";
+import { findComponents } from "@/domain/planner/findComponents";
 import { isSource } from "@/domain/planner/solver/processes";
 
 import type { Link, StepGraph, StepNode } from "./linkRuns";

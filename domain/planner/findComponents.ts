@@ -1,9 +1,3 @@
-export function appendValue<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
-}
-
 /**
  * The strongly connected components that are reachable from `roots`, each after the components that it depends on
  * (Tarjan's algorithm). A component of several nodes is a loop.

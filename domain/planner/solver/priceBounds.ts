@@ -1,0 +1,67 @@
+// An item's price is the dual value of its row. At optimal prices no column makes a profit and every column that runs
+// breaks even, so a column that makes a loss at all prices within the bounds can be removed.
+import { findEntry, hasOneOutput, removeColumn, type Entry, type Row } from "./matrix";
+
+/** The rounding error of a subtraction must never narrow a bound. */
+const MARGIN = 1 + 1e-9;
+
+/** The least by which the cost of the entry's column exceeds the value of its outputs, per unit of the entry. */
+function getMinUnitLoss(entry: Entry): number {
+  const { cost, inputs, outputs } = entry.column;
+  const minCost = inputs.reduce(
+    (sum, input) => (input === entry ? sum : sum + input.amount * input.row.minPrice),
+    cost,
+  );
+  const maxCredit = outputs.reduce(
+    (sum, output) => (output === entry ? sum : sum + output.amount * output.row.maxCredit),
+    0,
+  );
+  return (minCost - maxCredit * MARGIN) / entry.amount;
+}
+
+function getMaxUnitCost({ column, amount }: Entry): number {
+  return column.inputs.reduce((sum, input) => sum + input.amount * input.row.maxPrice, column.cost) / amount;
+}
+
+/** True if `best` makes the item at no more cost than `rival` at all input prices. Shared inputs cancel. */
+function isDominated(rival: Entry, best: Entry): boolean {
+  const scale = rival.amount / best.amount;
+  let extraCost = best.column.cost * scale - rival.column.cost;
+  best.column.inputs.forEach(({ row, amount }) => {
+    const extraAmount = amount * scale - (findEntry(rival.column.inputs, row)?.amount ?? 0);
+    extraCost += extraAmount * (extraAmount > 0 ? row.maxPrice : row.minPrice);
+  });
+  rival.column.inputs.forEach(({ row, amount }) => {
+    if (!findEntry(best.column.inputs, row)) extraCost -= amount * row.minPrice;
+  });
+  return extraCost <= 0;
+}
+
+/** A by-product without a demand is worth no more than a consumer can pay for it. */
+function getMaxCredit(row: Row): number {
+  if (row.demand > 0 || row.producers.every(hasOneOutput)) return row.maxPrice;
+  const maxPayment = row.consumers.reduce((max, consumer) => Math.max(max, -getMinUnitLoss(consumer)), 0);
+  return Math.min(row.maxPrice, maxPayment);
+}
+
+/** Narrows the price bounds of `row` from those of the adjacent rows, and removes the producers that cannot run. */
+export function pruneProducers(row: Row): void {
+  const maxCosts = row.producers.map(getMaxUnitCost);
+  const maxPrice = Math.min(...maxCosts);
+  const best = row.producers[maxCosts.indexOf(maxPrice)];
+  if (!best) return;
+  row.maxPrice = Math.min(row.maxPrice, maxPrice);
+  row.maxCredit = Math.min(row.maxCredit, getMaxCredit(row));
+
+  let minPrice = row.maxCredit;
+  const losers = row.producers.filter((producer) => {
+    const breakEvenPrice = getMinUnitLoss(producer);
+    if (breakEvenPrice > row.maxCredit * MARGIN) return true;
+    if (producer !== best && hasOneOutput(producer) && isDominated(producer, best)) return true;
+    minPrice = Math.min(minPrice, breakEvenPrice);
+    return false;
+  });
+  losers.forEach(({ column }) => removeColumn(column));
+  // A stock that is left over makes the item free.
+  if (row.demand >= 0) row.minPrice = Math.max(row.minPrice, minPrice);
+}
