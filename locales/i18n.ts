@@ -10,6 +10,7 @@ import lookup from "./en/lookup.json";
 import map from "./en/map.json";
 import network from "./en/network.json";
 import plans from "./en/plans.json";
+import points from "./en/points.json";
 import progress from "./en/progress.json";
 import run from "./en/run.json";
 import saveImport from "./en/saveImport.json";
@@ -29,6 +30,7 @@ const english = {
   map,
   network,
   plans,
+  points,
   progress,
   run,
   saveImport,

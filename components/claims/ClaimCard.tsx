@@ -3,6 +3,9 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatQuantity } from "@/components/game/gameWording";
+import { BadgeGroup } from "@/components/points/PointBadges";
+import { PointGlyph } from "@/components/points/PointGlyph";
+import { getPointKindLabel, getPointName } from "@/components/points/pointWording";
 import { useClaimContext } from "@/context/useClaims";
 import type { MapPoint } from "@/domain/game/types";
 import { getClaimOutput } from "@/domain/map/claims";
@@ -12,9 +15,7 @@ import { Badge } from "@/ui/Badge";
 import { PressableCard } from "@/ui/Card";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
-import { BadgeGroup } from "./PointBadges";
-import { PointGlyph } from "./PointGlyph";
-import { formatClaimOutput, formatPercent, getPointKindLabel, getPointName } from "./pointWording";
+import { formatClaimOutput, formatPercent } from "./claimWording";
 
 interface ClaimCardProps extends Pick<ClaimedPoint, "point" | "claim"> {
   onPress: (point: MapPoint) => void;

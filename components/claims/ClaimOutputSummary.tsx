@@ -7,7 +7,7 @@ import type { MapPoint } from "@/domain/game/types";
 import type { ClaimOutput } from "@/domain/map/claims";
 import { Notice } from "@/ui/Notice";
 import { StatTile, StatTileGroup } from "@/ui/StatTile";
-import { formatClaimOutput } from "./pointWording";
+import { formatClaimOutput } from "./claimWording";
 
 interface ClaimOutputProps {
   point: MapPoint;

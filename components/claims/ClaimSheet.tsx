@@ -2,14 +2,14 @@ import mapIcon from "@iconify-icons/material-symbols/map-outline-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { PointGlyph } from "@/components/points/PointGlyph";
+import { getPointKindLabel, getPointName } from "@/components/points/pointWording";
 import { useGame } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/Sheet";
 import { spacing } from "@/ui/theme";
 import { ClaimControls } from "./ClaimControls";
-import { PointGlyph } from "./PointGlyph";
-import { getPointKindLabel, getPointName } from "./pointWording";
 import { useClaimActions } from "./useClaimActions";
 
 interface ClaimSheetProps {

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatQuantity } from "@/components/game/gameWording";
 import { ItemGlyph } from "@/components/game/Glyph";
+import { formatPower } from "@/components/points/pointWording";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useGame } from "@/context/world";
 import { getItem } from "@/domain/game/lookups";
@@ -18,7 +19,6 @@ import { Spinner } from "@/ui/Spinner";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { BalanceRow } from "./BalanceRow";
-import { formatPower } from "./pointWording";
 import type { ClaimBalancesState } from "./useClaimBalances";
 
 const GLYPH_SIZE = 24;

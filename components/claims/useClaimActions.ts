@@ -1,11 +1,11 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
+import { getPointName } from "@/components/points/pointWording";
 import { useClaimContext } from "@/context/useClaims";
 import type { MapPoint } from "@/domain/game/types";
 import { getClaimWrites, getDefaultClaimSettings, getUnclaimWrites } from "@/domain/map/claims";
 import { playHaptic } from "@/ui/haptics";
-import { getPointName } from "./pointWording";
 
 /** `point` is a result of `getClaimablePoint`. Both actions show a toast with Undo. */
 export interface ClaimActions {

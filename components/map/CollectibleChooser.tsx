@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { formatOffset } from "@/components/claims/offsetWording";
-import { PointGlyph } from "@/components/claims/PointGlyph";
-import { getPointName } from "@/components/claims/pointWording";
+import { formatOffset } from "@/components/points/offsetWording";
+import { PointGlyph } from "@/components/points/PointGlyph";
+import { getPointName } from "@/components/points/pointWording";
 import { useGame, useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { getOffset } from "@/domain/map/geometry";

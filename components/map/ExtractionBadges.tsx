@@ -3,14 +3,14 @@ import wellIcon from "@iconify-icons/material-symbols/hub-outline-rounded";
 import warningIcon from "@iconify-icons/material-symbols/warning-outline-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { formatClaimOutput, formatPercent } from "@/components/claims/pointWording";
+import { formatClaimOutput, formatPercent } from "@/components/claims/claimWording";
+import { formatPurityCounts } from "@/components/points/pointWording";
 import { useClaimContext } from "@/context/useClaims";
 import { useWorldData } from "@/context/world";
 import { DEFAULT_CLOCK_PCT } from "@/domain/game/constants";
 import type { MapPoint } from "@/domain/game/types";
 import { getClaimOutput, getDefaultClaimSettings } from "@/domain/map/claims";
 import { Badge } from "@/ui/Badge";
-import { formatPurityCounts } from "./purityWording";
 
 /** What `point` yields under its claim, or would yield if it were claimed now. */
 export function ExtractionBadges({ point }: { point: MapPoint }): ReactElement {

@@ -17,7 +17,7 @@ interface FittedMapProps extends Omit<MapCanvasProps, "ref" | "insets" | "initia
 
 /** A map in a card, for a screen that shows one result on it. A long-press sets the player marker. */
 export function FittedMap({ fitPositions, ...canvasProps }: FittedMapProps): ReactElement {
-  const { t } = useTranslation("claims");
+  const { t } = useTranslation("map");
   const styles = useStyles();
   const canvasRef = useRef<MapCanvasHandle>(null);
   const setPlayerMarker = useSetPlayerMarker();

@@ -2,7 +2,7 @@ import flagIcon from "@iconify-icons/material-symbols/flag-rounded";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { getPurityLabel } from "@/components/claims/pointWording";
+import { getPurityLabel } from "@/components/points/pointWording";
 import { usePreference } from "@/context/preferences";
 import { useMapData, useWorldData } from "@/context/world";
 import { PURITIES } from "@/domain/game/constants";

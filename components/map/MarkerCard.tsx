@@ -8,10 +8,10 @@ import {
   formatHeightDifference,
   formatOffset,
   getDirectionLabel,
-} from "@/components/claims/offsetWording";
-import { PointBadges } from "@/components/claims/PointBadges";
-import { PointGlyph } from "@/components/claims/PointGlyph";
-import { getPointKindLabel, getPointName } from "@/components/claims/pointWording";
+} from "@/components/points/offsetWording";
+import { PointBadges } from "@/components/points/PointBadges";
+import { PointGlyph } from "@/components/points/PointGlyph";
+import { getPointKindLabel, getPointName } from "@/components/points/pointWording";
 import { NodeOverrideSheet } from "@/components/settings/NodeOverrideSheet";
 import { useGame, useMapData, useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";

@@ -1,12 +1,11 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { getPointName } from "@/components/claims/pointWording";
+import { formatPurityCounts, getPointName } from "@/components/points/pointWording";
 import { useGame, useMapData, useWorldData } from "@/context/world";
 import { isCollectible } from "@/domain/map/collected";
 import type { PointLayer } from "@/domain/map/layers";
 import { LayerRow } from "./LayerRow";
 import { MarkerBadge } from "./MarkerBadge";
-import { formatPurityCounts } from "./purityWording";
 import type { LayerActions } from "./useLayerActions";
 
 interface PointLayerRowProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatDistance } from "@/components/claims/offsetWording";
+import { formatDistance } from "@/components/points/offsetWording";
 import { getScaleBar } from "@/domain/map/scaleBar";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";

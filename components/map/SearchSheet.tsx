@@ -1,8 +1,8 @@
 import nearIcon from "@iconify-icons/material-symbols/near-me-outline-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getPurityLabel } from "@/components/claims/pointWording";
 import { getItemGlyph, getMapPointGlyph } from "@/components/game/glyphs/glyphLookups";
+import { getPurityLabel } from "@/components/points/pointWording";
 import { usePreference } from "@/context/preferences";
 import { useGame, useMapData } from "@/context/world";
 import { PURITIES } from "@/domain/game/constants";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { getPointName } from "@/components/claims/pointWording";
 import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
+import { getPointName } from "@/components/points/pointWording";
 import { useGame } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { getCollectAndMoveWrites } from "@/domain/map/collected";

@@ -9,7 +9,7 @@ import { playHaptic } from "@/ui/haptics";
 
 /** Returns the handler of a long-press on the map. A position without `z` is put on the surface. */
 export function useSetPlayerMarker(): (position: Point2D | Position) => void {
-  const { t } = useTranslation("claims");
+  const { t } = useTranslation("map");
   const commitWithUndo = useUndoableCommit();
   return useCallback(
     (position) => {

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { getPointName } from "@/components/claims/pointWording";
+import { getPointName } from "@/components/points/pointWording";
 import { useCommit, useGame } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { getToggleCollectedWrites } from "@/domain/map/collected";

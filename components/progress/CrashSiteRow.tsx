@@ -1,10 +1,10 @@
 import mapIcon from "@iconify-icons/material-symbols/location-on-outline-rounded";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { formatOffset } from "@/components/claims/offsetWording";
-import { PointBadges } from "@/components/claims/PointBadges";
-import { formatPower } from "@/components/claims/pointWording";
 import { formatItemAmount } from "@/components/game/gameWording";
+import { formatOffset } from "@/components/points/offsetWording";
+import { PointBadges } from "@/components/points/PointBadges";
+import { formatPower } from "@/components/points/pointWording";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useCommit, useGame, useWorldData } from "@/context/world";
 import { getToggleCollectedWrites } from "@/domain/map/collected";
@@ -21,7 +21,7 @@ interface CrashSiteRowProps {
 }
 
 export const CrashSiteRow = memo(function CrashSiteRow({ site, offersUndo }: CrashSiteRowProps) {
-  const { t } = useTranslation(["progress", "claims"]);
+  const { t } = useTranslation(["progress", "points"]);
   const { point } = site;
   const game = useGame();
   const commit = useCommit();
@@ -33,11 +33,11 @@ export const CrashSiteRow = memo(function CrashSiteRow({ site, offersUndo }: Cra
 
   const { requirement, hazards = [] } = point;
   const requirementLabel = requirement
-    ? t("claims:requirement.needs", {
+    ? t("points:requirement.needs", {
         requirement: "powerMW" in requirement ? formatPower(requirement.powerMW) : formatItemAmount(game, requirement),
       })
-    : t("claims:requirement.none");
-  const hazardLabels = hazards.map((hazard) => t(`claims:hazard.${hazard}`));
+    : t("points:requirement.none");
+  const hazardLabels = hazards.map((hazard) => t(`points:hazard.${hazard}`));
 
   async function toggleOpened(): Promise<void> {
     const result = await commit((data) => getToggleCollectedWrites(data, point, new Date().toISOString()));

@@ -9,10 +9,10 @@ import {
   formatHeightDifference,
   formatOffset,
   getDirectionLabel,
-} from "@/components/claims/offsetWording";
-import { PointBadges } from "@/components/claims/PointBadges";
-import { PointGlyph } from "@/components/claims/PointGlyph";
-import { getPointName } from "@/components/claims/pointWording";
+} from "@/components/points/offsetWording";
+import { PointBadges } from "@/components/points/PointBadges";
+import { PointGlyph } from "@/components/points/PointGlyph";
+import { getPointName } from "@/components/points/pointWording";
 import { useGame, useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { getOffset, type Offset } from "@/domain/map/geometry";

@@ -2,10 +2,10 @@ import boltIcon from "@iconify-icons/material-symbols/bolt-rounded";
 import warningIcon from "@iconify-icons/material-symbols/warning-outline-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { formatPower } from "@/components/claims/pointWording";
 import { formatItemAmount } from "@/components/game/gameWording";
 import { ItemGlyph } from "@/components/game/Glyph";
 import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";
+import { formatPower } from "@/components/points/pointWording";
 import { useGame } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { getPackingList } from "@/domain/run/packingList";
@@ -22,7 +22,7 @@ interface PackingListSheetProps {
 }
 
 export function PackingListSheet({ points, ...sheetProps }: PackingListSheetProps): ReactElement {
-  const { t } = useTranslation(["run", "claims"]);
+  const { t } = useTranslation(["run", "points"]);
   const game = useGame();
   const openItemLookup = useOpenItemLookup();
   const { items, power, stopCountByHazard } = getPackingList(points);
@@ -56,7 +56,7 @@ export function PackingListSheet({ points, ...sheetProps }: PackingListSheetProp
             <Row
               key={hazard}
               leading={<Icon icon={warningIcon} color="warning" />}
-              title={t(`claims:hazard.${hazard}`)}
+              title={t(`points:hazard.${hazard}`)}
               trailing={<Text color="muted">{t("packing.stopCount", { count })}</Text>}
             />
           ))}

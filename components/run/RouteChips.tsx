@@ -2,7 +2,7 @@ import backpackIcon from "@iconify-icons/material-symbols/backpack-outline-round
 import listIcon from "@iconify-icons/material-symbols/format-list-numbered-rounded";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { formatDistance } from "@/components/claims/offsetWording";
+import { formatDistance } from "@/components/points/offsetWording";
 import { useWorldData } from "@/context/world";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import type { RunStop } from "@/domain/run/collectingRun";

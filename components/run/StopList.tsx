@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { formatHeightDifference, formatOffset } from "@/components/claims/offsetWording";
-import { PointGlyph } from "@/components/claims/PointGlyph";
-import { getPointName } from "@/components/claims/pointWording";
+import { formatHeightDifference, formatOffset } from "@/components/points/offsetWording";
+import { PointGlyph } from "@/components/points/PointGlyph";
+import { getPointName } from "@/components/points/pointWording";
 import { useGame, useWorldData } from "@/context/world";
 import { getOffset } from "@/domain/map/geometry";
 import { getPlayerMarker } from "@/domain/map/playerMarker";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { getPointName } from "@/components/claims/pointWording";
 import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
 import { useCollectAndMove } from "@/components/map/useCollectAndMove";
+import { getPointName } from "@/components/points/pointWording";
 import { useCommit, useGame } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import {

@@ -1,4 +1,4 @@
-import { getPointKindLabel, getPointName } from "@/components/claims/pointWording";
+import { getPointKindLabel, getPointName } from "@/components/points/pointWording";
 import { getItem, getUnlockable } from "@/domain/game/lookups";
 import type { GameData, MapData, MapPoint, Unlockable } from "@/domain/game/types";
 import { isCollectible } from "@/domain/map/collected";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatDistance, getDirectionLabel } from "@/components/claims/offsetWording";
+import { formatDistance, getDirectionLabel } from "@/components/points/offsetWording";
 import { useWorldData } from "@/context/world";
 import { getOffset } from "@/domain/map/geometry";
 import { getPlayerMarker } from "@/domain/map/playerMarker";

@@ -1,6 +1,6 @@
-import { formatDistanceParts } from "@/components/claims/offsetWording";
-import { formatPercent } from "@/components/claims/pointWording";
-import { formatPurityCounts } from "@/components/map/purityWording";
+import { formatPercent } from "@/components/claims/claimWording";
+import { formatDistanceParts } from "@/components/points/offsetWording";
+import { formatPurityCounts } from "@/components/points/pointWording";
 import { DEFAULT_CLOCK_PCT } from "@/domain/game/constants";
 import type { Site, SiteNode } from "@/domain/sites/siteSelection";
 import { i18n } from "@/locales/i18n";

@@ -13,7 +13,7 @@ import { spacing } from "@/ui/theme";
 import { formatPower } from "./pointWording";
 
 function RequirementBadge({ requirement }: Pick<MapPoint, "requirement">): ReactElement {
-  const { t } = useTranslation("claims");
+  const { t } = useTranslation("points");
   const game = useGame();
   if (!requirement) return <Badge icon={lockOpenIcon} label={t("requirement.none")} />;
   const isPower = "powerMW" in requirement;
@@ -22,7 +22,7 @@ function RequirementBadge({ requirement }: Pick<MapPoint, "requirement">): React
 }
 
 function HazardBadge({ hazard }: { hazard: Hazard }): ReactElement {
-  const { t } = useTranslation("claims");
+  const { t } = useTranslation("points");
   return <Badge tone="warning" icon={warningIcon} label={t(`hazard.${hazard}`)} />;
 }
 
