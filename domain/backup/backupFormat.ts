@@ -6,22 +6,25 @@ export const BACKUP_VERSION = 1;
 
 export type ComputeSha256 = (bytes: Uint8Array) => Promise<string>;
 
-/** Yields after each array element, so that a large table does not block touches. */
-function* serializeWithSortedKeys(value: unknown): Task<string> {
-  if (typeof value !== "object" || value === null) return stringifyWithSortedKeys(value) ?? "null";
-  const parts: string[] = [];
-  if (Array.isArray(value)) {
-    for (const element of value) yield parts.push(stringifyWithSortedKeys(element) ?? "null");
-    return `[${parts.join(",")}]`;
-  }
-  for (const key of Object.keys(value).sort()) {
-    parts.push(`${JSON.stringify(key)}:${yield* serializeWithSortedKeys((value as Record<string, unknown>)[key])}`);
-  }
-  return `{${parts.join(",")}}`;
+type Stringify = (value: unknown) => string | undefined;
+
+function* serializeValue(value: unknown, stringify: Stringify): Task<string> {
+  if (!Array.isArray(value)) return stringify(value) ?? "null";
+  const elements: string[] = [];
+  for (const element of value) yield elements.push(stringify(element) ?? "null");
+  return `[${elements.join(",")}]`;
+}
+
+/** Serializes `entries` as a JSON object. Yields after each array element, so that a large table does not block touches. */
+export function* serializeEntries(entries: readonly [string, unknown][], stringify: Stringify): Task<string> {
+  const members: string[] = [];
+  for (const [key, value] of entries) members.push(`${JSON.stringify(key)}:${yield* serializeValue(value, stringify)}`);
+  return `{${members.join(",")}}`;
 }
 
 /** The SHA-256 of the key-sorted JSON of `content`, which reformatting the file does not change. */
 export async function computeChecksum(content: Record<string, unknown>, computeSha256: ComputeSha256): Promise<string> {
-  const json = await completeInTimeSlices(serializeWithSortedKeys(content));
+  const sortedEntries = Object.entries(content).sort(([left], [right]) => (left < right ? -1 : 1));
+  const json = await completeInTimeSlices(serializeEntries(sortedEntries, stringifyWithSortedKeys));
   return computeSha256(new TextEncoder().encode(json));
 }
