@@ -28,6 +28,18 @@ jest.mock("@exodus/bytes/encoding-lite.js", () => {
   return library;
 });
 
+// The scheduler ignores fake timers. Time slices are its only low-priority tasks, so advanceTime can run them.
+jest.mock("scheduler", () => {
+  const scheduler = jest.requireActual<typeof import("scheduler")>("scheduler");
+  return {
+    ...scheduler,
+    unstable_scheduleCallback: (priority: number, callback: () => void) =>
+      priority === scheduler.unstable_LowPriority
+        ? setTimeout(callback, 0)
+        : scheduler.unstable_scheduleCallback(priority, callback),
+  };
+});
+
 const EXPECTED_LIBRARY_WARNINGS = [
   "InteractionManager has been deprecated",
   "Couldn't find the scrollable node handle id",

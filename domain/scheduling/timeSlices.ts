@@ -1,3 +1,5 @@
+import { unstable_LowPriority as LOW_PRIORITY, unstable_scheduleCallback as scheduleCallback } from "scheduler";
+
 /** With the step that is in progress when it expires, a slice stays short enough for touches to feel immediate. */
 const TIME_SLICE_MS = 12;
 
@@ -12,8 +14,9 @@ interface TaskOptions {
   onSuspend?: () => void;
 }
 
+/** Resumes after pending touches and renders. A timer would idle until the next frame, and stops in the background on Android. */
 export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return new Promise((resolve) => scheduleCallback(LOW_PRIORITY, () => resolve()));
 }
 
 /** Runs `task` in time slices, between which touches and rendering proceed. */
