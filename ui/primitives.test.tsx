@@ -179,8 +179,10 @@ test("TextField replaces typed text with a new value from its owner", async () =
 test("a toast that replaces another undoes only its own action", async () => {
   const [undoFirst, undoSecond] = [jest.fn(), jest.fn()];
   await renderPrimitive(<></>);
-  await act(() => showToast("First", { onUndo: undoFirst }));
-  await act(() => showToast("Second", { onUndo: undoSecond }));
+  showToast("First", { onUndo: undoFirst });
+  await advanceTime(50);
+  showToast("Second", { onUndo: undoSecond });
+  await advanceTime(50);
 
   await pressButton("Undo");
 

@@ -1,6 +1,6 @@
 import collapseIcon from "@iconify-icons/material-symbols/keyboard-arrow-up-rounded";
 import expandIcon from "@iconify-icons/material-symbols/keyboard-arrow-down-rounded";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import AnimatedCollapsible from "react-native-collapsible";
 import { useReducedMotion } from "react-native-reanimated";
@@ -10,6 +10,23 @@ import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, spacing } from "@/ui/theme";
 
 const DURATION_MS = 200;
+
+function CollapsibleContent({ isExpanded, children }: { isExpanded: boolean; children: ReactNode }): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  // Content that first mounts expanded stays at height 0 (oblador/react-native-collapsible#482).
+  const [hasBeenCollapsed, setHasBeenCollapsed] = useState(!isExpanded);
+  // True from the start of the expansion to the end of the collapse.
+  const [isMounted, setIsMounted] = useState(false);
+  if (!isExpanded && !hasBeenCollapsed) setHasBeenCollapsed(true);
+  if (isExpanded && hasBeenCollapsed && !isMounted) setIsMounted(true);
+
+  if (isMotionReduced || !hasBeenCollapsed) return isExpanded && children;
+  return (
+    <AnimatedCollapsible collapsed={!isExpanded} duration={DURATION_MS} onAnimationEnd={() => setIsMounted(isExpanded)}>
+      {isMounted && children}
+    </AnimatedCollapsible>
+  );
+}
 
 interface CollapsibleSectionProps {
   title: string;
@@ -31,10 +48,8 @@ export function CollapsibleSection({
   children,
 }: CollapsibleSectionProps): ReactElement {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
-  // Content that first mounts expanded stays at height 0 (oblador/react-native-collapsible#482).
-  const [hasBeenCollapsed, setHasBeenCollapsed] = useState(!isExpanded);
-  if (!isExpanded && !hasBeenCollapsed) setHasBeenCollapsed(true);
+  // The chevron turns at once, and the content mounts in an interruptible render.
+  const isContentExpanded = useDeferredValue(isExpanded);
 
   return (
     <View>
@@ -59,13 +74,7 @@ export function CollapsibleSection({
         )}
         <Icon icon={isExpanded ? collapseIcon : expandIcon} />
       </Pressable>
-      {hasBeenCollapsed && !isMotionReduced ? (
-        <AnimatedCollapsible collapsed={!isExpanded} duration={DURATION_MS} renderChildrenCollapsed={false}>
-          {children}
-        </AnimatedCollapsible>
-      ) : (
-        isExpanded && children
-      )}
+      <CollapsibleContent isExpanded={isContentExpanded}>{children}</CollapsibleContent>
     </View>
   );
 }

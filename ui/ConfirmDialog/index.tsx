@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, type ButtonProps } from "@/ui/Button";
 import { EXIT_DURATION_MS, Overlay, useOverlayLayer, type OverlayControlProps } from "@/ui/Overlay";
 import { Text } from "@/ui/Text";
-import { createThemedStyles, floatingShadow, radii, spacing, springs } from "@/ui/theme";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing, springs, useIsShort } from "@/ui/theme";
 
 interface DialogContentProps {
   title: string;
@@ -39,6 +39,7 @@ function DialogContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShort();
   const { isClosing } = useOverlayLayer();
   const visibility = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
@@ -57,7 +58,11 @@ function DialogContent({
           style={{ marginTop: insets.top }}
           contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          <Animated.View role="dialog" aria-label={title} style={[styles.dialog, growStyle]}>
+          <Animated.View
+            role="dialog"
+            aria-label={title}
+            style={[styles.dialog, isShort && styles.shortDialog, growStyle]}
+          >
             <View style={styles.group}>
               <Text role="heading" variant="title" align="center">
                 {title}
@@ -69,7 +74,7 @@ function DialogContent({
               )}
             </View>
             {children}
-            <View style={styles.group}>
+            <View style={[styles.group, isShort && styles.buttonRow]}>
               <Button
                 label={confirmLabel}
                 onPress={onConfirm}
@@ -77,9 +82,10 @@ function DialogContent({
                 size="large"
                 disabled={confirmDisabled}
                 busy={busy}
+                style={styles.button}
               />
-              {secondaryAction && <Button size="large" {...secondaryAction} />}
-              <Button label={t("cancel")} onPress={onClose} size="large" disabled={busy} />
+              {secondaryAction && <Button size="large" style={styles.button} {...secondaryAction} />}
+              <Button label={t("cancel")} onPress={onClose} size="large" disabled={busy} style={styles.button} />
             </View>
           </Animated.View>
         </ScrollView>
@@ -116,5 +122,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     ...floatingShadow,
   },
+  shortDialog: { maxWidth: sizes.maxSheetWidth, gap: spacing.md, paddingTop: spacing.lg },
   group: { gap: spacing.sm },
+  buttonRow: { flexDirection: "row-reverse", flexWrap: "wrap" },
+  button: { flexGrow: 1 },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconSource } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
-import { radii, spacing, useTheme, type ToneName } from "@/ui/theme";
+import { radii, spacing, useIsShort, useTheme, type ToneName } from "@/ui/theme";
 
 interface EmptyStateProps {
   icon: IconSource;
@@ -15,16 +15,17 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone = "neutral", children }: EmptyStateProps): ReactElement {
   const { surface } = useTheme().getTone(tone);
+  const isShort = useIsShort();
   return (
-    <View style={styles.container}>
-      <View style={[styles.iconTile, { backgroundColor: surface }]}>
-        <Icon icon={icon} size={44} color={tone} />
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      <View style={[styles.iconTile, isShort && styles.shortIconTile, { backgroundColor: surface }]}>
+        <Icon icon={icon} size={isShort ? 28 : 44} color={tone} />
       </View>
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="muted" align="center" style={styles.message}>
+        <Text color="muted" align="center" style={isShort ? styles.shortMessage : styles.message}>
           {message}
         </Text>
       )}
@@ -43,6 +44,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   iconTile: { padding: spacing.lg, marginBottom: spacing.sm, borderRadius: radii.sheet },
+  shortContainer: { paddingVertical: spacing.sm },
+  shortIconTile: { padding: spacing.sm, marginBottom: 0, borderRadius: radii.field },
+  shortMessage: { maxWidth: 480 },
   message: { maxWidth: 320 },
   actions: { gap: spacing.sm, marginTop: spacing.md, maxWidth: "100%" },
 });

@@ -12,9 +12,10 @@ export interface ScreenHeaderProps {
   /** Shows the compact header with a back button in place of the large title. */
   onBack?: () => void;
   actions?: ReactNode;
+  mainAction?: ReactNode;
 }
 
-export function ScreenHeader({ title, eyebrow, onBack, actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, eyebrow, onBack, actions, mainAction }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isShort = useIsShort();
   const isLarge = !onBack && !isShort;
@@ -39,6 +40,7 @@ export function ScreenHeader({ title, eyebrow, onBack, actions }: ScreenHeaderPr
         </Text>
       </View>
       {actions !== undefined && <View style={styles.actions}>{actions}</View>}
+      {Boolean(mainAction) && <View style={styles.mainAction}>{mainAction}</View>}
     </View>
   );
 }
@@ -55,5 +57,6 @@ const styles = StyleSheet.create({
   shortHeader: { minHeight: sizes.touchTarget + 2 * spacing.xs, paddingVertical: spacing.xs },
   compactTitles: { flex: 1 },
   largeTitles: { flexGrow: 1, flexShrink: 1 },
+  mainAction: { width: "50%" },
   actions: { flexDirection: "row", alignItems: "center", gap: 8 },
 });

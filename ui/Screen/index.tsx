@@ -3,13 +3,13 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EdgeFade } from "@/ui/EdgeFade";
 import { useHasOverlay } from "@/ui/Overlay";
-import { createThemedStyles, floatingShadow, radii, sizes, spacing, useTheme } from "@/ui/theme";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing, useIsShort, useTheme } from "@/ui/theme";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
 /** The bottom padding that lets a list scroll clear of `floatingAction`. */
 export const FLOATING_ACTION_CLEARANCE = 95;
 
-interface ScreenProps extends ScreenHeaderProps {
+interface ScreenProps extends Omit<ScreenHeaderProps, "mainAction"> {
   /** Wraps `children` in a scroll view with gutters and gaps. Otherwise they fill the screen without padding. */
   scroll?: boolean;
   /** Lifts the limit on the content width, for panes side by side. */
@@ -18,6 +18,8 @@ interface ScreenProps extends ScreenHeaderProps {
   extendsToBottom?: boolean;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
+  /** On a short window, moves a `footer` of one or two buttons to the end of the header. */
+  canInlineFooter?: boolean;
   floatingAction?: ReactNode;
   children: ReactNode;
 }
@@ -38,6 +40,7 @@ export function Screen({
   fullWidth = false,
   extendsToBottom = false,
   footer,
+  canInlineFooter = false,
   floatingAction,
   children,
   ...headerProps
@@ -45,8 +48,10 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
+  const isFooterInline = useIsShort() && canInlineFooter;
+  const hasBottomFooter = Boolean(footer) && !isFooterInline;
   // Without a footer, the content scrolls under the home indicator and ends above it.
-  const contentInset = scroll && !footer ? insets.bottom : 0;
+  const contentInset = scroll && !hasBottomFooter ? insets.bottom : 0;
   const contentPaddingBottom = contentInset + (floatingAction ? FLOATING_ACTION_CLEARANCE : spacing.lg);
   const safeAreaPadding = {
     paddingTop: insets.top,
@@ -58,7 +63,7 @@ export function Screen({
     <KeyboardAvoidingBackground>
       <View style={[styles.fill, safeAreaPadding]}>
         <View style={[styles.column, !fullWidth && styles.limitedWidth]}>
-          <ScreenHeader {...headerProps} />
+          <ScreenHeader {...headerProps} mainAction={isFooterInline && footer} />
           <View style={styles.fill}>
             {scroll ? (
               <ScrollView
@@ -74,7 +79,7 @@ export function Screen({
               <View style={[styles.floatingAction, { bottom: contentInset + spacing.lg }]}>{floatingAction}</View>
             )}
           </View>
-          {Boolean(footer) && (
+          {hasBottomFooter && (
             <View style={styles.footer}>
               <EdgeFade color={colors.background} />
               {footer}

@@ -1,5 +1,5 @@
 import { BottomSheetFlatList, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type FlatListProps } from "react-native";
 import { Overlay, type OverlayControlProps } from "@/ui/Overlay";
 import { sizes, spacing } from "@/ui/theme";
@@ -50,15 +50,18 @@ function ListSheetContent<Item>({
 }: ListSheetContentProps<Item>): ReactElement {
   const [headerHeight, setHeaderHeight] = useState(0);
   const minHeight = useMaxSheetHeight() - headerHeight;
+  // The rows of new search results mount in an interruptible render.
+  const shownData = useDeferredValue(data);
   return (
     <SheetFrame {...chrome} hasCloseButton onHeaderHeightChange={setHeaderHeight}>
       <BottomSheetFlatList
-        data={data}
+        data={shownData}
         renderItem={renderItem}
         keyExtractor={keyExtractor}
         ListEmptyComponent={emptyState}
         initialNumToRender={12}
-        windowSize={5}
+        maxToRenderPerBatch={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={SheetBottomSpacer}
         contentContainerStyle={{ ...CONTENT_PADDING, minHeight, gap }}

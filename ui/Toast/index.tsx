@@ -10,7 +10,7 @@ import { create } from "zustand";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
-import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing, useIsShort } from "@/ui/theme";
 
 // One id, so that a new toast replaces the visible one.
 const TOAST_ID = "toast";
@@ -55,7 +55,8 @@ function ToastCard({ message, tone = "success", onUndo, action }: ToastOptions &
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const duration = (options.onUndo ?? options.action) ? DURATION_WITH_ACTION_MS : DURATION_MS;
-  toast.custom(<ToastCard message={message} {...options} />, { id: TOAST_ID, duration });
+  // In a task of its own, so that the change which the toast confirms is drawn first.
+  setTimeout(() => toast.custom(<ToastCard message={message} {...options} />, { id: TOAST_ID, duration }), 0);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -83,10 +84,11 @@ function subscribeToKeyboard(onChange: () => void): () => void {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-/** Toasts appear at the top while an overlay or the keyboard covers the bottom. */
+/** Toasts appear at the top while an overlay or the keyboard covers the bottom, and on a short window. */
 export const ToastHost = memo(function ToastHost({ hasOpenOverlay }: { hasOpenOverlay: boolean }) {
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-  const position = hasOpenOverlay || isKeyboardVisible ? "top" : "bottom";
+  const isShort = useIsShort();
+  const position = hasOpenOverlay || isKeyboardVisible || isShort ? "top" : "bottom";
   const insets = useSafeAreaInsets();
   const { panels } = useClearanceStore();
   const bottomOffset = Math.max(insets.bottom + FOOTER_CLEARANCE, ...panels.map(({ top }) => top)) + spacing.sm;
