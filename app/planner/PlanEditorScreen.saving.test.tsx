@@ -149,7 +149,6 @@ describe("saving and drafts", () => {
     await enterText("Reinforced Iron Plate per minute", "20");
     await pressControl("Progress");
     await pressControl("Hard drive adviser");
-    await pressControl("Pick recipes");
     await enterText("Search recipes", "Pure Iron Ingot");
     await pressControl("Pure Iron Ingot", "checkbox");
     await pressControl(/^Check 1/);

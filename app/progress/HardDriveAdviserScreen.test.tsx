@@ -5,7 +5,6 @@ async function compareRecipes(...recipeNames: string[]) {
   const device = await renderApp({ world: "mid", tab: "progress" });
   await pressControl("Alternates", "tab");
   await pressControl("Hard drive adviser");
-  await pressControl("Pick recipes");
   for (const recipeName of recipeNames) {
     await enterText("Search recipes", recipeName);
     await pressControl(recipeName, "checkbox");

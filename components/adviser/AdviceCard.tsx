@@ -4,20 +4,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getRequirementsLabel } from "@/components/game/gameWording";
-import { RecipeFlow } from "@/components/game/RecipeFlow";
+import { RecipeRates } from "@/components/game/RecipeRates";
 import { useGame } from "@/context/world";
 import { isComplete, type Advice } from "@/domain/adviser/adviser";
-
 import { MEASURES } from "@/domain/adviser/planEffect";
 import { getMeanChanges } from "@/domain/adviser/ranking";
-import { getCraftsPerMin } from "@/domain/game/formulas";
-import { scaleAmounts } from "@/domain/planner/amounts";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
 import { ProgressBar } from "@/ui/ProgressBar";
-
 import { Text } from "@/ui/Text";
 import { spacing, type Foreground } from "@/ui/theme";
 import { formatPercentChange, getAlternateDetail } from "./adviserWording";
@@ -95,14 +91,10 @@ export function AdviceCard({ advice, isWinner, onUnlock, onRemove }: AdviceCardP
       <AdviceSummary advice={advice} />
       {alternate.recipes.map((recipe) => (
         <View key={recipe.id} style={styles.flow}>
-          <RecipeFlow
-            inputs={scaleAmounts(recipe.inputs, getCraftsPerMin(recipe))}
-            outputs={scaleAmounts(recipe.outputs, getCraftsPerMin(recipe))}
-            perMinute
-          />
+          <RecipeRates recipe={recipe} />
         </View>
       ))}
-      {effects.length > 0 && <EffectList effects={effects} />}
+      {isComplete(advice) && effects.length > 0 && <EffectList effects={effects} />}
       {!isWinner && <Button label={t("unlockThis")} accessibilityLabel={t("unlock", { name })} onPress={onUnlock} />}
     </Card>
   );

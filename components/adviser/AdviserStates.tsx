@@ -1,25 +1,16 @@
 import unlockedIcon from "@iconify-icons/material-symbols/check-circle-outline-rounded";
-import hardDriveIcon from "@iconify-icons/material-symbols/hard-drive-2-outline-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { PlanEffect } from "@/domain/adviser/planEffect";
-import type { Subject } from "@/domain/adviser/subjects";
 import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
-import { getScopeLabel } from "./adviserWording";
 import { EffectList } from "./EffectList";
 
 export interface UnlockOutcome {
   unlockableId: string;
   name: string;
   effects: readonly PlanEffect[];
-}
-
-export function AdviserIntro({ subjects }: { subjects: readonly Subject[] }): ReactElement {
-  const { t } = useTranslation("adviser");
-  const message = subjects.length > 0 ? t("intro.message", { scope: getScopeLabel(subjects) }) : t("intro.noSubjects");
-  return <EmptyState icon={hardDriveIcon} title={t("intro.title")} message={message} />;
 }
 
 export function AllAlternatesUnlocked(): ReactElement {
@@ -34,7 +25,7 @@ export function UnlockConfirmation({ name, effects }: UnlockOutcome): ReactEleme
   const { t } = useTranslation("adviser");
   const planEffects = effects.filter(({ subject }) => subject.kind === "plan");
   return (
-    <View>
+    <View style={styles.confirmation}>
       <EmptyState
         icon={unlockedIcon}
         tone="success"
@@ -49,3 +40,5 @@ export function UnlockConfirmation({ name, effects }: UnlockOutcome): ReactEleme
     </View>
   );
 }
+
+const styles = StyleSheet.create({ confirmation: { marginVertical: "auto" } });

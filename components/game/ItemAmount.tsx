@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useGame } from "@/context/world";
 import { getItem } from "@/domain/game/lookups";
@@ -22,14 +22,14 @@ const APPEARANCE_BY_SIZE = {
   large: { glyphSize: 22, amountVariant: "bodyStrong", nameVariant: "body" },
 } as const;
 
-export function ItemAmount({
+export const ItemAmount = memo(function ItemAmount({
   itemId,
   amount,
   perMinute,
   size = "regular",
   muted = false,
   onPressItem,
-}: ItemAmountValue & ItemAmountOptions): ReactElement {
+}: ItemAmountValue & ItemAmountOptions) {
   const game = useGame();
   const styles = useStyles();
   const { glyphSize, amountVariant, nameVariant } = APPEARANCE_BY_SIZE[size];
@@ -53,7 +53,7 @@ export function ItemAmount({
       {({ pressed }) => <View style={[styles.amount, styles.chip, pressed && styles.pressedChip]}>{content}</View>}
     </Pressable>
   );
-}
+});
 
 interface ItemAmountListProps extends ItemAmountOptions {
   amounts: readonly ItemAmountValue[];
@@ -65,8 +65,9 @@ export function ItemAmountList({ amounts, children, ...options }: ItemAmountList
   const styles = useStyles();
   return (
     <View style={[styles.list, options.onPressItem && styles.chipList]}>
-      {amounts.map(({ itemId, amount }) => (
-        <ItemAmount key={itemId} itemId={itemId} amount={amount} {...options} />
+      {/* Keys by index let a recycled list row update its views in place of replacing them. */}
+      {amounts.map(({ itemId, amount }, index) => (
+        <ItemAmount key={index} itemId={itemId} amount={amount} {...options} />
       ))}
       {children}
     </View>

@@ -7,7 +7,6 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useOpenNewPlan } from "@/context/useOpenNewPlan";
 import { useAvailability, useGame } from "@/context/world";
@@ -63,7 +62,6 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
   const game = useGame();
   const availability = useAvailability();
   const navigation = useAppNavigation();
-  const openItemLookup = useOpenItemLookup();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [selectedPane, setSelectedPane] = useState<Pane>(item.isHandGathered ? "uses" : "sources");
@@ -81,15 +79,13 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
     // The key gives each pane its own list, since FlashList does not support a deferred change of its data.
     <View key={pane} style={styles.pane}>
       <ItemLinkList
+        itemId={item.id}
         links={linksByPane[pane]}
         header={header}
         bottomInset={hasActions ? 0 : insets.bottom}
         emptyState={
           <EmptyState icon={EMPTY_ICONS[pane]} title={t(`${pane}.emptyTitle`)} message={t(`${pane}.emptyMessage`)} />
         }
-        onPressItem={(itemId) => {
-          if (itemId !== item.id) openItemLookup(itemId);
-        }}
       />
     </View>
   );
@@ -118,6 +114,7 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
       fullWidth={isWide}
       actions={<IconButton icon={searchIcon} label={t("search")} onPress={() => navigation.push("ItemLookup", {})} />}
       extendsToBottom={!hasActions}
+      canInlineFooter
       footer={hasActions && <ItemActions item={item} />}
     >
       <View style={styles.panes}>

@@ -1,22 +1,27 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { memo, useCallback, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";
 import type { ItemLink } from "@/domain/lookup/itemLinks";
+import { useIncrementalItems } from "@/ui/IncrementalList";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { sizes, spacing } from "@/ui/theme";
 import { BuildCostRow, UnlockCostRow } from "./CostRows";
 import { ExtractionCard, GeneratorCard, RecipeCard, WorkshopCard } from "./ProcessCards";
 
+const CARDS_PER_BATCH = 2;
+
 interface LinkContentProps {
   link: ItemLink;
+  itemId: string;
   onPressItem: (itemId: string) => void;
 }
 
-function LinkContent({ link, onPressItem }: LinkContentProps): ReactElement {
+const LinkContent = memo(function LinkContent({ link, itemId, onPressItem }: LinkContentProps) {
   switch (link.kind) {
     case "recipe":
-      return <RecipeCard recipe={link.recipe} onPressItem={onPressItem} />;
+      return <RecipeCard recipe={link.recipe} itemId={itemId} onPressItem={onPressItem} />;
     case "workshop":
       return <WorkshopCard recipe={link.recipe} onPressItem={onPressItem} />;
     case "generator":
@@ -28,24 +33,32 @@ function LinkContent({ link, onPressItem }: LinkContentProps): ReactElement {
     case "unlockCost":
       return <UnlockCostRow unlockable={link.unlockable} cost={link.cost} />;
   }
-}
+});
 
 interface ItemLinkListProps {
+  itemId: string;
   /** Links of the same kind must be adjacent. */
   links: readonly ItemLink[];
   header: ReactNode;
   emptyState: ReactElement;
   /** The height of the safe area that the list scrolls under. */
   bottomInset: number;
-  onPressItem: (itemId: string) => void;
 }
 
-export function ItemLinkList({ links, header, emptyState, bottomInset, onPressItem }: ItemLinkListProps): ReactElement {
+export function ItemLinkList({ itemId, links, header, emptyState, bottomInset }: ItemLinkListProps): ReactElement {
   const { t } = useTranslation("lookup");
+  const openItemLookup = useOpenItemLookup();
+  const openOtherItem = useCallback(
+    (pressedItemId: string) => {
+      if (pressedItemId !== itemId) openItemLookup(pressedItemId);
+    },
+    [itemId, openItemLookup],
+  );
+  const shownLinks = useIncrementalItems(links, CARDS_PER_BATCH);
   const hasSections = links[0]?.kind !== links.at(-1)?.kind;
   return (
     <FlashList
-      data={links}
+      data={shownLinks}
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
@@ -59,7 +72,7 @@ export function ItemLinkList({ links, header, emptyState, bottomInset, onPressIt
               <SectionLabel label={t(`section.${link.kind}`)} />
             </View>
           )}
-          <LinkContent link={link} onPressItem={onPressItem} />
+          <LinkContent link={link} itemId={itemId} onPressItem={openOtherItem} />
         </>
       )}
     />

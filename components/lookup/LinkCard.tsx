@@ -6,7 +6,6 @@ import { StyleSheet, View } from "react-native";
 import { getRequirementsLabel } from "@/components/game/gameWording";
 import { useGame } from "@/context/world";
 import type { UnlockRequirements } from "@/domain/game/types";
-
 import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";

@@ -4,13 +4,12 @@ import { defineScene } from "@/e2e/support/scene";
 
 defineScene("comparing and unlocking", { world: "mid", tab: "progress" }, async (page, capture) => {
   await openAdviser(page);
-  await capture("adviser-empty");
-  await tapControl(page, "Pick recipes");
+  await capture("adviser-start");
   await tickRecipes(page, ["Copper Rotor", "Adhered Iron Plate", "Heavy Oil Residue"]);
   await capture("adviser-picker");
   await tapControl(page, "Compare 3 recipes");
-  await capture("adviser-results");
   await page.getByText("Best pick").waitFor();
+  await capture("adviser-results");
   await page
     .getByRole("button", { name: /^Unlock / })
     .last()

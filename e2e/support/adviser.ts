@@ -15,7 +15,6 @@ export async function tickRecipes(page: Page, recipeNames: string[]) {
 }
 
 export async function compareRecipes(page: Page, recipeNames: string[]) {
-  await tapControl(page, "Pick recipes");
   await tickRecipes(page, recipeNames);
   await tapControl(page, /^(Check|Compare) \d/);
 }

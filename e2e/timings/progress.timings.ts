@@ -1,5 +1,8 @@
-import { openTab } from "@/e2e/support/preview";
+import { tickRecipes } from "@/e2e/support/adviser";
+import { openTab, tapControl } from "@/e2e/support/preview";
 import { defineTiming } from "@/e2e/support/timing";
+
+const TRIALS_SETTLE_MS = 4000;
 
 defineTiming("progress", async (page, { timeAction, timeTap }) => {
   await timeTap("open Progress", page.getByRole("tab", { name: "Progress" }));
@@ -13,6 +16,22 @@ defineTiming("progress", async (page, { timeAction, timeTap }) => {
     await timeTap(`${name} segment`, page.getByRole("tab", { name }));
   await page.getByRole("button", { name: "Search regions and items" }).tap();
   await timeAction("crash site search keystroke", () => page.keyboard.type("r"));
+});
+
+defineTiming("hard drive adviser", async (page, { timeAction, timeTap }) => {
+  await openTab(page, "progress");
+  await tapControl(page, "Alternates", "tab");
+  // Both samples have every alternate unlocked.
+  await timeTap("untick every alternate", page.getByRole("button", { name: /^Untick all/ }));
+  await timeTap("filter the alternates", page.getByRole("radio", { name: "Can find now" }));
+  await timeTap("open the adviser", page.getByRole("button", { name: "Hard drive adviser" }));
+  await timeTap("tick a recipe", page.getByRole("checkbox", { name: "Adhered Iron Plate" }));
+  await page.getByRole("searchbox", { name: "Search recipes" }).focus();
+  await timeAction("recipe search keystroke", () => page.keyboard.type("p"));
+  await tickRecipes(page, ["Pure Iron Ingot"]);
+  await timeTap("compare two recipes", page.getByRole("button", { name: "Compare 2 recipes" }), TRIALS_SETTLE_MS);
+  await page.getByText("Best pick").waitFor();
+  await timeTap("unlock the best pick", page.getByRole("button", { name: /^Unlock / }).last());
 });
 
 defineTiming("item look-up", async (page, { timeAction, timeTap }) => {
