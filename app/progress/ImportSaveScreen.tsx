@@ -30,7 +30,7 @@ export function ImportSaveScreen(): ReactElement {
       />
     );
   return (
-    <Screen title={t("title")} onBack={goBack} scroll footer={footer}>
+    <Screen title={t("title")} onBack={goBack} scroll canInlineFooter footer={footer}>
       {state.step === "instructions" && <ImportInstructions />}
       {state.step === "reading" && <ReadingProgress fileName={state.fileName} percent={state.percent} />}
       {state.step === "failed" && <ImportFailureMessage failure={state.failure} fileName={state.fileName} />}

@@ -17,9 +17,13 @@ import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { ChipTabs } from "@/ui/Tabs";
+import { useIsShort } from "@/ui/theme";
 
 // The window width at which the app's sidebar, the segment list and a checklist fit side by side.
 const TWO_PANE_MIN_WIDTH = 1000;
+const SHORT_TWO_PANE_MIN_WIDTH = 780;
+// At font scale 1, the window width that the title and the labelled import button need.
+const MIN_HEADER_WIDTH = 350;
 
 const CHECKLIST_BY_SEGMENT: Record<ProgressSegment, ComponentType<SegmentProps>> = {
   milestones: MilestoneChecklist,
@@ -32,15 +36,15 @@ const CHECKLIST_BY_SEGMENT: Record<ProgressSegment, ComponentType<SegmentProps>>
 export function ProgressScreen({ route }: Partial<ScreenProps<"Progress">>): ReactElement {
   const { t } = useTranslation("progress");
   const navigation = useAppNavigation();
-  const hasTwoPanes = useWindowDimensions().width >= TWO_PANE_MIN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoPanes = width >= (useIsShort() ? SHORT_TWO_PANE_MIN_WIDTH : TWO_PANE_MIN_WIDTH);
   const revealed = useGame().unlockables.get(route?.params.unlockableId ?? "");
   const revealedSegment = revealed && SEGMENT_BY_KIND[revealed.kind];
   const [segment, setSegment] = useState(revealedSegment ?? route?.params.segment ?? "milestones");
   // The tapped tab is highlighted at once, and its list renders without blocking further taps.
   const shownSegment = useDeferredValue(segment);
   const SegmentChecklist = CHECKLIST_BY_SEGMENT[shownSegment];
-  // Beside a back button, the text would leave no room for the title at large font sizes.
-  const ImportButton = route ? IconButton : Button;
+  const ImportButton = route || width < MIN_HEADER_WIDTH * fontScale ? IconButton : Button;
 
   return (
     <Screen

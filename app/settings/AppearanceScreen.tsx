@@ -10,7 +10,7 @@ import { usePreference } from "@/context/preferences";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { IncrementalList } from "@/ui/IncrementalList";
 import { Screen } from "@/ui/Screen";
-import { SectionLabel } from "@/ui/SectionLabel";
+import { Section } from "@/ui/SectionLabel";
 import { HUES, spacing, useTheme } from "@/ui/theme";
 
 const TILES_PER_BATCH = 15;
@@ -29,35 +29,39 @@ export function AppearanceScreen(): ReactElement {
   const [selectedHue, selectHue] = usePreference(HUE_PREFERENCE);
   return (
     <Screen title={t("appearance.title")} onBack={navigation.goBack} scroll>
-      <SectionLabel label={t("appearance.scheme")} />
-      <View role="radiogroup" aria-label={t("appearance.scheme")} style={styles.grid}>
-        {SCHEME_OPTIONS.map(({ setting, icon }) => (
-          <ThemeTile
-            key={setting}
-            label={t(`appearance.schemes.${setting}`)}
-            icon={icon}
-            hue={selectedHue}
-            colorScheme={setting === "system" ? colorScheme : setting}
-            isSelected={setting === selectedSetting}
-            onPress={() => selectSetting(setting)}
-          />
-        ))}
-      </View>
-      <SectionLabel label={t("appearance.hue")} />
-      <View role="radiogroup" aria-label={t("appearance.hue")} style={styles.grid}>
-        <IncrementalList batchSize={TILES_PER_BATCH}>
-          {HUES.map((hue) => (
+      <Section label={t("appearance.scheme")}>
+        <View role="radiogroup" aria-label={t("appearance.scheme")} style={styles.grid}>
+          {SCHEME_OPTIONS.map(({ setting, icon }) => (
             <ThemeTile
-              key={hue}
-              label={t(`appearance.hues.${hue}`)}
-              hue={hue}
-              colorScheme={colorScheme}
-              isSelected={hue === selectedHue}
-              onPress={() => selectHue(hue)}
+              key={setting}
+              label={t(`appearance.schemes.${setting}`)}
+              icon={icon}
+              hue={selectedHue}
+              colorScheme={setting === "system" ? colorScheme : setting}
+              isSelected={setting === selectedSetting}
+              value={setting}
+              onSelect={selectSetting}
             />
           ))}
-        </IncrementalList>
-      </View>
+        </View>
+      </Section>
+      <Section label={t("appearance.hue")}>
+        <View role="radiogroup" aria-label={t("appearance.hue")} style={styles.grid}>
+          <IncrementalList batchSize={TILES_PER_BATCH}>
+            {HUES.map((hue) => (
+              <ThemeTile
+                key={hue}
+                label={t(`appearance.hues.${hue}`)}
+                hue={hue}
+                colorScheme={colorScheme}
+                isSelected={hue === selectedHue}
+                value={hue}
+                onSelect={selectHue}
+              />
+            ))}
+          </IncrementalList>
+        </View>
+      </Section>
     </Screen>
   );
 }

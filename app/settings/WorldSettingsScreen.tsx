@@ -14,7 +14,7 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Chip, ChipGroup } from "@/ui/Chip";
 import { Screen } from "@/ui/Screen";
-import { SectionLabel } from "@/ui/SectionLabel";
+import { Section } from "@/ui/SectionLabel";
 import { Text } from "@/ui/Text";
 
 const MULTIPLIERS = ["recipeCostMultiplier", "powerConsumptionMultiplier", "elevatorCostMultiplier"] as const;
@@ -56,47 +56,49 @@ export function WorldSettingsScreen(): ReactElement {
   return (
     <Screen title={t("worldSettings.title")} onBack={navigation.goBack} scroll>
       <Text color="muted">{t("worldSettings.intro")}</Text>
-      <SectionLabel label={t("worldSettings.multipliers")} />
-      <Card variant="filled">
-        {MULTIPLIERS.map((multiplier) => (
-          <MultiplierField key={multiplier} multiplier={multiplier} />
-        ))}
-      </Card>
-      <SectionLabel label={t("worldSettings.nodes")} />
-      <Card variant="filled">
-        <View>
-          <Text variant="bodyStrong">
-            {overrideCount > 0
-              ? t("worldSettings.changedNodes", { count: overrideCount })
-              : t("worldSettings.defaultNodes")}
-          </Text>
-          <Text variant="detail" color="muted">
-            {t("worldSettings.nodesHint")}
-          </Text>
-        </View>
-        <ChipGroup>
-          {PURITIES.map((purity) => (
-            <Chip
-              key={purity}
-              raised
-              label={t(`worldSettings.setPurity.${purity}`)}
-              onPress={() =>
-                void commitWithUndo(t(`worldSettings.puritySet.${purity}`), (data) =>
-                  getUniformPurityWrites(data, mapData, purity),
-                )
-              }
-            />
+      <Section label={t("worldSettings.multipliers")}>
+        <Card variant="filled">
+          {MULTIPLIERS.map((multiplier) => (
+            <MultiplierField key={multiplier} multiplier={multiplier} />
           ))}
-        </ChipGroup>
-        {overrideCount > 0 && (
-          <Button
-            variant="raised"
-            icon={resetIcon}
-            label={t("worldSettings.resetNodes")}
-            onPress={() => void commitWithUndo(t("worldSettings.nodesReset"), getResetNodeWrites)}
-          />
-        )}
-      </Card>
+        </Card>
+      </Section>
+      <Section label={t("worldSettings.nodes")}>
+        <Card variant="filled">
+          <View>
+            <Text variant="bodyStrong">
+              {overrideCount > 0
+                ? t("worldSettings.changedNodes", { count: overrideCount })
+                : t("worldSettings.defaultNodes")}
+            </Text>
+            <Text variant="detail" color="muted">
+              {t("worldSettings.nodesHint")}
+            </Text>
+          </View>
+          <ChipGroup>
+            {PURITIES.map((purity) => (
+              <Chip
+                key={purity}
+                raised
+                label={t(`worldSettings.setPurity.${purity}`)}
+                onPress={() =>
+                  void commitWithUndo(t(`worldSettings.puritySet.${purity}`), (data) =>
+                    getUniformPurityWrites(data, mapData, purity),
+                  )
+                }
+              />
+            ))}
+          </ChipGroup>
+          {overrideCount > 0 && (
+            <Button
+              variant="raised"
+              icon={resetIcon}
+              label={t("worldSettings.resetNodes")}
+              onPress={() => void commitWithUndo(t("worldSettings.nodesReset"), getResetNodeWrites)}
+            />
+          )}
+        </Card>
+      </Section>
     </Screen>
   );
 }

@@ -1,21 +1,17 @@
 import lockedIcon from "@iconify-icons/material-symbols/lock-outline";
-import { memo } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatItemAmount, getRequirementsLabel } from "@/components/game/gameWording";
-import { RecipeFlow } from "@/components/game/RecipeFlow";
+import { RecipeRates } from "@/components/game/RecipeRates";
 import { useGame, useWorldData } from "@/context/world";
-import { getCraftsPerMin } from "@/domain/game/formulas";
 import { getMachine } from "@/domain/game/lookups";
-import type { ItemAmount, Unlockable } from "@/domain/game/types";
-import { scaleAmounts } from "@/domain/planner/amounts";
+import type { Unlockable } from "@/domain/game/types";
 import { areRequirementsMet } from "@/domain/progress/alternates";
 import { getRewards } from "@/domain/progress/rewards";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { ChecklistCard, ChecklistRow } from "./ChecklistRow";
 import { useIsUnlocked } from "./progressHooks";
-import { getRewardsLabel } from "./rewardWording";
+import { getAlternateLabels } from "./rewardWording";
 import { useUnlockActions } from "./useUnlockActions";
 
 interface AlternateRowProps {
@@ -24,27 +20,14 @@ interface AlternateRowProps {
 }
 
 export const AlternateRow = memo(function AlternateRow({ alternate, offersUndo }: AlternateRowProps) {
-  const { t } = useTranslation(["progress", "game"]);
   const game = useGame();
   const isUnlocked = useIsUnlocked(alternate.id);
   const isBlocked = useWorldData(({ unlocks }) => !areRequirementsMet(game, unlocks, alternate)) && !isUnlocked;
   const { setUnlocked } = useUnlockActions();
-
   const { recipes } = getRewards(game, alternate.id);
-  const flows = recipes.map((recipe) => ({
-    id: recipe.id,
-    inputs: scaleAmounts(recipe.inputs, getCraftsPerMin(recipe)),
-    outputs: scaleAmounts(recipe.outputs, getCraftsPerMin(recipe)),
-  }));
-  const formatRates = (rates: ItemAmount[]): string =>
-    rates.map((rate) => formatItemAmount(game, rate, true)).join(", ");
-  const rewardsLabel = recipes.length === 0 ? getRewardsLabel(game, alternate) : null;
-  const requirementsLabel =
-    alternate.requires.length > 0
-      ? t("requires", { requirements: getRequirementsLabel(game, alternate.requires) })
-      : null;
-  const flowLabels = flows.map(({ inputs, outputs }) =>
-    [formatRates(inputs), t("game:makes"), formatRates(outputs)].join(" "),
+  const { rewardsLabel, requirementsLabel, description } = useMemo(
+    () => getAlternateLabels(game, alternate),
+    [game, alternate],
   );
 
   return (
@@ -52,12 +35,12 @@ export const AlternateRow = memo(function AlternateRow({ alternate, offersUndo }
       <ChecklistRow
         title={alternate.name}
         note={recipes[0] && getMachine(game, recipes[0].machineId).name}
-        description={[...flowLabels, rewardsLabel, requirementsLabel].filter(Boolean).join(". ")}
+        description={description}
         checked={isUnlocked}
         onChange={(unlocked) => void setUnlocked(alternate, unlocked, offersUndo)}
       >
-        {flows.map(({ id, inputs, outputs }) => (
-          <RecipeFlow key={id} inputs={inputs} outputs={outputs} perMinute />
+        {recipes.map((recipe, index) => (
+          <RecipeRates key={index} recipe={recipe} />
         ))}
         {rewardsLabel !== null && (
           <Text variant="detail" color="muted">

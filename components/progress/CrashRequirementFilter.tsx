@@ -1,3 +1,7 @@
+import anyIcon from "@iconify-icons/material-symbols/apps";
+import powerIcon from "@iconify-icons/material-symbols/bolt-rounded";
+import itemIcon from "@iconify-icons/material-symbols/key-rounded";
+import freeIcon from "@iconify-icons/material-symbols/lock-open-outline-rounded";
 import filterIcon from "@iconify-icons/material-symbols/tune-rounded";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +10,10 @@ import { useGame } from "@/context/world";
 import { getItem } from "@/domain/game/lookups";
 import { listRequirementOptions, type CrashSite, type RequirementFilter } from "@/domain/progress/crashSites";
 import { Chip } from "@/ui/Chip";
+import { ICON_TILE_SIZE, IconTile } from "@/ui/IconTile";
 import { Menu } from "@/ui/Menu";
+
+const ICON_BY_KIND = { any: anyIcon, none: freeIcon, power: powerIcon, item: itemIcon };
 
 interface CrashRequirementFilterProps {
   sites: readonly CrashSite[];
@@ -37,7 +44,12 @@ export function CrashRequirementFilter({ sites, value, onChange }: CrashRequirem
         items={options.map(({ filter, siteCount }) => ({
           label: getLabel(filter),
           detail: t("crashSites.siteCount", { count: siteCount }),
-          leading: filter.itemId !== undefined && <ItemGlyph itemId={filter.itemId} size={34} />,
+          leading:
+            filter.itemId === undefined ? (
+              <IconTile icon={ICON_BY_KIND[filter.kind]} />
+            ) : (
+              <ItemGlyph itemId={filter.itemId} size={ICON_TILE_SIZE} />
+            ),
           selected: filter.kind === value.kind && filter.itemId === value.itemId,
           onPress: () => onChange(filter),
         }))}

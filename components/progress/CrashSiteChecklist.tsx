@@ -18,6 +18,7 @@ import { CrashRequirementFilter } from "./CrashRequirementFilter";
 import { CrashSiteRow } from "./CrashSiteRow";
 import { useCrashSites } from "./progressHooks";
 import { ProgressSummary } from "./ProgressSummary";
+import { useCollectedForOrdering } from "./useOrderingSnapshot";
 
 function CrashSiteSummary({ sites }: { sites: readonly CrashSite[] }): ReactElement {
   const { t } = useTranslation("progress");
@@ -29,6 +30,7 @@ export function CrashSiteChecklist(): ReactElement {
   const { t } = useTranslation("progress");
   const sites = useCrashSites();
   const marker = useWorldData(getPlayerMarker);
+  const collectedForOrdering = useCollectedForOrdering();
   const [query, setQuery] = useState("");
   const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
   const [isUnopenedOnly, setIsUnopenedOnly] = useState(false);
@@ -73,6 +75,7 @@ export function CrashSiteChecklist(): ReactElement {
       onQueryChange={setQuery}
       onResetFilters={resetFilters}
       items={shownSites}
+      isDone={({ point }) => !isUnopenedOnly && collectedForOrdering.has(point.id)}
       keyExtractor={({ point }) => point.id}
       renderItem={(site) => <CrashSiteRow site={site} offersUndo={isUnopenedOnly} />}
     />

@@ -7,9 +7,10 @@ import { Checklist } from "./Checklist";
 import { DeliveryDialog } from "./DeliveryDialog";
 import { PhaseCard } from "./PhaseCard";
 import type { PhasePart } from "./PhasePartRow";
-import { useUnlockables, useUnlocksForOrdering } from "./progressHooks";
+import { useUnlockables } from "./progressHooks";
 import { UnlockSummary } from "./ProgressSummary";
 import type { SegmentProps } from "./segments";
+import { useUnlocksForOrdering } from "./useOrderingSnapshot";
 import { useUnlockSearch } from "./useUnlockSearch";
 
 export function ElevatorChecklist({ revealed }: SegmentProps): ReactElement {

@@ -4,10 +4,11 @@ import { useGame, useWorldData } from "@/context/world";
 import { getWorkingTier, listTiers, type Tier } from "@/domain/progress/tiers";
 import { countUnlocked } from "@/domain/progress/unlocks";
 import { GroupedChecklist } from "./GroupedChecklist";
-import { useUnlockables, useUnlocksForOrdering } from "./progressHooks";
+import { useUnlockables } from "./progressHooks";
 import { UnlockSummary } from "./ProgressSummary";
 import type { SegmentProps } from "./segments";
 import { TierPicker } from "./TierPicker";
+import { useUnlocksForOrdering } from "./useOrderingSnapshot";
 
 function MilestoneSummary({ tiers }: { tiers: readonly Tier[] }): ReactElement {
   const { t } = useTranslation("progress");

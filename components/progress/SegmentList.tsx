@@ -7,8 +7,7 @@ import { countOpened } from "@/domain/progress/crashSites";
 import { countUnlocked, listUnlockables } from "@/domain/progress/unlocks";
 import { ProgressRing } from "@/ui/ProgressRing";
 import { Row } from "@/ui/Row";
-import { Text } from "@/ui/Text";
-import { createThemedStyles, sizes, spacing } from "@/ui/theme";
+import { createThemedStyles, sizes, spacing, useIsShort } from "@/ui/theme";
 import { useCrashSites } from "./progressHooks";
 import { KIND_BY_SEGMENT, SEGMENTS } from "./segments";
 
@@ -21,6 +20,7 @@ interface SegmentListProps {
 export function SegmentList({ value, onChange }: SegmentListProps): ReactElement {
   const { t } = useTranslation("progress");
   const styles = useStyles();
+  const isShort = useIsShort();
   const game = useGame();
   const sites = useCrashSites();
   const unlocks = useWorldData((data) => data.unlocks);
@@ -48,10 +48,10 @@ export function SegmentList({ value, onChange }: SegmentListProps): ReactElement
             aria-selected={segment === value}
             title={t(`segments.${segment}`)}
             leading={<ProgressRing fraction={count / total} />}
-            trailing={<Text variant="detail" color="muted">{`${count}/${total}`}</Text>}
+            detail={`${count}/${total}`}
             haptic="navigation"
             onPress={() => onChange(segment)}
-            style={segment === value && styles.selected}
+            style={[isShort && styles.shortRow, segment === value && styles.selected]}
           />
         );
       })}
@@ -60,7 +60,8 @@ export function SegmentList({ value, onChange }: SegmentListProps): ReactElement
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pane: { flexGrow: 0, width: 300 },
+  pane: { flexGrow: 0, width: 250 },
   content: { gap: spacing.xs, paddingLeft: sizes.gutter, paddingVertical: spacing.sm },
+  shortRow: { minHeight: sizes.touchTarget, paddingVertical: spacing.xxs },
   selected: { backgroundColor: colors.controlRaised },
 }));

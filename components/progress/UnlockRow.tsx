@@ -1,5 +1,5 @@
 import planIcon from "@iconify-icons/material-symbols/account-tree-outline-rounded";
-import { memo } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatItemAmount } from "@/components/game/gameWording";
 import { ItemAmountList } from "@/components/game/ItemAmount";
@@ -17,6 +17,11 @@ interface UnlockRowProps {
   unlockable: Unlockable;
   /** Names the tier or tree of a row that is shown outside its group. */
   groupName?: string;
+}
+
+function CostList({ costs, isPaid }: Pick<Unlockable, "costs"> & { isPaid: boolean }): ReactElement {
+  // The tick shows at once, and the glyphs fade in an interruptible render.
+  return <ItemAmountList amounts={costs} muted={useDeferredValue(isPaid)} />;
 }
 
 /** A milestone or a research topic. */
@@ -47,7 +52,7 @@ export const UnlockRow = memo(function UnlockRow({ unlockable, groupName }: Unlo
         )
       }
     >
-      <ItemAmountList amounts={costs} muted={isUnlocked} />
+      <CostList costs={costs} isPaid={isUnlocked} />
       {rewardsLabel !== null && (
         <Text variant="caption" color="muted">
           {rewardsLabel}

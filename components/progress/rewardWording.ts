@@ -1,4 +1,7 @@
-import type { GameData, Unlockable } from "@/domain/game/types";
+import { formatItemAmount, getRequirementsLabel } from "@/components/game/gameWording";
+import { getCraftsPerMin } from "@/domain/game/formulas";
+import type { GameData, ItemAmount, Unlockable } from "@/domain/game/types";
+import { scaleAmounts } from "@/domain/planner/amounts";
 import { getRewards } from "@/domain/progress/rewards";
 import { i18n } from "@/locales/i18n";
 
@@ -17,4 +20,30 @@ export function getRewardsLabel(game: GameData, { id, inventorySlots }: Unlockab
   if (rewards.length <= MAX_LISTED_REWARDS + 1) return i18n.t("progress:unlocks", { names: rewards.join(", ") });
   const names = rewards.slice(0, MAX_LISTED_REWARDS).join(", ");
   return i18n.t("progress:unlocksMore", { names, count: rewards.length - MAX_LISTED_REWARDS });
+}
+
+interface AlternateLabels {
+  /** Null for an alternate with recipes, whose rates are shown in its place. */
+  rewardsLabel: string | null;
+  requirementsLabel: string | null;
+  /** The rates and both labels, for screen readers. */
+  description: string;
+}
+
+export function getAlternateLabels(game: GameData, alternate: Unlockable): AlternateLabels {
+  const { recipes } = getRewards(game, alternate.id);
+  const rateLabels = recipes.map((recipe) => {
+    const formatRates = (amounts: readonly ItemAmount[]): string =>
+      scaleAmounts(amounts, getCraftsPerMin(recipe))
+        .map((rate) => formatItemAmount(game, rate, true))
+        .join(", ");
+    return [formatRates(recipe.inputs), i18n.t("game:makes"), formatRates(recipe.outputs)].join(" ");
+  });
+  const rewardsLabel = recipes.length === 0 ? getRewardsLabel(game, alternate) : null;
+  const requirementsLabel =
+    alternate.requires.length > 0
+      ? i18n.t("progress:requires", { requirements: getRequirementsLabel(game, alternate.requires) })
+      : null;
+  const description = [...rateLabels, rewardsLabel, requirementsLabel].filter(Boolean).join(". ");
+  return { rewardsLabel, requirementsLabel, description };
 }

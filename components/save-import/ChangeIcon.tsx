@@ -8,14 +8,10 @@ import nodesIcon from "@iconify-icons/material-symbols/shuffle-rounded";
 import clockIcon from "@iconify-icons/material-symbols/speed-outline-rounded";
 import settingsIcon from "@iconify-icons/material-symbols/tune-rounded";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Glyph } from "@/components/game/Glyph";
 import { getMapPointGlyph } from "@/components/game/glyphs/glyphLookups";
 import type { MarkCategory } from "@/domain/save-import/importSummary";
-import { Icon } from "@/ui/Icon";
-import { createThemedStyles, radii } from "@/ui/theme";
-
-const TILE_SIZE = 38;
+import { ICON_TILE_SIZE, IconTile } from "@/ui/IconTile";
 
 const ICONS = {
   milestone: milestoneIcon,
@@ -30,32 +26,16 @@ const ICONS = {
 };
 
 export function ChangeIcon({ kind }: { kind: MarkCategory | "addedClaims" | keyof typeof ICONS }): ReactElement {
-  const styles = useStyles();
   switch (kind) {
     case "slug":
     case "somersloop":
     case "sphere":
     case "crashSite":
-      return <Glyph glyph={getMapPointGlyph({ type: kind })} size={TILE_SIZE} />;
+      return <Glyph glyph={getMapPointGlyph({ type: kind })} size={ICON_TILE_SIZE} />;
     case "claim":
     case "addedClaims":
-      return <Glyph glyph={getMapPointGlyph({ type: "node" })} size={TILE_SIZE} />;
+      return <Glyph glyph={getMapPointGlyph({ type: "node" })} size={ICON_TILE_SIZE} />;
     default:
-      return (
-        <View style={styles.tile}>
-          <Icon icon={ICONS[kind]} size={22} />
-        </View>
-      );
+      return <IconTile icon={ICONS[kind]} />;
   }
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.chip,
-    backgroundColor: colors.controlRaised,
-  },
-}));

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useGame } from "@/context/world";
 import type { MapData } from "@/domain/game/types";
 import { getRegionAt } from "@/domain/map/terrain";
@@ -9,7 +9,7 @@ import type { ImportSummary, MarkGroups } from "@/domain/save-import/importSumma
 import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { Row } from "@/ui/Row";
-import { SectionLabel } from "@/ui/SectionLabel";
+import { Section } from "@/ui/SectionLabel";
 import { spacing } from "@/ui/theme";
 import { ChangeIcon } from "./ChangeIcon";
 import { ChangeRow } from "./ChangeRow";
@@ -23,10 +23,9 @@ interface ChangeListProps {
 
 function ChangeSection({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <View style={styles.section}>
-      <SectionLabel label={label} />
+    <Section label={label}>
       <Card style={styles.card}>{children}</Card>
-    </View>
+    </Section>
   );
 }
 
@@ -102,13 +101,13 @@ function OtherChanges({ summary, mapData }: ChangeListProps): ReactNode {
 }
 
 /** These stay the same whatever the options are, so they can precede the switches without moving them. */
-export function NewMarks({ summary, mapData }: ChangeListProps): ReactElement {
+export const NewMarks = memo(function NewMarks({ summary, mapData }: ChangeListProps) {
   const { t } = useTranslation("saveImport", { keyPrefix: "changes" });
   if (summary.marked.length === 0) return <Notice title={t("nothingNew")} message={t("nothingNewMessage")} />;
   return <MarkSection label={t("marked")} groups={summary.marked} sign={1} mapData={mapData} />;
-}
+});
 
-export function RemainingChanges({ summary, mapData }: ChangeListProps): ReactElement {
+export const RemainingChanges = memo(function RemainingChanges({ summary, mapData }: ChangeListProps) {
   const { t } = useTranslation("saveImport", { keyPrefix: "changes" });
   return (
     <>
@@ -116,10 +115,9 @@ export function RemainingChanges({ summary, mapData }: ChangeListProps): ReactEl
       <OtherChanges summary={summary} mapData={mapData} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  section: { gap: 8 },
   card: { gap: 0, padding: spacing.xs },
   // Lines up with the expandable rows.
   plainRow: { gap: 12, paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },

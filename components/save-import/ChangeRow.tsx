@@ -7,7 +7,7 @@ import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import type { DetailLine } from "./changeWording";
 
-const LINES_PER_BATCH = 2;
+const LINES_PER_BATCH = 1;
 
 interface ChangeRowProps {
   title: string;

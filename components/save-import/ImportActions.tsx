@@ -7,7 +7,7 @@ import type { LoadedSave } from "@/domain/save-file/readSaveFile";
 import type { ImportInput } from "@/domain/save-import/importWrites";
 import { Button } from "@/ui/Button";
 import { playHaptic } from "@/ui/haptics";
-import { spacing, useIsWide } from "@/ui/theme";
+import { spacing, useIsShort, useIsWide } from "@/ui/theme";
 import { showToast } from "@/ui/Toast";
 
 interface ImportActionsProps {
@@ -20,6 +20,7 @@ export function ImportActions({ destination, input }: ImportActionsProps): React
   const navigation = useAppNavigation();
   const { applyImport } = useSaveImportActions();
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const [isApplying, setIsApplying] = useState(false);
 
   async function confirmImport(): Promise<void> {
@@ -34,7 +35,7 @@ export function ImportActions({ destination, input }: ImportActionsProps): React
   }
 
   return (
-    <View style={[styles.actions, isWide && styles.wideActions]}>
+    <View style={[styles.actions, isWide && !isShort && styles.wideActions]}>
       <Button label={t("common:cancel")} size="large" disabled={isApplying} onPress={navigation.goBack} />
       <Button
         label={t(destination.world ? "apply" : "addWorld")}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useRuntime } from "@/context/runtime";
@@ -36,9 +36,12 @@ export function ImportReview({ loadedSave, destinations }: ImportReviewProps): R
     () => applyNodeOverrides(getDefaultMap(), listNodeOverrides(save, game)),
     [getDefaultMap, save, game],
   );
+  // A tapped switch or choice shows at once, and the summary follows.
+  const summarizedData = useDeferredValue(destination.data);
+  const summarizedOptions = useDeferredValue(options);
   const summary = useMemo(
-    () => summarizeImport(destination.data, { save, options, game, mapData }),
-    [destination, save, options, game, mapData],
+    () => summarizeImport(summarizedData, { save, options: summarizedOptions, game, mapData }),
+    [summarizedData, save, summarizedOptions, game, mapData],
   );
 
   const overview = (
@@ -58,7 +61,7 @@ export function ImportReview({ loadedSave, destinations }: ImportReviewProps): R
   const footer = <ImportActions destination={destination} input={{ ...loadedSave, options, game, mapData }} />;
 
   return (
-    <Screen title={t("title")} onBack={navigation.goBack} scroll fullWidth={isWide} footer={footer}>
+    <Screen title={t("title")} onBack={navigation.goBack} scroll fullWidth={isWide} canInlineFooter footer={footer}>
       {isWide ? (
         <View style={styles.columns}>
           <View style={styles.column}>

@@ -1,11 +1,11 @@
 import dateIcon from "@iconify-icons/material-symbols/calendar-today-outline-rounded";
 import modIcon from "@iconify-icons/material-symbols/extension-outline-rounded";
 import playTimeIcon from "@iconify-icons/material-symbols/schedule-outline-rounded";
-import type { ReactElement } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { COLLECTIBLE_TYPES } from "@/domain/map/collected";
-import { formatNumber, formatSignedNumber } from "@/domain/numbers/formatNumber";
+import { formatSignedNumber } from "@/domain/numbers/formatNumber";
 import type { LoadedSave } from "@/domain/save-file/readSaveFile";
 import {
   countMarks,
@@ -21,17 +21,19 @@ import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { getSessionTitle } from "./sessionTitle";
 
-export function SaveOverview({
-  loadedSave,
-  summary,
-}: {
+const MAX_LARGE_TITLE_LENGTH = 30;
+
+interface SaveOverviewProps {
   loadedSave: LoadedSave;
   summary: ImportSummary;
-}): ReactElement {
+}
+
+export const SaveOverview = memo(function SaveOverview({ loadedSave, summary }: SaveOverviewProps) {
   const { t } = useTranslation("saveImport");
   const { save, fileName } = loadedSave;
   const formatAdded = (categories: readonly MarkCategory[]): string =>
-    t("totals.added", { amount: formatNumber(countMarks(summary.marked, categories)) });
+    formatSignedNumber(countMarks(summary.marked, categories));
+  const title = getSessionTitle(save.sessionName);
   const unmarkedCount = countMarks(summary.unmarked);
   return (
     <Card>
@@ -39,8 +41,8 @@ export function SaveOverview({
         <Text variant="detail" color="muted" numberOfLines={1}>
           {fileName}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={4}>
-          {getSessionTitle(save.sessionName)}
+        <Text role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"} numberOfLines={4}>
+          {title}
         </Text>
       </View>
       <View style={styles.badges}>
@@ -59,6 +61,6 @@ export function SaveOverview({
       </StatTileGroup>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ badges: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs } });

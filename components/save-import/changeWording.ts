@@ -36,12 +36,25 @@ function getPointMarkName(game: GameData, point: MapPoint): MarkName {
   };
 }
 
+/** Points with the same key have the same name. */
+function getPointNameKey(point: MapPoint): string {
+  return [point.type, point.resourceId, point.slugColour, point.purity, getRegionAt(point).id].join();
+}
+
 /** Lists unlockables or map points under their headings. Equal names are counted, which keeps 1,242 slugs short. */
 export function describeMarks(game: GameData, mapData: MapData, ids: readonly string[]): DetailLine[] {
-  const countsByHeading = new Map<string, Map<string, number>>();
-  for (const id of ids) {
+  const namesByKey = new Map<string, MarkName>();
+  function getMarkName(id: string): MarkName {
     const point = mapData.pointsById.get(id);
-    const { heading, name } = point ? getPointMarkName(game, point) : getUnlockableName(game, getUnlockable(game, id));
+    if (!point) return getUnlockableName(game, getUnlockable(game, id));
+    const key = getPointNameKey(point);
+    const markName = namesByKey.get(key) ?? getPointMarkName(game, point);
+    namesByKey.set(key, markName);
+    return markName;
+  }
+
+  const countsByHeading = new Map<string, Map<string, number>>();
+  for (const { heading, name } of ids.map(getMarkName)) {
     const counts = countsByHeading.get(heading) ?? new Map<string, number>();
     countsByHeading.set(heading, counts.set(name, (counts.get(name) ?? 0) + 1));
   }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { startTransition, useEffect, useRef, useState } from "react";
 import { useServices, type PickedFile } from "@/context/runtime";
 import { useSaveImportActions, type ImportDestinations } from "@/context/saveImport";
 import { useMapData } from "@/context/world";
@@ -54,7 +54,7 @@ export function useSaveReader(): SaveReader {
     const controller = new AbortController();
     controllerRef.current = controller;
     const showState = (nextState: SaveReaderState): void => {
-      if (!controller.signal.aborted) setState(nextState);
+      if (!controller.signal.aborted) startTransition(() => setState(nextState));
     };
     let file: PickedFile | null = null;
     setIsPicking(true);

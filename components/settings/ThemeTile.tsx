@@ -1,5 +1,5 @@
 import checkIcon from "@iconify-icons/material-symbols/check-circle-rounded";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconSource } from "@/ui/Icon";
 import { Pressable } from "@/ui/Pressable";
@@ -50,20 +50,31 @@ function TileContent({ label, icon, isSelected, onPress }: TileContentProps): Re
   );
 }
 
-/** A choice drawn in the theme that it selects. */
-export function ThemeTile({
+interface ThemeTileProps<Value> extends Omit<TileContentProps, "onPress"> {
+  hue: Hue;
+  colorScheme: ColorScheme;
+  value: Value;
+  onSelect: (value: Value) => void;
+}
+
+function ThemedCell<Value>({
   hue,
   colorScheme,
+  value,
+  onSelect,
   ...contentProps
-}: TileContentProps & { hue: Hue; colorScheme: ColorScheme }): ReactElement {
+}: ThemeTileProps<Value>): ReactElement {
   return (
     <View style={styles.cell}>
       <ThemeProvider hue={hue} colorScheme={colorScheme}>
-        <TileContent {...contentProps} />
+        <TileContent {...contentProps} onPress={() => onSelect(value)} />
       </ThemeProvider>
     </View>
   );
 }
+
+/** A choice drawn in the theme that it selects. The cast keeps the type parameter, which `memo` drops. */
+export const ThemeTile = memo(ThemedCell) as typeof ThemedCell;
 
 const styles = StyleSheet.create({
   cell: { width: "33.33%", padding: spacing.xs },
