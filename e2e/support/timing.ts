@@ -4,7 +4,9 @@ import type { SampleName } from "@/dev/sampleWorlds";
 import { openPreview, test } from "./preview";
 
 const TASK_BUDGET_MS = 100;
-const SETTLE_MS = 1500;
+const SETTLE_MS = 1000;
+const IDLE_WINDOW_MS = 500;
+const MAX_IDLE_TASK_MS = 10;
 
 interface TraceEvent {
   name: string;
@@ -30,14 +32,31 @@ function getMainThreadTaskDurations(trace: Buffer) {
     .map(({ tdur = 0 }) => tdur / 1000);
 }
 
+/** Resolves once the main thread has been idle for a whole window, so that no sliced work escapes the trace. */
+async function waitUntilIdle(page: Page, minDurationMs: number) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Performance.enable", { timeDomain: "threadTicks" });
+  async function readTaskTimeMs() {
+    const { metrics } = await devTools.send("Performance.getMetrics");
+    return metrics.find(({ name }) => name === "TaskDuration")!.value * 1000;
+  }
+  await page.waitForTimeout(minDurationMs);
+  for (let isIdle = false; !isIdle;) {
+    const startMs = await readTaskTimeMs();
+    await page.waitForTimeout(IDLE_WINDOW_MS);
+    isIdle = (await readTaskTimeMs()) - startMs < MAX_IDLE_TASK_MS;
+  }
+  await devTools.detach();
+}
+
 function createTimer(page: Page, world: SampleName): Timer {
   const browser = page.context().browser()!;
 
   const timeAction: Timer["timeAction"] = async (label, action, settleMs = SETTLE_MS) => {
-    await page.waitForTimeout(SETTLE_MS);
+    await waitUntilIdle(page, 0);
     await browser.startTracing(page, { categories: ["disabled-by-default-devtools.timeline"] });
     await action();
-    await page.waitForTimeout(settleMs);
+    await waitUntilIdle(page, settleMs);
     const durations = getMainThreadTaskDurations(await browser.stopTracing());
     const longestMs = durations.reduce((longest, duration) => Math.max(longest, duration), 0);
     const totalMs = durations.reduce((total, duration) => total + duration, 0);

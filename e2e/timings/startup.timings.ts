@@ -1,4 +1,5 @@
-import { printResult } from "@/benchmarks/measure";
+import type { Page } from "@playwright/test";
+import { getMedian, printResult } from "@/benchmarks/measure";
 import { defineTiming } from "@/e2e/support/timing";
 
 interface TraceEvent {
@@ -7,6 +8,7 @@ interface TraceEvent {
   tts: number;
 }
 
+const RUN_COUNT = 5;
 const SELECTORS_BY_MILESTONE = { "tab bar": "[role=tablist]", "plan cards": "[aria-label^='Options for']" };
 
 function markMilestones(selectorsByMilestone: Record<string, string>) {
@@ -22,15 +24,24 @@ function markMilestones(selectorsByMilestone: Record<string, string>) {
   }
 }
 
-defineTiming("cold start", async (page) => {
+async function traceReload(page: Page) {
   const browser = page.context().browser()!;
-  await page.addInitScript(markMilestones, SELECTORS_BY_MILESTONE);
   await browser.startTracing(page, { categories: ["blink.user_timing"] });
   await page.reload();
-  await page.waitForTimeout(5000);
-  const { traceEvents } = JSON.parse((await browser.stopTracing()).toString()) as { traceEvents: TraceEvent[] };
-  const getCpuTimeMs = (mark: string) => traceEvents.find(({ name }) => name === mark)!.tts / 1000;
+  await page.waitForFunction(() => performance.getEntriesByName("plan cards").length > 0, null, { polling: 1000 });
+  return (JSON.parse((await browser.stopTracing()).toString()) as { traceEvents: TraceEvent[] }).traceEvents;
+}
+
+function getCpuTimeMs(traceEvents: TraceEvent[], mark: string) {
+  return traceEvents.find(({ name }) => name === mark)!.tts / 1000;
+}
+
+defineTiming("cold start", async (page) => {
+  await page.addInitScript(markMilestones, SELECTORS_BY_MILESTONE);
+  const traces: TraceEvent[][] = [];
+  while (traces.length < RUN_COUNT) traces.push(await traceReload(page));
   for (const milestone of Object.keys(SELECTORS_BY_MILESTONE)) {
-    printResult(`cold start to ${milestone}`, getCpuTimeMs(milestone) - getCpuTimeMs("bundle start"), "ms", "in all");
+    const durations = traces.map((trace) => getCpuTimeMs(trace, milestone) - getCpuTimeMs(trace, "bundle start"));
+    printResult(`cold start to ${milestone}`, getMedian(durations), "ms", `in all, median of ${RUN_COUNT}`);
   }
 });
