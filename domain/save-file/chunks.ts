@@ -1,4 +1,5 @@
 import { Z_FINISH, Z_STREAM_END, zlibInflate, zlibInflateInit2, ZStream } from "pako";
+import type { Task } from "@/domain/scheduling/timeSlices";
 import type { BinaryReader, Block, BlockSource } from "./binaryReader";
 import { SaveFormatError } from "./errors";
 
@@ -37,11 +38,12 @@ function readChunk(reader: BinaryReader): Chunk {
 }
 
 /** Lists the chunks up to the end of the file without inflating any. */
-export function indexChunks(fileReader: BinaryReader): Chunk[] {
+export function* indexChunks(fileReader: BinaryReader): Task<Chunk[]> {
   const chunks: Chunk[] = [];
   while (fileReader.offset < fileReader.size) {
     if (chunks.length === MAX_CHUNK_COUNT) throw new SaveFormatError(`Chunk count exceeds ${MAX_CHUNK_COUNT}.`);
     chunks.push(readChunk(fileReader));
+    yield;
   }
   return chunks;
 }

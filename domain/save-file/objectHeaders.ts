@@ -27,7 +27,7 @@ export interface Actor {
 export interface ObjectHeaders {
   /** The actors of known classes, in object order. */
   actors: Actor[];
-  /** A sample of the other actors, by which `searchRecords` recognises where it is. */
+  /** Those actors and a sample of the others, by which `RecordSearch` recognises the records in a chunk. */
   objectIndexesByName: Map<string, number>;
 }
 
@@ -62,6 +62,7 @@ function readActorHeader(reader: BinaryReader, objectIndex: number, flagsSize: n
   }
   if (headers.actors.length === MAX_LIST_LENGTH) throw new SaveFormatError(`Actor count exceeds ${MAX_LIST_LENGTH}.`);
   const instanceName = reader.readReference();
+  headers.objectIndexesByName.set(instanceName, objectIndex);
   reader.skip(flagsSize);
   const position = readPosition(reader);
   headers.actors.push({ objectIndex, kind, className: getClassName(classPath), instanceName, position });

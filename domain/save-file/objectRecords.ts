@@ -3,7 +3,7 @@ import type { BinaryReader } from "./binaryReader";
 import { SaveFormatError } from "./errors";
 import type { Actor } from "./objectHeaders";
 import type { PropertyList } from "./properties";
-import { identifyRecord, searchRecords, type LevelRecords, type RecordLocation } from "./recordSearch";
+import { identifyRecord, RecordSearch, type LevelRecords, type RecordLocation } from "./recordSearch";
 import { SAVE_VERSION, skipVersionData } from "./versions";
 
 /** Leaves the reader at the payload. */
@@ -27,10 +27,8 @@ function* followRecords({ reader, end }: LevelRecords, start: RecordLocation, ob
   return reader.offset;
 }
 
-/** Returns null unless the search leads to a record that names `actor`. */
-function* findRecordBySearch(records: LevelRecords, start: RecordLocation, actor: Actor): Task<number | null> {
-  const location = yield* searchRecords(records, start, actor.objectIndex);
-  if (location === start) return null;
+/** Returns null unless `location` leads to a record that names `actor`. */
+function* confirmRecord(records: LevelRecords, location: RecordLocation, actor: Actor): Task<number | null> {
   try {
     const offset = yield* followRecords(records, location, actor.objectIndex);
     return identifyRecord(records.reader, offset) === actor.instanceName ? offset : null;
@@ -55,11 +53,13 @@ export function* readActorRecords(
   actors: readonly Actor[],
   visitActor: (actor: Actor, properties: PropertyList) => void,
 ): Task {
+  const search = new RecordSearch(records);
   let location: RecordLocation = { objectIndex: 0, offset: records.reader.offset };
   for (const actor of actors) {
     const { objectIndex } = actor;
-    const offset =
-      (yield* findRecordBySearch(records, location, actor)) ?? (yield* followRecords(records, location, objectIndex));
+    const nearLocation = yield* search.approachRecord(location, objectIndex);
+    const confirmedOffset = nearLocation === location ? null : yield* confirmRecord(records, nearLocation, actor);
+    const offset = confirmedOffset ?? (yield* followRecords(records, location, objectIndex));
     visitActor(actor, openProperties(records, offset));
     location = { objectIndex, offset };
     yield;

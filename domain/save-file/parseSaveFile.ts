@@ -29,7 +29,10 @@ async function parseOrThrow(bytes: Uint8Array, options: ParseOptions): Promise<P
 
   const { header, md5 } = readHeader(fileReader, versions);
   const chunkBytes = bytes.subarray(fileReader.offset);
-  const chunks = indexChunks(fileReader);
+  const indexing = await runInTimeSlices(indexChunks(fileReader), { signal: options.signal });
+  if (indexing.status === "cancelled") return indexing;
+  const chunks = indexing.result;
+  await yieldToEventLoop();
   const reader = new BinaryReader(createBodySource(chunks));
   readBodySize(reader);
   await yieldToEventLoop();

@@ -21,6 +21,18 @@ it("reaches a late extractor without inflating the chunks before it", async () =
   expect(await parseBytes(buildSave({}, chunks))).toMatchObject({ save: { extractors: expectedExtractors } });
 });
 
+it("probes past a run of records without components", async () => {
+  const createObject = (index: number) => ({
+    ...createBuilding(zeroFill(BUILDING_SIZE)),
+    hasComponent: index < 100 || index > 330,
+  });
+  // Small records after the miner move the first probe into that run.
+  const tail = Array.from({ length: BUILDING_COUNT / 2 }, () => createBuilding(zeroFill(0)));
+  const chunks = encodeChunks(buildBody({ objects: [...createFactory(createObject), ...tail] }));
+  for (const chunk of chunks.slice(2, 9)) chunk.fill(0xff, CHUNK_HEADER_SIZE);
+  expect(await parseBytes(buildSave({}, chunks))).toMatchObject({ save: { extractors: expectedExtractors } });
+});
+
 it("follows the record sizes when no record names a component", async () => {
   const objects = createFactory(() => ({ ...createBuilding(zeroFill(BUILDING_SIZE)), hasComponent: false }));
   expect((await parseBuiltSave({ objects })).extractors).toEqual(expectedExtractors);

@@ -6,7 +6,10 @@ import { BinaryReader, createArraySource } from "./binaryReader";
 import { CHUNK_SIZE } from "./chunks";
 import { SaveFormatError } from "./errors";
 
-const MAX_PROBE_COUNT = 8;
+/** The step between probes where records have no components, as those of walls and power lines. */
+const PROBE_STRIDE = 4;
+/** Following the record sizes into the next chunk costs no more than probing it. */
+const MIN_PROBE_DISTANCE = 2;
 
 export interface RecordLocation {
   objectIndex: number;
@@ -38,11 +41,12 @@ export function identifyRecord(reader: BinaryReader, offset: number): string | n
   }
 }
 
-/** Returns the first recognisable record in the chunk at `chunkStart`. A record starts with its version. */
+/** Returns the first recognisable record in a chunk. A record starts with its version. */
 function probeChunk(
   { reader, levelVersion, objectIndexesByName }: LevelRecords,
-  chunkStart: number,
+  chunkIndex: number,
 ): RecordLocation | null {
+  const chunkStart = chunkIndex * CHUNK_SIZE;
   reader.offset = chunkStart;
   const bytes = reader.readBytes(Math.min(CHUNK_SIZE, reader.size - chunkStart));
   const chunkReader = new BinaryReader(createArraySource(bytes));
@@ -54,38 +58,68 @@ function probeChunk(
   return null;
 }
 
-function interpolateOffset(lower: RecordLocation, upper: RecordLocation, objectIndex: number): number {
-  const fraction = (objectIndex - lower.objectIndex) / (upper.objectIndex - lower.objectIndex);
-  return lower.offset + fraction * (upper.offset - lower.offset);
+const getChunkIndex = (offset: number): number => Math.floor(offset / CHUNK_SIZE);
+
+/** The offset of the record `objectIndex` if all records have the mean size of those from `first` to `second`. */
+function estimateOffset(first: RecordLocation, second: RecordLocation, objectIndex: number): number {
+  const meanSize = (second.offset - first.offset) / (second.objectIndex - first.objectIndex);
+  return first.offset + (objectIndex - first.objectIndex) * meanSize;
 }
 
-const getChunkStart = (offset: number): number => offset - (offset % CHUNK_SIZE);
-
-/**
- * Returns a location from `start` up to the record `objectIndex`, as late as a few probes can find. Bytes inside a
- * record can imitate the start of one, so the caller must confirm the record that it reaches from there.
- */
-export function* searchRecords(
-  records: LevelRecords,
-  start: RecordLocation,
-  objectIndex: number,
-): Task<RecordLocation> {
-  let lower = start;
-  let upper = records.end;
-  let maxOffset = upper.offset - 1;
-  for (let probeCount = 0; probeCount < MAX_PROBE_COUNT; probeCount++) {
-    const chunkStart = getChunkStart(Math.min(interpolateOffset(lower, upper, objectIndex), maxOffset));
-    if (chunkStart <= getChunkStart(lower.offset) + CHUNK_SIZE) break;
-    const location = probeChunk(records, chunkStart);
-    if (!location || location.objectIndex <= lower.objectIndex) {
-      maxOffset = (lower.offset + chunkStart) / 2;
-    } else if (location.objectIndex <= objectIndex) {
-      lower = location;
-    } else {
-      upper = location;
-      maxOffset = chunkStart - 1;
-    }
-    yield;
+/** The chunk at `offset`, then chunks on alternate sides of it, until those towards `lower` run out. */
+function* listProbeIndexes(lower: RecordLocation, upper: RecordLocation, offset: number): Generator<number> {
+  const minIndex = getChunkIndex(lower.offset) + MIN_PROBE_DISTANCE;
+  const maxIndex = getChunkIndex(upper.offset) - 1;
+  const centerIndex = Math.min(getChunkIndex(offset), maxIndex);
+  for (let distance = 0; centerIndex - distance >= minIndex; distance += PROBE_STRIDE) {
+    if (distance > 0 && centerIndex + distance <= maxIndex) yield centerIndex + distance;
+    yield centerIndex - distance;
   }
-  return lower;
+}
+
+/** Searches the records of one level, for ascending object indexes. No chunk is probed twice. */
+export class RecordSearch {
+  private readonly records: LevelRecords;
+  private readonly locationsByChunkIndex = new Map<number, RecordLocation | null>();
+  /** The first known record after the level's start, where one record holds all foundations and skews any mean. */
+  private origin: RecordLocation | undefined;
+
+  constructor(records: LevelRecords) {
+    this.records = records;
+  }
+
+  /**
+   * Returns a location from `start` up to the record `objectIndex`, as late as probes can find. Bytes inside a record
+   * can imitate the start of one, so the caller must confirm the record that it reaches from there.
+   */
+  *approachRecord(start: RecordLocation, objectIndex: number): Task<RecordLocation> {
+    if (start.objectIndex > 0) this.origin ??= start;
+    const { origin, records } = this;
+    let lower = start;
+    let upper = records.end;
+    for (;;) {
+      // The level ends with small component records, so interpolating towards its end falls short.
+      const canExtrapolate = upper === records.end && origin && lower.offset - origin.offset > CHUNK_SIZE;
+      const offset = canExtrapolate
+        ? estimateOffset(origin, lower, objectIndex)
+        : estimateOffset(lower, upper, objectIndex);
+      const location = yield* this.probeBetween(lower, upper, offset);
+      if (!location) return lower;
+      if (location.objectIndex <= objectIndex) lower = location;
+      else upper = location;
+    }
+  }
+
+  private *probeBetween(lower: RecordLocation, upper: RecordLocation, offset: number): Task<RecordLocation | null> {
+    for (const chunkIndex of listProbeIndexes(lower, upper, offset)) {
+      if (!this.locationsByChunkIndex.has(chunkIndex)) {
+        this.locationsByChunkIndex.set(chunkIndex, probeChunk(this.records, chunkIndex));
+      }
+      yield;
+      const location = this.locationsByChunkIndex.get(chunkIndex);
+      if (location && location.objectIndex > lower.objectIndex && location.objectIndex < upper.objectIndex)
+        return location;
+    }
+    return null;
+  }
 }
