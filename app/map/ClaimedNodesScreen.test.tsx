@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { createSamplePlans } from "@/dev/samplePlans";
 import type { RowLists } from "@/domain/world/worldData";
-import { createClaimRow, findPoint, IRON_ORE_ID } from "@/test/mapFixtures";
+import { createClaimRow, findPoint, IRON_ORE_ID, listPoints } from "@/test/mapFixtures";
 import { enterText, pressControl, renderApp } from "@/test/renderApp";
 
 const normalIron = createClaimRow(findPoint({ resourceId: IRON_ORE_ID, purity: "normal" }));
@@ -35,6 +35,13 @@ test("without claims the screen says how to make one", async () => {
 test("the claims of one resource are totalled", async () => {
   await openClaimedNodes({ claims: [normalIron, impureIron] });
   expect(getIronTotal().getByText("90/min")).toBeOnTheScreen();
+});
+
+test("a long list can be limited to one resource", async () => {
+  const points = [...listPoints({ resourceId: "Desc_Coal_C" }).slice(0, 11), findPoint({ resourceId: IRON_ORE_ID })];
+  await openClaimedNodes({ claims: points.map((point) => createClaimRow(point)) });
+  await pressControl("Iron Ore", "tab");
+  expect(screen.getAllByRole("button", { name: /Miner Mk/ })).toHaveLength(1);
 });
 
 test("editing the miner and the clock updates the row and flags the belt", async () => {

@@ -73,6 +73,13 @@ test("a finished run counts the collected and the skipped stops", async () => {
   expect(screen.getByLabelText("1 skipped")).toBeOnTheScreen();
 });
 
+test("Done clears a finished run from the map", async () => {
+  await openStartedRun([slug]);
+  await pressControl("Collected, next");
+  await pressControl("Done");
+  expect(screen.getByRole("button", { name: "Collecting run" })).toBeOnTheScreen();
+});
+
 test("the packing list totals the power that the crash sites need", async () => {
   const findSite = (powerMW: number) => mapData.points.find(({ requirement }) => dequal(requirement, { powerMW }))!;
   await openStartedRun([findSite(30), findSite(70)]);

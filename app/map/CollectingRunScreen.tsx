@@ -9,7 +9,7 @@ import { Button } from "@/ui/Button";
 import { Screen } from "@/ui/Screen";
 
 export function CollectingRunScreen(): ReactElement {
-  const { t } = useTranslation("run");
+  const { t } = useTranslation(["run", "common"]);
   const navigation = useAppNavigation();
   const progress = useRunProgress();
   const { endRun } = useRunActions();
@@ -22,15 +22,24 @@ export function CollectingRunScreen(): ReactElement {
     return t(progress ? "finished.eyebrow" : "setup.eyebrow");
   }
 
+  function closeFinishedRun(): void {
+    endRun();
+    navigation.goBack();
+  }
+
+  const headerAction = isUnderway ? (
+    <Button label={t("active.end")} accessibilityLabel={t("active.endLabel")} onPress={endRun} />
+  ) : (
+    <Button label={t("common:done")} onPress={closeFinishedRun} />
+  );
+
   return (
     <Screen
       fullWidth
       title={t("title")}
       eyebrow={getEyebrow()}
       onBack={navigation.goBack}
-      actions={
-        isUnderway && <Button label={t("active.end")} accessibilityLabel={t("active.endLabel")} onPress={endRun} />
-      }
+      actions={progress ? headerAction : undefined}
     >
       {progress ? <ActiveRun {...progress} /> : <RunSetup />}
     </Screen>

@@ -1,6 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
-import { BackHandler } from "react-native";
+import { useCallback, useRef, useState, type ReactElement } from "react";
 import type { ScreenProps } from "@/app/screenProps";
 import { CollectibleChooser } from "@/components/map/CollectibleChooser";
 import { LayerSheet } from "@/components/map/LayerSheet";
@@ -14,7 +12,6 @@ import { useMapSelection } from "@/components/map/useMapSelection";
 import { useSetPlayerMarker } from "@/components/map/useSetPlayerMarker";
 import { useToggleCollected } from "@/components/map/useToggleCollected";
 import { RunChip } from "@/components/run/RunChip";
-import { TAB_PREFERENCE, usePreference } from "@/context/preferences";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
@@ -30,23 +27,9 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
   const canvasRef = useRef<MapCanvasHandle>(null);
   const [openSheet, setOpenSheet] = useState<MapSheet | null>(null);
   const [choices, setChoices] = useState<readonly MapPoint[]>([]);
-  const isPanelOpen = selection.status !== "none";
+  const closePanel = useCallback(() => selectPoint(null), [selectPoint]);
 
-  const [selectedTab] = usePreference(TAB_PREFERENCE);
-  const isVisible = useIsFocused() && (route !== undefined || selectedTab === "map");
-
-  // On the tab, Back closes the panel first. A pushed map goes straight back to the screen that linked to it.
-  const isBackIntercepted = isVisible && isPanelOpen && !route;
-  useEffect(() => {
-    if (!isBackIntercepted) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      selectPoint(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isBackIntercepted, selectPoint]);
-
-  const handleCollectibles = useCallback(
+  const toggleOrOfferChoices = useCallback(
     (points: readonly MapPoint[]) => {
       const [onlyPoint] = points.length === 1 ? points : [];
       setChoices(onlyPoint ? [] : points);
@@ -68,7 +51,7 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
             canvasRef={canvasRef}
             state={selectionState}
             insets={insets}
-            onCollectiblesDoubleTap={handleCollectibles}
+            onCollectiblesDoubleTap={toggleOrOfferChoices}
           />
         )}
         topBar={
@@ -81,7 +64,7 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
           onShowPlayer: player ? () => canvasRef.current?.centreOn(player) : undefined,
         }}
         panelContent={
-          isPanelOpen ? (
+          selection.status !== "none" ? (
             <SelectionDetails
               state={selectionState}
               onUseMapCentre={movePlayerToCentre}
@@ -89,14 +72,14 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
             />
           ) : null
         }
-        isVisible={isVisible}
-        onClosePanel={() => selectPoint(null)}
+        isTab={!route}
+        onClosePanel={closePanel}
       />
       <SearchSheet isOpen={openSheet === "search"} onClose={() => setOpenSheet(null)} onSubmit={findNearest} />
       <LayerSheet isOpen={openSheet === "layers"} onClose={() => setOpenSheet(null)} />
       <CollectibleChooser
         points={choices}
-        onChoose={(point) => handleCollectibles([point])}
+        onChoose={(point) => toggleOrOfferChoices([point])}
         onClose={() => setChoices([])}
       />
     </>

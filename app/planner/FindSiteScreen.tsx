@@ -14,6 +14,8 @@ import { Button } from "@/ui/Button";
 import { playHaptic } from "@/ui/haptics";
 import { Screen } from "@/ui/Screen";
 import { Spinner } from "@/ui/Spinner";
+import { Text } from "@/ui/Text";
+import { spacing } from "@/ui/theme";
 
 interface SiteChoice {
   sites: readonly [Site];
@@ -60,6 +62,9 @@ export function FindSiteScreen({ route }: ScreenProps<"FindSite">): ReactElement
       <Screen fullWidth {...header}>
         <View style={styles.loading}>
           <Spinner size="large" label={t("loading")} />
+          <Text aria-hidden color="muted">
+            {t("loading")}
+          </Text>
         </View>
       </Screen>
     );
@@ -71,4 +76,6 @@ export function FindSiteScreen({ route }: ScreenProps<"FindSite">): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ loading: { flex: 1, justifyContent: "center" } });
+const styles = StyleSheet.create({
+  loading: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.md },
+});

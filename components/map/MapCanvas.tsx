@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from "react-native";
 import { TILE_SETS } from "@/assets/map/tileSets";
 import type { MapPoint } from "@/domain/game/types";
-import { findDoubleTappedCollectibles, findTappedPoint } from "@/domain/map/hitTest";
+import { findDoubleTappedCollectibles, findNearestDrawnPoint, findTappedPoint } from "@/domain/map/hitTest";
 import { MAP_BOUNDS, type Point2D } from "@/domain/map/mapBounds";
 import type { MarkerLayout } from "@/domain/map/markerLayout";
 import { getRegionAt } from "@/domain/map/terrain";
@@ -56,8 +56,7 @@ export interface MapCanvasProps extends MapContentProps {
 }
 
 const ZOOM_STEP = 2;
-const PAN_DIRECTIONS = { north: [0, -1], east: [1, 0], south: [0, 1], west: [-1, 0] } as const;
-const DIRECTION_NAMES = Object.keys(PAN_DIRECTIONS) as (keyof typeof PAN_DIRECTIONS)[];
+const CAMERA_ACTION_NAMES = ["zoomIn", "zoomOut", "north", "east", "south", "west"] as const;
 
 /** The world map with the active world's marks. It fills its parent. */
 export function MapCanvas({
@@ -133,26 +132,35 @@ export function MapCanvas({
     onViewChange?.(getMapView(settledView.camera, settledView.viewport));
   }
 
-  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+  function panBy(east: number, south: number): void {
     if (!view || !centre) return;
-    const direction = DIRECTION_NAMES.find((name) => name === actionName);
-    if (direction) {
-      const [east, south] = PAN_DIRECTIONS[direction];
-      const stepM = viewport.width / 2 / view.camera.scale;
-      panZoomRef.current?.centreOn(toContent({ x: centre.x + east * stepM, y: centre.y + south * stepM }), { insets });
-    } else if (actionName === "setPosition") {
-      onLongPress?.(centre);
-    } else {
-      zoomBy(actionName === "zoomIn" ? ZOOM_STEP : 1 / ZOOM_STEP);
-    }
+    const stepM = viewport.width / 2 / view.camera.scale;
+    panZoomRef.current?.centreOn(toContent({ x: centre.x + east * stepM, y: centre.y + south * stepM }), { insets });
+  }
+
+  function pressCentrePoint(): void {
+    if (centre && layoutRef.current) onPointPress?.(findNearestDrawnPoint(layoutRef.current, centre));
+  }
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    const handlers: Partial<Record<string, () => void>> = {
+      zoomIn: () => zoomBy(ZOOM_STEP),
+      zoomOut: () => zoomBy(1 / ZOOM_STEP),
+      north: () => panBy(0, -1),
+      east: () => panBy(1, 0),
+      south: () => panBy(0, 1),
+      west: () => panBy(-1, 0),
+      openMarker: pressCentrePoint,
+      setPosition: () => centre && onLongPress?.(centre),
+    };
+    handlers[actionName]?.();
   }
 
   const actionNames = [
-    "zoomIn",
-    "zoomOut",
-    ...DIRECTION_NAMES,
+    ...CAMERA_ACTION_NAMES,
+    ...(onPointPress ? ["openMarker" as const] : []),
     ...(onLongPress ? ["setPosition" as const] : []),
-  ] as const;
+  ];
 
   return (
     <View

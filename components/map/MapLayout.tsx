@@ -4,55 +4,55 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TILE_SETS } from "@/assets/map/tileSets";
 import type { Insets, Size } from "@/ui/PanZoom/camera";
-import { sizes, spacing, useTheme } from "@/ui/theme";
-import { useToastClearance } from "@/ui/Toast";
+import { sizes, spacing, useIsShort, useTheme } from "@/ui/theme";
 import { MAP_BUTTONS_HEIGHT, MapButtons, type MapButtonActions } from "./MapButtons";
+import { MapFocusEffects } from "./MapFocusEffects";
 import { BottomPanel, PANEL_MARGIN, SIDE_PANEL_WIDTH, SidePanel } from "./MapPanel";
 
 interface MapLayoutProps {
   /** Receives the edges that the controls and the panel cover. */
   renderCanvas: (insets: Insets) => ReactNode;
   topBar: ReactNode;
-  /** In the bottom left corner, unless the panel is there. */
+  /** In the bottom left corner, while the panel is closed. */
   cornerAction: ReactNode;
   buttonActions: MapButtonActions;
   /** Null closes the panel. */
   panelContent: ReactNode;
+  /** Must keep its identity. */
   onClosePanel: () => void;
-  /** False while another tab or screen is in front. */
-  isVisible: boolean;
+  /** False when the map is pushed above another screen. */
+  isTab: boolean;
 }
 
 const MIN_SIDE_PANEL_CONTAINER_WIDTH = 720;
-/** On a phone in landscape a bottom panel would leave none of the map. */
-const MIN_SIDE_PANEL_ASPECT_RATIO = 1.4;
 const TOP_BAR_HEIGHT = 106;
 const CORNER_ACTION_HEIGHT = 50;
 const ESTIMATED_PANEL_HEIGHT = 220;
-const MAX_PANEL_HEIGHT_FRACTION = 0.55;
+const MAX_PANEL_HEIGHT_FRACTION = 0.6;
 
 /** Floats the controls over the map, and the panel over its bottom edge or, given the width, at its side. */
 export function MapLayout(props: MapLayoutProps): ReactElement {
-  const { renderCanvas, topBar, cornerAction, buttonActions, panelContent, onClosePanel, isVisible } = props;
+  const { renderCanvas, topBar, cornerAction, buttonActions, panelContent, onClosePanel, isTab } = props;
   const safeArea = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const { backgroundColor } = TILE_SETS[useTheme().colorScheme];
   const [{ width, height }, setSize] = useState<Size>(windowSize);
   const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
 
-  const hasSidePanel =
-    panelContent !== null && (width >= MIN_SIDE_PANEL_CONTAINER_WIDTH || width > height * MIN_SIDE_PANEL_ASPECT_RATIO);
-  const hasBottomPanel = panelContent !== null && !hasSidePanel;
+  const isShort = useIsShort();
+  const isPanelOpen = panelContent !== null;
+  const hasSidePanel = isPanelOpen && (isShort || width >= MIN_SIDE_PANEL_CONTAINER_WIDTH);
+  const hasBottomPanel = isPanelOpen && !hasSidePanel;
+  const sidePanel = hasSidePanel && <SidePanel onClose={onClosePanel}>{panelContent}</SidePanel>;
   const controlsBottom = safeArea.bottom + (hasBottomPanel ? panelHeight + PANEL_MARGIN : 0);
   const tabBarHeight = Math.max(0, windowSize.height - height);
   // Over a card, a toast covers the zoom buttons; any higher, it would cover the selected marker.
-  const toastBottom = controlsBottom + (hasBottomPanel ? 0 : MAP_BUTTONS_HEIGHT + spacing.sm);
-  useToastClearance(isVisible ? tabBarHeight + toastBottom : 0);
+  const toastBottom = controlsBottom + (isPanelOpen ? 0 : MAP_BUTTONS_HEIGHT + spacing.sm);
 
   const insets = {
     top: safeArea.top + TOP_BAR_HEIGHT,
     right: safeArea.right,
-    bottom: controlsBottom + (panelContent === null ? CORNER_ACTION_HEIGHT : 0),
+    bottom: controlsBottom + (isPanelOpen ? 0 : CORNER_ACTION_HEIGHT),
     left: safeArea.left + (hasSidePanel ? SIDE_PANEL_WIDTH + sizes.gutter : 0),
   };
   const controlsPadding = {
@@ -75,13 +75,17 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
         style={[styles.statusBarScrim, { height: safeArea.top * 2 }]}
       />
       <View style={[StyleSheet.absoluteFill, styles.controls, controlsPadding]}>
-        {topBar}
-        <View style={styles.bottomRow}>
-          <View style={styles.leftColumn}>
-            {panelContent === null && cornerAction}
-            {hasSidePanel && <SidePanel onClose={onClosePanel}>{panelContent}</SidePanel>}
+        {/* A short window has no room for the panel under the top bar. */}
+        {isShort && sidePanel}
+        <View style={styles.mainColumn}>
+          {topBar}
+          <View style={styles.lowerRow}>
+            {!isShort && sidePanel}
+            <View style={styles.corners}>
+              <View style={styles.cornerAction}>{!isPanelOpen && cornerAction}</View>
+              <MapButtons {...buttonActions} isCompact={hasBottomPanel} />
+            </View>
           </View>
-          <MapButtons {...buttonActions} isCompact={hasBottomPanel} />
         </View>
       </View>
       {hasBottomPanel && (
@@ -95,6 +99,12 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
           {panelContent}
         </BottomPanel>
       )}
+      <MapFocusEffects
+        isTab={isTab}
+        toastClearance={tabBarHeight + toastBottom}
+        // A pushed map goes straight back to the screen that linked to it.
+        onBack={isTab && isPanelOpen ? onClosePanel : undefined}
+      />
     </View>
   );
 }
@@ -102,13 +112,9 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: "hidden" },
   statusBarScrim: { position: "absolute", top: 0, right: 0, left: 0, pointerEvents: "none" },
-  controls: { gap: spacing.xxs, pointerEvents: "box-none" },
-  bottomRow: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "flex-end",
-    justifyContent: "space-between",
-    pointerEvents: "box-none",
-  },
-  leftColumn: { flexShrink: 1, maxHeight: "100%", pointerEvents: "box-none" },
+  controls: { flexDirection: "row", gap: sizes.gutter, pointerEvents: "box-none" },
+  mainColumn: { flex: 1, gap: spacing.xxs, pointerEvents: "box-none" },
+  lowerRow: { flex: 1, flexDirection: "row", paddingTop: spacing.xs, pointerEvents: "box-none" },
+  corners: { flex: 1, flexDirection: "row", alignItems: "flex-end", pointerEvents: "box-none" },
+  cornerAction: { flex: 1, pointerEvents: "box-none" },
 });

@@ -61,21 +61,21 @@ export function SidePanel({ onClose, children }: PanelProps): ReactElement {
   const { t } = useTranslation("map");
   const styles = useStyles();
   return (
-    <>
-      <IconButton icon={closeIcon} label={t("card.close")} onPress={onClose} style={styles.closeButton} />
+    <View style={styles.sidePanel} onAccessibilityEscape={onClose}>
       <ScrollView style={[styles.card, styles.sideCard]} contentContainerStyle={[styles.content, styles.sideContent]}>
         {children}
       </ScrollView>
-    </>
+      <IconButton icon={closeIcon} label={t("card.close")} onPress={onClose} style={floatingShadow} />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { borderRadius: radii.sheet + spacing.xs, backgroundColor: colors.surface, ...floatingShadow },
+  sidePanel: { alignItems: "flex-start", gap: spacing.sm, pointerEvents: "box-none" },
   sideCard: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
   handle: { alignSelf: "center", justifyContent: "center", height: HANDLE_HEIGHT, paddingHorizontal: spacing.lg },
   grabber: { width: 50, height: 5, borderRadius: radii.pill, backgroundColor: colors.track },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   sideContent: { paddingTop: spacing.md },
-  closeButton: { alignSelf: "flex-end", marginBottom: spacing.sm, ...floatingShadow },
 }));

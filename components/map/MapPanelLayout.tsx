@@ -1,45 +1,59 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { sizes, spacing, useIsWide } from "@/ui/theme";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { EDGE_FADE_HEIGHT, EdgeFade } from "@/ui/EdgeFade";
+import { sizes, spacing, useIsShort, useIsWide, useTheme } from "@/ui/theme";
 
-const WIDE_PANEL_WIDTH = 400;
+const MAX_SIDE_PANE_WIDTH = 420;
 /** A panel above the map holds the answer, so the map yields more to it. */
-const MIN_MAP_HEIGHTS = { above: "25%", below: "30%" } as const;
+const MIN_MAP_HEIGHTS = { above: "25%", below: "30%", tablet: "45%" } as const;
 
 interface MapPanelLayoutProps {
   map: ReactNode;
-  /** Where the panel is on a phone. On a tablet it is beside the map. */
+  /** Where the panel is in portrait. In landscape it is beside the map. */
   panelPosition?: "above" | "below";
   /** Buttons that stay at the bottom, side by side. */
   actions: ReactNode;
+  /** Follows `children` where the panel has the height of a tablet. */
+  extraContent?: ReactNode;
   /** The content of the panel, which scrolls when the map has shrunk to its minimum. */
   children: ReactNode;
 }
 
-export function MapPanelLayout({ map, panelPosition = "below", actions, children }: MapPanelLayoutProps): ReactElement {
+export function MapPanelLayout(props: MapPanelLayoutProps): ReactElement {
+  const { map, panelPosition = "below", actions, extraContent, children } = props;
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = width > height;
+  const isShort = useIsShort();
   const isWide = useIsWide();
+  const { colors } = useTheme();
   const panel = (
-    <ScrollView style={isWide ? styles.fill : styles.panel} contentContainerStyle={styles.panelContent}>
+    <ScrollView style={isSideBySide ? styles.fill : styles.panel} contentContainerStyle={styles.panelContent}>
       {children}
+      {isSideBySide && !isShort && extraContent}
     </ScrollView>
   );
-  const actionRow = <View style={styles.actions}>{actions}</View>;
+  const actionRow = (
+    <View style={styles.actions}>
+      {(isSideBySide || panelPosition === "below") && <EdgeFade color={colors.background} />}
+      {actions}
+    </View>
+  );
 
-  if (isWide) {
+  if (isSideBySide) {
     return (
       <View style={styles.row}>
         <View style={styles.sidePane}>
           {panel}
           {actionRow}
         </View>
-        <View style={styles.wideMap}>{map}</View>
+        <View style={styles.sideMap}>{map}</View>
       </View>
     );
   }
   return (
     <View style={styles.column}>
       {panelPosition === "above" && panel}
-      <View style={[styles.map, { minHeight: MIN_MAP_HEIGHTS[panelPosition] }]}>{map}</View>
+      <View style={[styles.map, { minHeight: MIN_MAP_HEIGHTS[isWide ? "tablet" : panelPosition] }]}>{map}</View>
       {panelPosition === "below" && panel}
       {actionRow}
     </View>
@@ -48,12 +62,12 @@ export function MapPanelLayout({ map, panelPosition = "below", actions, children
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { flex: 1, gap: spacing.sm },
+  column: { flex: 1 },
   row: { flex: 1, flexDirection: "row" },
-  sidePane: { width: WIDE_PANEL_WIDTH, gap: spacing.sm },
-  map: { flex: 1, marginHorizontal: sizes.gutter },
-  wideMap: { flex: 1, marginRight: sizes.gutter, marginBottom: spacing.sm },
+  sidePane: { width: "55%", maxWidth: MAX_SIDE_PANE_WIDTH },
+  map: { flex: 1, marginHorizontal: sizes.gutter, marginBottom: spacing.sm },
+  sideMap: { flex: 1, marginRight: sizes.gutter, marginBottom: spacing.sm },
   panel: { flexGrow: 0, flexShrink: 1 },
-  panelContent: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
+  panelContent: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: EDGE_FADE_HEIGHT },
   actions: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
 });

@@ -11,16 +11,22 @@ import { useClaimActions } from "@/components/claims/useClaimActions";
 import { useMapData, useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { getClaimablePoint } from "@/domain/map/claims";
-import { Button } from "@/ui/Button";
+import type { PointFilter } from "@/domain/map/nearestSearch";
+import { Button, type ButtonProps } from "@/ui/Button";
 import { spacing } from "@/ui/theme";
 import { useCollectAndMove } from "./useCollectAndMove";
+import { useIsCardNarrow } from "./useIsCardNarrow";
 import { useSetPlayerMarker } from "./useSetPlayerMarker";
 import { useToggleCollected } from "./useToggleCollected";
 
 export interface MarkerActionsProps {
   point: MapPoint;
-  /** Set when `point` is a search result. */
-  onFindNext?: () => void;
+  /** The search that found `point`. */
+  search?: { filter: PointFilter; onSkip: () => void };
+}
+
+function ActionButton({ icon, ...buttonProps }: Omit<ButtonProps, "size" | "style">): ReactElement {
+  return <Button {...buttonProps} size="large" icon={useIsCardNarrow() ? undefined : icon} style={styles.button} />;
 }
 
 function ClaimButton({ point }: { point: MapPoint }): ReactElement {
@@ -28,67 +34,50 @@ function ClaimButton({ point }: { point: MapPoint }): ReactElement {
   const isClaimed = useWorldData((data) => data.claims.has(point.id));
   const { claimPoint } = useClaimActions();
   const [isEditing, setIsEditing] = useState(false);
+  const claimLabel = t(point.type === "wellCore" ? "card.claimWell" : "card.claim");
   return (
     <>
-      <Button
-        size="large"
+      <ActionButton
         variant={isClaimed ? "raised" : "primary"}
         icon={isClaimed ? editIcon : flagIcon}
-        label={t(isClaimed ? "card.editClaim" : point.type === "wellCore" ? "card.claimWell" : "card.claim")}
+        label={isClaimed ? t("card.editClaim") : claimLabel}
         onPress={() => (isClaimed ? setIsEditing(true) : void claimPoint(point))}
-        style={styles.button}
       />
       <ClaimSheet point={point} isOpen={isEditing} onClose={() => setIsEditing(false)} />
     </>
   );
 }
 
-/** A search result also moves the player, so that the next search starts from it. */
-function CollectButton({ point, isSearchResult }: { point: MapPoint; isSearchResult: boolean }): ReactElement {
-  const { t } = useTranslation("map");
-  const isCollected = useWorldData((data) => data.collected.has(point.id));
-  const toggleCollected = useToggleCollected();
-  const collectAndMove = useCollectAndMove();
-  return (
-    <Button
-      size="large"
-      variant={isCollected ? "raised" : "primary"}
-      icon={isCollected ? undoIcon : checkIcon}
-      label={t(isCollected ? "card.uncollect" : "card.collect")}
-      onPress={() => (isSearchResult && !isCollected ? collectAndMove(point) : void toggleCollected(point))}
-      style={styles.button}
-    />
-  );
-}
-
-export function MarkerActions({ point, onFindNext }: MarkerActionsProps): ReactElement {
+export function MarkerActions({ point, search }: MarkerActionsProps): ReactElement {
   const { t } = useTranslation("map");
   const setPlayerMarker = useSetPlayerMarker();
+  const toggleCollected = useToggleCollected();
+  const collectAndMove = useCollectAndMove();
   const claimablePoint = getClaimablePoint(useMapData(), point);
   const isCollected = useWorldData((data) => data.collected.has(point.id));
+  // Collecting a result moves the player, and the search that is repeated from there passes over the point.
+  const advancesSearch = !claimablePoint && !isCollected && search?.filter.isUncollectedOnly === true;
+
   return (
     <View style={styles.actions}>
       {claimablePoint ? (
         <ClaimButton point={claimablePoint} />
       ) : (
-        <CollectButton point={point} isSearchResult={onFindNext !== undefined} />
+        <ActionButton
+          variant={isCollected ? "raised" : "primary"}
+          icon={isCollected ? undoIcon : checkIcon}
+          label={isCollected ? t("card.uncollect") : t(advancesSearch ? "card.collectAndNext" : "card.collect")}
+          onPress={() => (search && !isCollected ? collectAndMove(point) : void toggleCollected(point))}
+        />
       )}
-      {onFindNext ? (
-        <Button
-          size="large"
+      {search ? (
+        <ActionButton
           variant={isCollected ? "primary" : undefined}
-          label={t("card.next")}
-          onPress={onFindNext}
-          style={styles.button}
+          label={t(advancesSearch ? "card.skip" : "card.next")}
+          onPress={search.onSkip}
         />
       ) : (
-        <Button
-          size="large"
-          icon={hereIcon}
-          label={t("card.here")}
-          onPress={() => setPlayerMarker(point)}
-          style={styles.button}
-        />
+        <ActionButton icon={hereIcon} label={t("card.here")} onPress={() => setPlayerMarker(point)} />
       )}
     </View>
   );
@@ -96,5 +85,5 @@ export function MarkerActions({ point, onFindNext }: MarkerActionsProps): ReactE
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

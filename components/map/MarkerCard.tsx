@@ -27,7 +27,11 @@ import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { ExtractionBadges } from "./ExtractionBadges";
 import { MarkerActions, type MarkerActionsProps } from "./MarkerActions";
+import { useIsCardNarrow } from "./useIsCardNarrow";
 import { usePointMarks } from "./usePointMarks";
+
+/** A longer name, such as that of a slug, needs the smaller type to stay on one line. */
+const MAX_LARGE_NAME_LENGTH = 14;
 
 function OffsetFigure({ offset }: { offset: Offset }): ReactElement {
   const { value, unit } = formatDistanceParts(offset.distanceM);
@@ -71,6 +75,7 @@ export function MarkerCard(props: MarkerActionsProps): ReactElement {
   const claimablePoint = getClaimablePoint(useMapData(), point);
   const { collected, claims } = usePointMarks();
   const player = useWorldData(getPlayerMarker);
+  const isNarrow = useIsCardNarrow();
   const offset = player && getOffset(player, point);
 
   const claimState = claimablePoint && (claims.has(claimablePoint.id) ? "claimed" : "unclaimed");
@@ -83,12 +88,16 @@ export function MarkerCard(props: MarkerActionsProps): ReactElement {
   return (
     <>
       <View style={styles.header}>
-        <PointGlyph point={point} size={48} />
+        {!isNarrow && <PointGlyph point={point} size={48} />}
         <View style={styles.titles}>
           <Text variant="eyebrow" maxFontSizeMultiplier={1.3}>
             {t(`card.state.${state}`, { kind: getPointKindLabel(point) })}
           </Text>
-          <Text role="heading" variant="figure" maxFontSizeMultiplier={1.3}>
+          <Text
+            role="heading"
+            variant={name.length > MAX_LARGE_NAME_LENGTH ? "heading" : "figure"}
+            maxFontSizeMultiplier={1.3}
+          >
             {name}
           </Text>
         </View>

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import Animated, { Extrapolation, interpolate, useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 import Svg from "react-native-svg";
 import type { MapPoint } from "@/domain/game/types";
@@ -32,7 +32,7 @@ export const MarkerLayer = memo(function MarkerLayer(props: MarkerLayerProps) {
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(liveScale.get() / scale, ZOOM_RATIOS, OPACITIES, Extrapolation.CLAMP),
   }));
-  const paths = buildMarkerPaths(layout, marks, highlightedPoints);
+  const paths = useMemo(() => buildMarkerPaths(layout, marks, highlightedPoints), [layout, marks, highlightedPoints]);
   const routePath = formatPolyline(route.map((vertex) => toFramePoint(layout.frame, vertex)));
   const { width, height } = frame.size;
 

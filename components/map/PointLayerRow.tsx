@@ -4,6 +4,7 @@ import { formatPurityCounts, getPointName } from "@/components/points/pointWordi
 import { useGame, useMapData, useWorldData } from "@/context/world";
 import { isCollectible } from "@/domain/map/collected";
 import type { PointLayer } from "@/domain/map/layers";
+import { formatNumber } from "@/domain/numbers/formatNumber";
 import { LayerRow } from "./LayerRow";
 import { MarkerBadge } from "./MarkerBadge";
 import type { LayerActions } from "./useLayerActions";
@@ -24,17 +25,22 @@ export const PointLayerRow = memo(function PointLayerRow({ layer, isVisible, act
 
   function getDetail(): string {
     if (isCollectible(samplePoint)) {
-      return t("layers.collectedCount", { count: points.filter((point) => collected.has(point.id)).length });
+      const collectedCount = points.filter((point) => collected.has(point.id)).length;
+      return t("layers.collectedCount", {
+        collected: formatNumber(collectedCount),
+        total: formatNumber(points.length),
+      });
     }
-    if (type === "wellCore")
+    if (type === "wellCore") {
       return t("layers.satelliteCount", { count: [...satellitesByWellId.values()].flat().length });
+    }
     return formatPurityCounts(points);
   }
 
   return (
     <LayerRow
       title={type === "wellCore" || type === "geyser" ? t(`types.${type}`) : getPointName(game, samplePoint)}
-      count={points.length}
+      count={isCollectible(samplePoint) ? undefined : points.length}
       detail={getDetail()}
       symbol={<MarkerBadge point={{ ...samplePoint, purity: undefined }} magnification={1.15} />}
       isVisible={isVisible}

@@ -58,7 +58,7 @@ export function SelectionDetails({ state, onUseMapCentre, onOpenSearch }: Select
     );
   }
   if (selection.status === "noMatch") {
-    const key = selection.search.resultIds.length > 0 ? "noFurtherMatch" : "noMatch";
+    const key = selection.search.skippedIds.length > 0 ? "noFurtherMatch" : "noMatch";
     return (
       <SearchMessage
         icon={noMatchIcon}
@@ -69,12 +69,11 @@ export function SelectionDetails({ state, onUseMapCentre, onOpenSearch }: Select
     );
   }
 
-  const search = selection.status === "found" ? selection.search : undefined;
-  return (
-    selectedPoint && (
-      <MarkerCard point={selectedPoint} onFindNext={search && (() => findNearest(search.filter, search.resultIds))} />
-    )
-  );
+  if (!selectedPoint) return null;
+  if (selection.status !== "found") return <MarkerCard point={selectedPoint} />;
+  const { filter, skippedIds } = selection.search;
+  const skipResult = (): void => findNearest(filter, [...skippedIds, selectedPoint.id]);
+  return <MarkerCard point={selectedPoint} search={{ filter, onSkip: skipResult }} />;
 }
 
 const styles = StyleSheet.create({

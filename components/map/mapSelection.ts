@@ -6,11 +6,11 @@ import type { WorldData } from "@/domain/world/worldData";
 
 export interface Search {
   filter: PointFilter;
-  /** The results so far, which "Next nearest" skips. */
-  resultIds: readonly string[];
+  /** The results that the player has passed over. They stay excluded until the next search. */
+  skippedIds: readonly string[];
 }
 
-/** What the panel at the bottom of the map shows. */
+/** What the panel of the map shows. */
 export type MapSelection =
   | { status: "none" }
   | { status: "tapped" | "linked"; pointId: string }
@@ -19,12 +19,11 @@ export type MapSelection =
 
 export const NO_SELECTION: MapSelection = { status: "none" };
 
-export function selectNextResult(mapData: MapData, data: WorldData, search: Search): MapSelection {
+export function selectSearchResult(mapData: MapData, data: WorldData, search: Search): MapSelection {
   const player = getPlayerMarker(data);
   if (!player) return { status: "needsPosition", search };
-  const point = findNearestPoint(mapData, data, player, search.filter, search.resultIds);
-  if (!point) return { status: "noMatch", search };
-  return { status: "found", pointId: point.id, search: { ...search, resultIds: [...search.resultIds, point.id] } };
+  const point = findNearestPoint(mapData, data, player, search.filter, search.skippedIds);
+  return point ? { status: "found", pointId: point.id, search } : { status: "noMatch", search };
 }
 
 export function selectFocus(mapData: MapData, data: WorldData, focus: MapFocus | undefined): MapSelection {
@@ -35,12 +34,5 @@ export function selectFocus(mapData: MapData, data: WorldData, focus: MapFocus |
     resourceId: focus.nearestResourceId,
     isUnclaimedOnly: true,
   };
-  return selectNextResult(mapData, data, { filter, resultIds: [] });
-}
-
-/** Resumes a search that waited for a position. An earlier result stays, and "Next nearest" restarts from here. */
-export function selectAfterPlayerMove(mapData: MapData, data: WorldData, selection: MapSelection): MapSelection {
-  if (selection.status === "needsPosition") return selectNextResult(mapData, data, selection.search);
-  if (selection.status !== "found") return selection;
-  return { ...selection, search: { ...selection.search, resultIds: [selection.pointId] } };
+  return selectSearchResult(mapData, data, { filter, skippedIds: [] });
 }

@@ -10,7 +10,6 @@ import type { RunProgress } from "@/domain/run/collectingRun";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { StatTile, StatTileGroup } from "@/ui/StatTile";
-import { useIsWide } from "@/ui/theme";
 import { NextStopCard } from "./NextStopCard";
 import { RouteChips } from "./RouteChips";
 import { StopList } from "./StopList";
@@ -23,7 +22,6 @@ const FITTED_POSITION_COUNT = 3;
 export function ActiveRun({ stops, pendingPoints, collectedCount, skippedCount }: RunProgress): ReactElement {
   const { t } = useTranslation("run");
   const { collectStop, skipStop, retrySkipped, endRun } = useRunActions();
-  const isWide = useIsWide();
   const player = useWorldData(getPlayerMarker);
   const [nextPoint] = pendingPoints;
   const points = useMemo(() => stops.map(({ point }) => point), [stops]);
@@ -53,13 +51,12 @@ export function ActiveRun({ stops, pendingPoints, collectedCount, skippedCount }
       </>
     );
     return (
-      <MapPanelLayout panelPosition="above" map={map} actions={actions}>
+      <MapPanelLayout panelPosition="above" map={map} actions={actions} extraContent={<StopList stops={stops} />}>
         <Notice tone="success" title={t("finished.title")} />
         <StatTileGroup>
           <StatTile value={String(collectedCount)} label={t("finished.collected")} />
           <StatTile value={String(skippedCount)} label={t("finished.skipped")} />
         </StatTileGroup>
-        {isWide && <StopList stops={stops} />}
       </MapPanelLayout>
     );
   }
@@ -78,10 +75,9 @@ export function ActiveRun({ stops, pendingPoints, collectedCount, skippedCount }
     </>
   );
   return (
-    <MapPanelLayout panelPosition="above" map={map} actions={actions}>
+    <MapPanelLayout panelPosition="above" map={map} actions={actions} extraContent={<StopList stops={stops} />}>
       <NextStopCard point={nextPoint} />
       <RouteChips stops={stops} />
-      {isWide && <StopList stops={stops} />}
     </MapPanelLayout>
   );
 }

@@ -12,22 +12,29 @@ import { Sheet } from "@/ui/Sheet";
 import { PackingListSheet } from "./PackingListSheet";
 import { StopList } from "./StopList";
 
-/** The length of the remaining route. The chips open its stops and its packing list. */
+/** The length of the remaining route. The chips open its stops and its packing list. `stops` is empty until it is planned. */
 export function RouteChips({ stops }: { stops: readonly RunStop[] }): ReactElement {
   const { t } = useTranslation("run");
   const player = useWorldData(getPlayerMarker);
   const [openSheet, setOpenSheet] = useState<"stops" | "packing" | null>(null);
   const points = stops.filter(({ status }) => status === "pending").map(({ point }) => point);
   const distance = formatDistance(getRouteLength(player ? [player, ...points] : points));
+  const isPlanning = stops.length === 0;
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <ChipGroup>
       <Chip
         icon={listIcon}
-        label={t("summary", { count: points.length, distance })}
+        label={isPlanning ? t("setup.planning") : t("summary", { count: points.length, distance })}
+        disabled={isPlanning}
         onPress={() => setOpenSheet("stops")}
       />
-      <Chip icon={backpackIcon} label={t("packing.title")} onPress={() => setOpenSheet("packing")} />
+      <Chip
+        icon={backpackIcon}
+        label={t("packing.title")}
+        disabled={isPlanning}
+        onPress={() => setOpenSheet("packing")}
+      />
       <Sheet title={t("stops.title")} isOpen={openSheet === "stops"} onClose={closeSheet}>
         <StopList stops={stops} />
       </Sheet>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { FittedMap } from "@/components/map/FittedMap";
 import { MapPanelLayout } from "@/components/map/MapPanelLayout";
+import { usePointMarks } from "@/components/map/usePointMarks";
 import { usePreference, type Preference } from "@/context/preferences";
 import { useTaskResult } from "@/context/useTaskResult";
 import { useCommit, useMapData, useWorldData } from "@/context/world";
@@ -16,7 +17,6 @@ import { findRoute } from "@/domain/run/findRoute";
 import type { Task } from "@/domain/scheduling/timeSlices";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
-import { useIsWide } from "@/ui/theme";
 import { RouteChips } from "./RouteChips";
 import { RunOptionsForm, type RunOptions } from "./RunOptionsForm";
 import { StopList } from "./StopList";
@@ -30,18 +30,16 @@ const NO_POINTS: readonly MapPoint[] = [];
 /** Previews the route for the chosen options, and starts it. */
 export function RunSetup(): ReactElement {
   const { t } = useTranslation("run");
-  const isWide = useIsWide();
   const commit = useCommit();
   const mapData = useMapData();
   const player = useWorldData(getPlayerMarker);
-  const collected = useWorldData((data) => data.collected);
-  const claims = useWorldData((data) => data.claims);
+  const marks = usePointMarks();
   const [options, setOptions] = usePreference(RUN_OPTIONS_PREFERENCE);
   const { types, stopCount } = options;
 
   const candidates = useMemo(
-    () => filterPoints(mapData, { collected, claims }, { types, isUncollectedOnly: true }),
-    [claims, collected, mapData, types],
+    () => filterPoints(mapData, marks, { types, isUncollectedOnly: true }),
+    [mapData, marks, types],
   );
   const planRoute = useCallback(
     function* (): Task<readonly MapPoint[]> {
@@ -63,6 +61,7 @@ export function RunSetup(): ReactElement {
   return (
     <MapPanelLayout
       map={<FittedMap testID="run-map" points={points} highlightedPoints={points} route={route} fitPositions={route} />}
+      extraContent={<StopList stops={stops} />}
       actions={
         <Button
           size="large"
@@ -76,9 +75,9 @@ export function RunSetup(): ReactElement {
         />
       }
     >
-      {blockingMessage ? <Notice tone="accent" title={blockingMessage} /> : <RouteChips stops={stops} />}
+      {blockingMessage !== null && <Notice tone="accent" title={blockingMessage} />}
       <RunOptionsForm options={options} onChange={setOptions} />
-      {isWide && <StopList stops={stops} />}
+      {blockingMessage === null && <RouteChips stops={stops} />}
     </MapPanelLayout>
   );
 }

@@ -9,9 +9,12 @@ import { getOffset } from "@/domain/map/geometry";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import type { RunStop } from "@/domain/run/collectingRun";
 import { Button } from "@/ui/Button";
+import { IncrementalList } from "@/ui/IncrementalList";
 import { Row } from "@/ui/Row";
 import { spacing } from "@/ui/theme";
 import { useRunActions } from "./useRunActions";
+
+const BATCH_SIZE = 10;
 
 /** A pending stop shows its offset from the pending stop before it, or from the player. */
 export function StopList({ stops }: { stops: readonly RunStop[] }): ReactElement {
@@ -30,26 +33,28 @@ export function StopList({ stops }: { stops: readonly RunStop[] }): ReactElement
 
   return (
     <View>
-      {stops.map((stop, index) => (
-        <Row
-          key={stop.point.id}
-          leading={<PointGlyph point={stop.point} muted={stop.status !== "pending"} />}
-          title={t("stops.numbered", { number: index + 1, name: getPointName(game, stop.point) })}
-          detail={getStopDetail(stop, index)}
-          color={stop.status === "pending" ? undefined : "muted"}
-          trailing={
-            stop.status !== "pending" && (
-              <Button
-                variant="text"
-                label={t("stops.restore")}
-                accessibilityLabel={t("stops.restoreLabel", { number: index + 1 })}
-                onPress={() => restoreStop(stop.point)}
-              />
-            )
-          }
-          style={styles.row}
-        />
-      ))}
+      <IncrementalList batchSize={BATCH_SIZE}>
+        {stops.map((stop, index) => (
+          <Row
+            key={stop.point.id}
+            leading={<PointGlyph point={stop.point} muted={stop.status !== "pending"} />}
+            title={t("stops.numbered", { number: index + 1, name: getPointName(game, stop.point) })}
+            detail={getStopDetail(stop, index)}
+            color={stop.status === "pending" ? undefined : "muted"}
+            trailing={
+              stop.status !== "pending" && (
+                <Button
+                  variant="text"
+                  label={t("stops.restore")}
+                  accessibilityLabel={t("stops.restoreLabel", { number: index + 1 })}
+                  onPress={() => restoreStop(stop.point)}
+                />
+              )
+            }
+            style={styles.row}
+          />
+        ))}
+      </IncrementalList>
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { getFailureWording } from "@/components/editor/failureWording";
 import { useGame } from "@/context/world";
 import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
+import { Notice } from "@/ui/Notice";
 import { SupplyRow } from "./SupplyRow";
 import type { PlanSites } from "./useSiteSearch";
 
@@ -27,7 +28,7 @@ export function NoSites({ result }: { result: Exclude<PlanSites, { status: "foun
     case "shortage":
       return (
         <>
-          <EmptyState icon={shortageIcon} tone="warning" title={t("shortage.title")} message={t("shortage.message")} />
+          <Notice icon={shortageIcon} tone="warning" title={t("shortage.title")} message={t("shortage.message")} />
           <Card variant="filled">
             {result.shortages.map((supply) => (
               <SupplyRow key={supply.resourceId} {...supply} />

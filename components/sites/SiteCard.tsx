@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { formatDistance, getDirectionLabel } from "@/components/points/offsetWording";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { formatDistance, formatOffset, getDirectionLabel } from "@/components/points/offsetWording";
 import { useWorldData } from "@/context/world";
-import { getOffset } from "@/domain/map/geometry";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import { getRegionAt } from "@/domain/map/terrain";
-import type { Site } from "@/domain/sites/siteSelection";
+import { getSiteOffset, type Site } from "@/domain/sites/siteSelection";
 import { PressableCard } from "@/ui/Card";
 import { CheckMark } from "@/ui/Checkbox";
 import { Text } from "@/ui/Text";
@@ -18,9 +17,13 @@ interface SiteCardProps {
   onPress: () => void;
 }
 
+/** With larger text, a column for the distance would wrap the other lines. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+
 export function SiteCard({ site, isSelected, onPress }: SiteCardProps): ReactElement {
   const player = useWorldData(getPlayerMarker);
-  const offset = player && getOffset(player, { ...site.centre, z: player.z });
+  const offset = player && getSiteOffset(player, site);
+  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   const region = getRegionAt(site.centre).name;
   const size = getSiteSizeLabel(site);
   const distance = offset && formatDistance(offset.distanceM);
@@ -41,8 +44,9 @@ export function SiteCard({ site, isSelected, onPress }: SiteCardProps): ReactEle
         <Text variant="detail" color="muted">
           {size}
         </Text>
+        {offset && !hasTwoColumns && <Text variant="detailStrong">{formatOffset(offset)}</Text>}
       </View>
-      {offset && (
+      {offset && hasTwoColumns && (
         <View>
           <Text variant="heading" align="right">
             {distance}

@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FittedMap } from "@/components/map/FittedMap";
 import { MapPanelLayout } from "@/components/map/MapPanelLayout";
+import { formatOffset } from "@/components/points/offsetWording";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
 import { getRegionAt } from "@/domain/map/terrain";
 import { SITE_COUNT } from "@/domain/sites/findSites";
-import type { Site } from "@/domain/sites/siteSelection";
+import { getSiteOffset, type Site } from "@/domain/sites/siteSelection";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
@@ -35,17 +36,19 @@ function listPoints({ nodes }: Site): MapPoint[] {
 export function SiteChooser({ sites, waterPerMin, isClaimed, isBusy, onClaim }: SiteChooserProps): ReactElement {
   const { t } = useTranslation(["sites", "common"]);
   const navigation = useAppNavigation();
-  const hasPosition = useWorldData(getPlayerMarker) !== null;
+  const player = useWorldData(getPlayerMarker);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const site = sites[selectedIndex] ?? sites[0];
   const allPoints = useMemo(() => [...new Set(sites.flatMap(listPoints))], [sites]);
   const sitePoints = useMemo(() => listPoints(site), [site]);
+  // A node of the selected site opens its Marker card, and any other node selects its site.
   const handlePointPress = useCallback(
     (point: MapPoint | null) => {
-      const index = sites.findIndex(({ nodes }) => nodes.some((node) => node.point === point));
-      if (index >= 0) setSelectedIndex(index);
+      if (!point) return;
+      if (sitePoints.includes(point)) navigation.push("Map", { focus: { pointId: point.id } });
+      else setSelectedIndex(sites.findIndex((option) => listPoints(option).includes(point)));
     },
-    [sites],
+    [navigation, sitePoints, sites],
   );
 
   const map = (
@@ -91,7 +94,9 @@ export function SiteChooser({ sites, waterPerMin, isClaimed, isBusy, onClaim }: 
         <Notice
           tone="success"
           title={t("claimed.title", { region: getRegionAt(site.centre).name })}
-          message={getSiteSizeLabel(site)}
+          message={[getSiteSizeLabel(site), player && formatOffset(getSiteOffset(player, site))]
+            .filter(Boolean)
+            .join(" · ")}
         />
       ) : (
         <View role="radiogroup" aria-label={t("siteList")} style={styles.sites}>
@@ -106,7 +111,7 @@ export function SiteChooser({ sites, waterPerMin, isClaimed, isBusy, onClaim }: 
         </Text>
       )}
       <SiteDetails site={site} waterPerMin={waterPerMin} />
-      {!hasPosition && !isClaimed && <Notice message={t("noPosition")} />}
+      {!player && !isClaimed && <Notice message={t("noPosition")} />}
     </MapPanelLayout>
   );
 }

@@ -1,4 +1,4 @@
-import type { CollectibleType, MapData, MapPoint, SlugColour } from "@/domain/game/types";
+import type { CollectibleType, MapData, MapPoint } from "@/domain/game/types";
 import { deleteRow, putRow, type RowWrite } from "@/domain/world/rowChanges";
 import type { WorldData } from "@/domain/world/worldData";
 import { getSetMarkerWrites } from "./playerMarker";
@@ -12,8 +12,7 @@ export interface CollectedCount {
   total: number;
 }
 
-/** The count of each collectible type, and of the slugs of each colour. */
-export type CollectedCounts = Record<CollectibleType | SlugColour, CollectedCount>;
+export type CollectedCounts = Record<CollectibleType, CollectedCount>;
 
 export function isCollectible(point: MapPoint): point is CollectiblePoint {
   return (COLLECTIBLE_TYPES as readonly string[]).includes(point.type);
@@ -27,17 +26,12 @@ export function countCollected(mapData: MapData, collected: WorldData["collected
     somersloop: createCount(),
     sphere: createCount(),
     crashSite: createCount(),
-    blue: createCount(),
-    yellow: createCount(),
-    purple: createCount(),
-  };
-  const addPoint = (count: CollectedCount, pointId: string): void => {
-    count.total += 1;
-    if (collected.has(pointId)) count.collected += 1;
   };
   for (const point of mapData.points) {
-    if (isCollectible(point)) addPoint(counts[point.type], point.id);
-    if (point.slugColour) addPoint(counts[point.slugColour], point.id);
+    if (!isCollectible(point)) continue;
+    const count = counts[point.type];
+    count.total += 1;
+    if (collected.has(point.id)) count.collected += 1;
   }
   return counts;
 }

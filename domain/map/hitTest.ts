@@ -27,6 +27,11 @@ export function findTappedPoint(layout: MarkerLayout, worldPoint: Point2D): MapP
   return findPointsWithin(layout, worldPoint, TAP_RADIUS)[0] ?? null;
 }
 
+/** The screen reader's equivalent of a tap, which has no touch target to stay within. */
+export function findNearestDrawnPoint(layout: MarkerLayout, worldPoint: Point2D): MapPoint | null {
+  return findPointsWithin(layout, worldPoint, Infinity)[0] ?? null;
+}
+
 /**
  * Returns the collectibles that a double-tap may mean, nearest first. A single result is unambiguous: no other
  * collectible is under the finger, and no marker of another type is nearer.

@@ -45,12 +45,16 @@ export function listPointLayers(points: readonly MapPoint[]): PointLayer[] {
   return [...layersById.values()].sort((first, second) => second.points.length - first.points.length);
 }
 
-/** The claimed layer filters the claimed points of the visible layers; alone, it shows every claimed point. */
+/**
+ * The claimed layer filters the claimed points of the visible layers; alone, it shows every claimed point.
+ * Returns `points` itself when nothing is hidden, so that a new mark does not lay the markers out again.
+ */
 export function filterVisiblePoints(
   points: readonly MapPoint[],
   { collected, claims }: PointMarks,
   { hiddenLayerIds, hiddenPurities, isCollectedHidden }: LayerSettings,
-): MapPoint[] {
+): readonly MapPoint[] {
+  if (hiddenLayerIds.length === 0 && hiddenPurities.length === 0 && !isCollectedHidden) return points;
   const hiddenIds = new Set(hiddenLayerIds);
   const isClaimedHidden = hiddenIds.has(CLAIMED_LAYER_ID);
   const isClaimed = (point: MapPoint): boolean => claims.has(point.wellId ?? point.id);

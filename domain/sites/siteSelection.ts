@@ -1,6 +1,6 @@
-import type { MapPoint } from "@/domain/game/types";
+import type { MapPoint, Position } from "@/domain/game/types";
 import type { ClaimSettings } from "@/domain/map/claims";
-import { getDistance } from "@/domain/map/geometry";
+import { getDistance, getOffset, type Offset } from "@/domain/map/geometry";
 import type { Point2D } from "@/domain/map/mapBounds";
 import { RELATIVE_TOLERANCE } from "@/domain/planner/amounts";
 
@@ -28,6 +28,11 @@ export interface Site {
   centre: Point2D;
   /** The distance from `centre` to the farthest node. */
   radiusM: number;
+}
+
+/** A site has no single altitude, so the height difference is 0. */
+export function getSiteOffset(origin: Position, { centre }: Site): Offset {
+  return getOffset(origin, { ...centre, z: origin.z });
 }
 
 export function coversDemand(supplyPerMin: number, demandPerMin: number): boolean {

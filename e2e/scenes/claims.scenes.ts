@@ -21,3 +21,14 @@ defineScene("no claimed nodes", { tab: "map" }, async (page, capture) => {
   await tapControl(page, /^Extraction/);
   await capture("claims-empty");
 });
+
+defineScene("many claimed nodes", { world: "late", tab: "map" }, async (page, capture) => {
+  await tapControl(page, /^Extraction/);
+  await capture("claims-many");
+  await tapControl(page, "Crude Oil", "tab");
+  await page
+    .getByRole("button", { name: /^Crude Oil, / })
+    .first()
+    .tap({ trial: true });
+  await capture("claims-filtered");
+});

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import type { MapPoint } from "@/domain/game/types";
 import { loadBundledMap } from "@/domain/game/bundledData";
 import { getDistance } from "@/domain/map/geometry";
+import { MAX_MAP_SCALE } from "@/domain/map/tiles";
 import { findNearestPureIron, getScreenPoint, readMapView, waitForMap } from "@/e2e/support/map";
 import { expect, tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
@@ -43,6 +44,9 @@ defineScene("map search and cards", { world: "mid", tab: "map" }, async (page, c
   await tapControl(page, "Claim");
   await capture("map-claimed-node");
 
+  await tapControl(page, /^Slugs: /);
+  await tapControl(page, "Collected, next");
+  await capture("map-slug-hunt");
   await tapControl(page, /^Crash sites: /);
   await capture("map-crash-site");
 
@@ -50,8 +54,14 @@ defineScene("map search and cards", { world: "mid", tab: "map" }, async (page, c
   await tapControl(page, "Wells", "radio");
   await tapControl(page, "Find");
   await capture("map-well");
-  await zoomMap(page, "in");
+  while ((await readMapView(page))!.scale < MAX_MAP_SCALE) await zoomMap(page, "in");
   await capture("map-well-satellites");
+
+  await tapControl(page, "Find nearest");
+  await tapControl(page, "Nodes", "radio");
+  await tapControl(page, "Uranium", "radio");
+  await tapControl(page, "Find");
+  await capture("map-no-match");
 });
 
 defineScene("map layers", { world: "mid", tab: "map" }, async (page, capture) => {

@@ -1,6 +1,9 @@
 import { waitForMap } from "@/e2e/support/map";
 import { tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
+import { dropTimeouts } from "@/e2e/support/timeouts";
+
+const DOUBLE_PRESS_MS = 500;
 
 defineScene("collecting run", { world: "mid", tab: "map" }, async (page, capture) => {
   await tapControl(page, "Collecting run");
@@ -25,6 +28,7 @@ defineScene("collecting run", { world: "mid", tab: "map" }, async (page, capture
   for (const stopNumber of [2, 3, 4, 5]) {
     await page.getByText(`Stop ${stopNumber} of 5`).waitFor();
     await tapControl(page, "Collected, next");
+    await page.waitForTimeout(DOUBLE_PRESS_MS);
   }
   await waitForMap(page);
   await capture("run-finished");
@@ -34,4 +38,12 @@ defineScene("collecting run without a position", { tab: "map" }, async (page, ca
   await tapControl(page, "Collecting run");
   await waitForMap(page);
   await capture("run-no-position");
+});
+
+defineScene("collecting run while it is planned", { world: "mid", tab: "map" }, async (page, capture) => {
+  await waitForMap(page);
+  await dropTimeouts(page, 0);
+  await tapControl(page, "Collecting run");
+  await page.getByText("Planning the route").waitFor();
+  await capture("run-planning");
 });

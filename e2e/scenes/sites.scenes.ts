@@ -1,8 +1,11 @@
-import { startPlan } from "@/e2e/support/editor";
+import { openPlan, startPlan } from "@/e2e/support/editor";
 import { openFindSite } from "@/e2e/support/planActions";
 import { waitForMap } from "@/e2e/support/map";
-import { tapControl } from "@/e2e/support/preview";
+import { openTab, tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
+import { dropTimeouts } from "@/e2e/support/timeouts";
+
+const UNDO_TOAST_MS = 6000;
 
 defineScene("find a site", { world: "late" }, async (page, capture) => {
   await openFindSite(page, /^Plutonium plant/);
@@ -27,4 +30,37 @@ defineScene("find a site for a plan that uses the claims", { world: "mid" }, asy
   await tapControl(page, "Find a site");
   await page.getByText("This plan has its nodes").waitFor();
   await capture("sites-uses-claims");
+});
+
+defineScene("find a site while it searches", { world: "mid" }, async (page, capture) => {
+  await openPlan(page, "Coal lake");
+  await tapControl(page, "More actions");
+  await page.getByRole("button", { name: "Find a site" }).tap({ trial: true });
+  await dropTimeouts(page, 0);
+  await tapControl(page, "Find a site");
+  await page.getByText("Looking for sites").waitFor();
+  await capture("sites-loading");
+});
+
+defineScene("find a site for a plan without raw resources", {}, async (page, capture) => {
+  await startPlan(page, "Biomass");
+  await tapControl(page, "More actions");
+  await tapControl(page, "Find a site");
+  await page.getByText("No nodes needed").waitFor();
+  await capture("sites-no-demand");
+});
+
+defineScene("find a site for a plan that loses its recipe", { tab: "progress" }, async (page, capture) => {
+  await dropTimeouts(page, UNDO_TOAST_MS);
+  await tapControl(page, "I'm at tier…");
+  await tapControl(page, "I'm at tier 2", "radio");
+  await openTab(page, "planner");
+  await startPlan(page, "Rotor");
+  await tapControl(page, "More actions");
+  await tapControl(page, "Find a site");
+  await waitForMap(page);
+  await capture("sites-no-position");
+  await tapControl(page, "Undo");
+  await page.getByText("No unlocked recipe for Rotor").last().waitFor();
+  await capture("sites-unsolved");
 });

@@ -1,0 +1,36 @@
+import { FlashList } from "@shopify/flash-list";
+import { useCallback, type ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+import type { MapPoint } from "@/domain/game/types";
+import type { ClaimedPoint } from "@/domain/map/claimTotals";
+import { useIncrementalItems } from "@/ui/IncrementalList";
+import { ClaimCard } from "./ClaimCard";
+import { NoClaims } from "./NoClaims";
+
+const BATCH_SIZE = 3;
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+interface ClaimListProps {
+  claims: readonly ClaimedPoint[];
+  header: ReactElement;
+  contentStyle: StyleProp<ViewStyle>;
+  onPointPress: (point: MapPoint) => void;
+}
+
+export function ClaimList({ claims, header, contentStyle, onPointPress }: ClaimListProps): ReactElement {
+  const renderClaim = useCallback(
+    ({ item }: { item: ClaimedPoint }) => <ClaimCard point={item.point} claim={item.claim} onPress={onPointPress} />,
+    [onPointPress],
+  );
+  return (
+    <FlashList
+      data={useIncrementalItems(claims, BATCH_SIZE)}
+      keyExtractor={({ point }) => point.id}
+      renderItem={renderClaim}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      contentContainerStyle={contentStyle}
+      ListEmptyComponent={NoClaims}
+      ListHeaderComponent={header}
+    />
+  );
+}
