@@ -8,7 +8,7 @@ defineScene("crash", {}, async (page, capture) => {
 });
 
 defineScene("start-up failure", {}, async (page, capture) => {
-  await page.addInitScript(() => Object.defineProperty(window, "indexedDB", { value: undefined }));
+  await page.addInitScript(() => Object.defineProperty(window, "Worker", { value: undefined }));
   await page.reload();
   await page.getByText("Your data didn't open").waitFor();
   await capture("shell-database-failure");
