@@ -7,6 +7,7 @@ import { ImportReview } from "@/components/save-import/ImportReview";
 import { ReadingProgress } from "@/components/save-import/ReadingProgress";
 import { useSaveReader } from "@/components/save-import/useSaveReader";
 import { useAppNavigation } from "@/context/useAppNavigation";
+import { WorldUpdateScope } from "@/context/WorldUpdateScope";
 import { Button } from "@/ui/Button";
 import { Screen } from "@/ui/Screen";
 
@@ -14,7 +15,14 @@ export function ImportSaveScreen(): ReactElement {
   const { t } = useTranslation(["saveImport", "common"]);
   const { goBack } = useAppNavigation();
   const { state, isPicking, chooseFile, cancelReading } = useSaveReader();
-  if (state.step === "summary") return <ImportReview loadedSave={state.loadedSave} destinations={state.destinations} />;
+  if (state.step === "summary") {
+    // The summary describes the world before the import, so applying it must not render the summary again.
+    return (
+      <WorldUpdateScope isPaused>
+        <ImportReview loadedSave={state.loadedSave} destinations={state.destinations} />
+      </WorldUpdateScope>
+    );
+  }
 
   const footer =
     state.step === "reading" ? (

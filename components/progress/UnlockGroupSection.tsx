@@ -9,7 +9,7 @@ import { useUnlockedCount } from "./progressHooks";
 import { TickAllChip } from "./TickAllChip";
 import { UnlockRow } from "./UnlockRow";
 
-const ROWS_PER_BATCH = 4;
+const ROWS_PER_BATCH = 3;
 
 /** A tier or a research tree. */
 export interface UnlockGroup {

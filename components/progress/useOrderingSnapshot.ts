@@ -14,14 +14,18 @@ function useOrderingSnapshot<Table extends "unlocks" | "collected">(
   const worldStore = useWorldStore();
   const store = use(ScopedWorldStoreContext) ?? worldStore;
   const [rows, setRows] = useState(store.getState().data[table]);
-  useEffect(
-    () =>
-      store.subscribe(({ data }, { data: previousData }) => {
-        const [before, after] = [previousData[table], data[table]];
-        if (before !== after && countChanges(before, after) > 1) setRows(after);
-      }),
-    [countChanges, store, table],
-  );
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = store.subscribe(({ data }, { data: previousData }) => {
+      const [before, after] = [previousData[table], data[table]];
+      // The ticks and counts render first, and the new order in a task of its own.
+      if (before !== after && countChanges(before, after) > 1) timer = setTimeout(() => setRows(after), 0);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [countChanges, store, table]);
   return rows;
 }
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { memo, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useRuntime } from "@/context/runtime";
@@ -22,7 +22,7 @@ interface ImportReviewProps {
   destinations: ImportDestinations;
 }
 
-export function ImportReview({ loadedSave, destinations }: ImportReviewProps): ReactElement {
+export const ImportReview = memo(function ImportReview({ loadedSave, destinations }: ImportReviewProps) {
   const { t } = useTranslation("saveImport");
   const navigation = useAppNavigation();
   const isWide = useIsWide();
@@ -83,7 +83,7 @@ export function ImportReview({ loadedSave, destinations }: ImportReviewProps): R
       )}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   columns: { flexDirection: "row", gap: spacing.lg },
