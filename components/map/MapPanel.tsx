@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import { IconButton } from "@/ui/IconButton";
 import { BaseSheet } from "@/ui/Sheet/BaseSheet";
-import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing, useIsShort } from "@/ui/theme";
 
 export const SIDE_PANEL_WIDTH = 370;
 export const PANEL_MARGIN = spacing.sm;
@@ -60,8 +60,10 @@ export function BottomPanel(props: BottomPanelProps): ReactElement {
 export function SidePanel({ onClose, children }: PanelProps): ReactElement {
   const { t } = useTranslation("map");
   const styles = useStyles();
+  // The card keeps clear of toasts, which are at the top of a short window and at the bottom of any other.
+  const flexDirection = useIsShort() ? "column-reverse" : "column";
   return (
-    <View style={styles.sidePanel} onAccessibilityEscape={onClose}>
+    <View style={[styles.sidePanel, { flexDirection }]} onAccessibilityEscape={onClose}>
       <ScrollView style={[styles.card, styles.sideCard]} contentContainerStyle={[styles.content, styles.sideContent]}>
         {children}
       </ScrollView>

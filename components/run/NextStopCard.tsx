@@ -26,6 +26,25 @@ import { createThemedStyles, radii, spacing, useTheme } from "@/ui/theme";
 
 const DIAL_SIZE = 64;
 
+/** Two short lines, so that the card keeps its height from stop to stop. */
+function HeightFigure({ heightDifferenceM }: { heightDifferenceM: number }): ReactElement {
+  const { t } = useTranslation("run");
+  const styles = useStyles();
+  const heightM = Math.round(Math.abs(heightDifferenceM));
+  const isAbove = heightDifferenceM > 0;
+  return (
+    <View>
+      <View style={styles.height}>
+        {heightM > 0 && <Icon icon={isAbove ? upIcon : downIcon} size={20} />}
+        <Text variant="heading">{formatDistance(heightM)}</Text>
+      </View>
+      <Text variant="detail" color="muted" align="right">
+        {heightM === 0 ? t("active.level") : t(isAbove ? "active.above" : "active.below")}
+      </Text>
+    </View>
+  );
+}
+
 function OffsetFigures({ offset }: { offset: Offset }): ReactElement {
   const { t } = useTranslation("run");
   const styles = useStyles();
@@ -40,14 +59,11 @@ function OffsetFigures({ offset }: { offset: Offset }): ReactElement {
       <View style={styles.figureLines}>
         <View>
           <Text variant="display">{formatDistance(distanceM)}</Text>
-          <Text variant="label" color="muted">
+          <Text variant="chip" color="muted">
             {t("active.bearing", { direction: getDirectionLabel(direction), degrees: Math.round(bearingDeg) % 360 })}
           </Text>
         </View>
-        <View style={styles.height}>
-          {Math.abs(heightDifferenceM) >= 0.5 && <Icon icon={heightDifferenceM > 0 ? upIcon : downIcon} size={20} />}
-          <Text variant="heading">{height}</Text>
-        </View>
+        <HeightFigure heightDifferenceM={heightDifferenceM} />
       </View>
     </View>
   );
@@ -90,11 +106,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
+    alignItems: "flex-end",
     justifyContent: "space-between",
     columnGap: spacing.sm,
   },
-  height: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+  height: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end", gap: spacing.xxs },
   title: {
     flexDirection: "row",
     alignItems: "center",

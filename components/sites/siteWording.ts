@@ -1,13 +1,14 @@
 import { formatPercent } from "@/components/claims/claimWording";
 import { formatDistanceParts } from "@/components/points/offsetWording";
-import { formatPurityCounts } from "@/components/points/pointWording";
+import { formatPurityCounts, getPointKindLabel } from "@/components/points/pointWording";
 import { DEFAULT_CLOCK_PCT } from "@/domain/game/constants";
 import type { Site, SiteNode } from "@/domain/sites/siteSelection";
 import { i18n } from "@/locales/i18n";
 
-/** "4 nodes within 120 m". */
+/** "4 nodes within 120 m", or "Pure node" for a single one. */
 export function getSiteSizeLabel({ nodes, radiusM }: Site): string {
-  if (nodes.length === 1) return i18n.t("sites:singleNode");
+  const [onlyNode] = nodes.length === 1 ? nodes : [];
+  if (onlyNode) return getPointKindLabel(onlyNode.point);
   return i18n.t("sites:nodeCount", { count: nodes.length, ...formatDistanceParts(radiusM) });
 }
 

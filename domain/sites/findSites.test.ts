@@ -1,5 +1,6 @@
 import type { MapPoint } from "@/domain/game/types";
 import { getDistance } from "@/domain/map/geometry";
+import { getRegionAt } from "@/domain/map/terrain";
 import { createWorldData } from "@/domain/world/worldData";
 import { completeTask } from "@/test/completeTask";
 import {
@@ -68,6 +69,18 @@ test("of the single nodes that suffice, the one nearest the player is first", ()
   expect(getSites(4, { [IRON_ORE_ID]: 240 })[0].nodes.map(({ point }) => point.id)).toEqual([
     expect.stringMatching(/Node462$/),
   ]);
+});
+
+test("compact sites near the player are offered before tighter ones far away", () => {
+  const [, ...alternatives] = getSites(4, { [IRON_ORE_ID]: 300 });
+  expect(Math.max(...alternatives.map(({ centre }) => getDistance(player, centre)))).toBeLessThan(1500);
+});
+
+test("without a player, the single nodes are in starting areas", () => {
+  const demands = [{ resourceId: IRON_ORE_ID, ratePerMin: 60, clockPct: 100 }];
+  const result = completeTask(findSites(createContextAtTier(1), new Map(), demands, null));
+  const regions = result.status === "found" ? result.sites.map(({ centre }) => getRegionAt(centre)) : [];
+  expect(regions.map(({ isStartingArea }) => isStartingArea)).toEqual([true, true, true]);
 });
 
 test("neighbouring nodes do not count as different sites", () => {

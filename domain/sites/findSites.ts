@@ -1,6 +1,7 @@
 import { getClaimOutput, getClaimWrites, getDefaultClaimSettings, type ClaimContext } from "@/domain/map/claims";
 import { getDistance } from "@/domain/map/geometry";
 import type { Point2D } from "@/domain/map/mapBounds";
+import { getRegions } from "@/domain/map/terrain";
 import { sumBy } from "@/domain/planner/amounts";
 import type { Task } from "@/domain/scheduling/timeSlices";
 import type { RowWrite } from "@/domain/world/rowChanges";
@@ -14,6 +15,8 @@ const TIGHTENED_SITE_COUNT = 40;
 /** Sites whose centres are closer than this count as one location. */
 const MIN_SEPARATION_M = 300;
 const MAX_SHARED_NODE_FRACTION = 0.5;
+/** One factory floor covers a site of this radius, so a smaller radius is not worth a longer trip. */
+const COMPACT_RADIUS_M = 60;
 
 export type SiteSearchResult =
   /** From one to three sites, smallest radius first. */
@@ -65,6 +68,14 @@ function takeDistinctSites(rankedSites: readonly Site[], siteCount: number): Sit
   return sites;
 }
 
+/** Orders by radius, with all radii up to `minRadiusM` equal, then by distance from the nearest of `origins`. */
+function createSiteComparator(origins: readonly Point2D[], minRadiusM: number): (a: Site, b: Site) => number {
+  const getOriginDistance = ({ centre }: Site): number =>
+    Math.min(...origins.map((origin) => getDistance(origin, centre)));
+  return (a, b) =>
+    Math.max(minRadiusM, a.radiusM) - Math.max(minRadiusM, b.radiusM) || getOriginDistance(a) - getOriginDistance(b);
+}
+
 function listShortages(available: readonly ResourceSupply[]): ResourceSupply[] {
   return available.filter(({ supplyPerMin, demandPerMin }) => !coversDemand(supplyPerMin, demandPerMin));
 }
@@ -73,11 +84,12 @@ function listShortages(available: readonly ResourceSupply[]): ResourceSupply[] {
 function* collectSites(
   available: readonly ResourceSupply[],
   siteCount: number,
-  compareSites: (a: Site, b: Site) => number,
+  origins: readonly Point2D[],
 ): Task<Site[]> {
   // Every site has a node of the rarest resource, so those nodes suffice as starting points.
   const [rarest] = [...available].sort((a, b) => a.nodes.length - b.nodes.length);
   if (!rarest || siteCount === 0 || listShortages(available).length > 0) return [];
+  const compareSites = createSiteComparator(origins, 0);
   const initialSites: Site[] = [];
   for (const { point } of rarest.nodes) {
     initialSites.push(selectSite(available, point));
@@ -88,7 +100,9 @@ function* collectSites(
     candidateSites.push(rank < TIGHTENED_SITE_COUNT ? tightenSite(available, site) : site);
     yield;
   }
-  const sites = takeDistinctSites(candidateSites.sort(compareSites), siteCount);
+  const tightestSites = candidateSites.sort(compareSites).slice(0, 1);
+  const alternativeSites = candidateSites.slice(1).sort(createSiteComparator(origins, COMPACT_RADIUS_M));
+  const sites = takeDistinctSites([...tightestSites, ...alternativeSites], siteCount);
 
   const usedNodes = new Set(sites.flatMap(({ nodes }) => nodes));
   const remaining = available.map((supply) =>
@@ -97,11 +111,14 @@ function* collectSites(
       supply.nodes.filter((node) => !usedNodes.has(node)),
     ),
   );
-  const furtherSites = yield* collectSites(remaining, siteCount - sites.length, compareSites);
+  const furtherSites = yield* collectSites(remaining, siteCount - sites.length, origins);
   return [...sites, ...furtherSites].sort(compareSites);
 }
 
-/** Finds groups of unclaimed nodes that cover `demands`. Of equally tight sites, the one nearer `player` is first. */
+/**
+ * Finds the tightest group of unclaimed nodes that covers `demands`, and alternatives to it. Of compact alternatives
+ * it takes those nearest to `player`, or without a `player` to a starting area.
+ */
 export function* findSites(
   context: ClaimContext,
   claims: WorldData["claims"],
@@ -112,10 +129,8 @@ export function* findSites(
   const shortages = listShortages(available);
   if (shortages.length > 0) return { status: "shortage", shortages };
 
-  const getPlayerDistance = (site: Site): number => (player ? getDistance(player, site.centre) : 0);
-  const compareSites = (a: Site, b: Site): number =>
-    a.radiusM - b.radiusM || getPlayerDistance(a) - getPlayerDistance(b);
-  const [tightestSite, ...otherSites] = yield* collectSites(available, SITE_COUNT, compareSites);
+  const origins = player ? [player] : getRegions().filter(({ isStartingArea }) => isStartingArea);
+  const [tightestSite, ...otherSites] = yield* collectSites(available, SITE_COUNT, origins);
   return tightestSite ? { status: "found", sites: [tightestSite, ...otherSites] } : { status: "noDemand" };
 }
 

@@ -1,6 +1,7 @@
 import { buildWholePlan } from "@/e2e/support/planActions";
 import { openTab, tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
+import { holdLoadingStates } from "@/e2e/support/transientStates";
 
 defineScene("claimed nodes", { world: "mid" }, async (page, capture) => {
   await buildWholePlan(page, "Coal lake");
@@ -15,6 +16,11 @@ defineScene("claimed nodes", { world: "mid" }, async (page, capture) => {
   await tapControl(page, "Mk.3", "radio");
   await page.getByLabel("Clock speed in percent").fill("250");
   await capture("claims-sheet-warning");
+  await tapControl(page, "Close");
+  await tapControl(page, "Back");
+  await holdLoadingStates(page);
+  await tapControl(page, /^Extraction/);
+  await capture("claims-loading");
 });
 
 defineScene("no claimed nodes", { tab: "map" }, async (page, capture) => {

@@ -43,13 +43,19 @@ defineScene("map search and cards", { world: "mid", tab: "map" }, async (page, c
   await capture("map-nearest-node");
   await tapControl(page, "Claim");
   await capture("map-claimed-node");
+});
 
+defineScene("map hunt", { world: "mid", tab: "map" }, async (page, capture) => {
+  await waitForMap(page);
   await tapControl(page, /^Slugs: /);
   await tapControl(page, "Collected, next");
   await capture("map-slug-hunt");
   await tapControl(page, /^Crash sites: /);
   await capture("map-crash-site");
+});
 
+defineScene("map wells and no match", { world: "mid", tab: "map" }, async (page, capture) => {
+  await waitForMap(page);
   await tapControl(page, "Find nearest");
   await tapControl(page, "Wells", "radio");
   await tapControl(page, "Find");
@@ -60,6 +66,7 @@ defineScene("map search and cards", { world: "mid", tab: "map" }, async (page, c
   await tapControl(page, "Find nearest");
   await tapControl(page, "Nodes", "radio");
   await tapControl(page, "Uranium", "radio");
+  await tapControl(page, "Pure", "radio");
   await tapControl(page, "Find");
   await capture("map-no-match");
 });

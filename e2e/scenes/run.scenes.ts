@@ -1,7 +1,7 @@
 import { waitForMap } from "@/e2e/support/map";
 import { tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
-import { dropTimeouts } from "@/e2e/support/timeouts";
+import { holdLoadingStates } from "@/e2e/support/transientStates";
 
 const DOUBLE_PRESS_MS = 500;
 
@@ -42,7 +42,7 @@ defineScene("collecting run without a position", { tab: "map" }, async (page, ca
 
 defineScene("collecting run while it is planned", { world: "mid", tab: "map" }, async (page, capture) => {
   await waitForMap(page);
-  await dropTimeouts(page, 0);
+  await holdLoadingStates(page);
   await tapControl(page, "Collecting run");
   await page.getByText("Planning the route").waitFor();
   await capture("run-planning");

@@ -3,9 +3,7 @@ import { openFindSite } from "@/e2e/support/planActions";
 import { waitForMap } from "@/e2e/support/map";
 import { openTab, tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
-import { dropTimeouts } from "@/e2e/support/timeouts";
-
-const UNDO_TOAST_MS = 6000;
+import { holdLoadingStates, holdToasts } from "@/e2e/support/transientStates";
 
 defineScene("find a site", { world: "late" }, async (page, capture) => {
   await openFindSite(page, /^Plutonium plant/);
@@ -35,8 +33,7 @@ defineScene("find a site for a plan that uses the claims", { world: "mid" }, asy
 defineScene("find a site while it searches", { world: "mid" }, async (page, capture) => {
   await openPlan(page, "Coal lake");
   await tapControl(page, "More actions");
-  await page.getByRole("button", { name: "Find a site" }).tap({ trial: true });
-  await dropTimeouts(page, 0);
+  await holdLoadingStates(page);
   await tapControl(page, "Find a site");
   await page.getByText("Looking for sites").waitFor();
   await capture("sites-loading");
@@ -51,7 +48,7 @@ defineScene("find a site for a plan without raw resources", {}, async (page, cap
 });
 
 defineScene("find a site for a plan that loses its recipe", { tab: "progress" }, async (page, capture) => {
-  await dropTimeouts(page, UNDO_TOAST_MS);
+  await holdToasts(page);
   await tapControl(page, "I'm at tier…");
   await tapControl(page, "I'm at tier 2", "radio");
   await openTab(page, "planner");

@@ -22,11 +22,15 @@ defineTiming("map", async (page, { timeTap }) => {
   await timeTap("map, hide a layer", getControl(page, /^Blue Power Slug/, "checkbox"));
   await tapControl(page, "Done");
   await timeTap("map, open Find nearest", getControl(page, "Find nearest"));
-  await tapControl(page, "Spheres", "radio");
+  await timeTap("map, change the search type", getControl(page, "Spheres", "radio"));
   await tapControl(page, /^Uncollected only/, "switch");
   await timeTap("map, find the nearest sphere", getControl(page, "Find"));
   await timeTap("map, toggle collected", getControl(page, /^(Collected|Unmark)$/));
   await timeTap("map, next nearest", getControl(page, "Next nearest"));
+  await timeTap("map, search from a counter", getControl(page, /^Slugs: /));
+  // Everything in the large world is collected, so the search has no result.
+  if (await page.getByText("Nothing matches").isVisible()) return;
+  await timeTap("map, collect a result and find the next", getControl(page, "Collected, next"));
 });
 
 defineTiming("map gestures", async (page, { timeAction }) => {
@@ -50,6 +54,7 @@ defineTiming("map taps", async (page, { timeAction }) => {
 defineTiming("claimed nodes", async (page, { timeTap }) => {
   await openMapTab(page);
   await timeTap("claimed nodes, open", getControl(page, /^Extraction/), 4000);
+  await timeTap("claimed nodes, filter", getControl(page, "Coal", "tab"));
   await timeTap("claimed nodes, open a claim", getControl(page, /Miner Mk/).first());
   await timeTap("claimed nodes, change the miner", getControl(page, "Mk.1", "radio"));
 });
