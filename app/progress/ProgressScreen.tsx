@@ -3,6 +3,7 @@ import { useDeferredValue, useState, type ComponentType, type ReactElement } fro
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { ScreenProps } from "@/app/screenProps";
+import { useGameSelection } from "@/components/game/useGameSelection";
 import { AlternateChecklist } from "@/components/progress/AlternateChecklist";
 import { CrashSiteChecklist } from "@/components/progress/CrashSiteChecklist";
 import { ElevatorChecklist } from "@/components/progress/ElevatorChecklist";
@@ -12,7 +13,6 @@ import { SegmentList } from "@/components/progress/SegmentList";
 import { SEGMENT_BY_KIND, SEGMENTS, type SegmentProps } from "@/components/progress/segments";
 import type { ProgressSegment } from "@/context/navigation";
 import { useAppNavigation } from "@/context/useAppNavigation";
-import { useGame } from "@/context/world";
 import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
@@ -38,7 +38,7 @@ export function ProgressScreen({ route }: Partial<ScreenProps<"Progress">>): Rea
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
   const hasTwoPanes = width >= (useIsShort() ? SHORT_TWO_PANE_MIN_WIDTH : TWO_PANE_MIN_WIDTH);
-  const revealed = useGame().unlockables.get(route?.params.unlockableId ?? "");
+  const revealed = useGameSelection(({ unlockables }) => unlockables.get(route?.params.unlockableId ?? ""));
   const revealedSegment = revealed && SEGMENT_BY_KIND[revealed.kind];
   const [segment, setSegment] = useState(revealedSegment ?? route?.params.segment ?? "milestones");
   // The tapped tab is highlighted at once, and its list renders without blocking further taps.

@@ -1,12 +1,12 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { useGame } from "@/context/world";
 import { getItem } from "@/domain/game/lookups";
 import type { ItemAmount as ItemAmountValue } from "@/domain/game/types";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
-import { formatQuantity } from "./gameWording";
+import { formatItemQuantity } from "./gameWording";
 import { ItemGlyph } from "./Glyph";
+import { useGameSelection } from "./useGameSelection";
 
 export interface ItemAmountOptions {
   /** Appends "/min" to the amount. */
@@ -30,11 +30,11 @@ export const ItemAmount = memo(function ItemAmount({
   muted = false,
   onPressItem,
 }: ItemAmountValue & ItemAmountOptions) {
-  const game = useGame();
+  const item = useGameSelection((game) => getItem(game, itemId));
   const styles = useStyles();
   const { glyphSize, amountVariant, nameVariant } = APPEARANCE_BY_SIZE[size];
-  const quantity = formatQuantity(game, { itemId, amount }, perMinute);
-  const { name } = getItem(game, itemId);
+  const quantity = formatItemQuantity(item, amount, perMinute);
+  const { name } = item;
   const content = (
     <>
       <ItemGlyph itemId={itemId} variant="bare" size={glyphSize} muted={muted} />

@@ -1,13 +1,17 @@
 import type { ItemEntry } from "@/domain/game/itemAccess";
 import { getItem, getUnlockable, isFluid } from "@/domain/game/lookups";
-import type { GameData, ItemAmount, Unlockable, UnlockRequirements } from "@/domain/game/types";
+import type { GameData, Item, ItemAmount, Unlockable, UnlockRequirements } from "@/domain/game/types";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import { i18n } from "@/locales/i18n";
 
 /** "60", "60/min", "45 m³" or "45 m³/min". */
-export function formatQuantity(game: GameData, { itemId, amount }: ItemAmount, perMinute = false): string {
-  const unit = isFluid(getItem(game, itemId)) ? "fluid" : "solid";
+export function formatItemQuantity(item: Item, amount: number, perMinute = false): string {
+  const unit = isFluid(item) ? "fluid" : "solid";
   return i18n.t(`game:${perMinute ? "rate" : "quantity"}.${unit}`, { amount: formatNumber(amount) });
+}
+
+export function formatQuantity(game: GameData, { itemId, amount }: ItemAmount, perMinute = false): string {
+  return formatItemQuantity(getItem(game, itemId), amount, perMinute);
 }
 
 /** "60/min Iron Plate". */

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useGame, useWorldData } from "@/context/world";
-import { getWorkingTier, listTiers, type Tier } from "@/domain/progress/tiers";
+import { useWorldData } from "@/context/world";
+import { getWorkingTier, groupByTier, type Tier } from "@/domain/progress/tiers";
 import { countUnlocked } from "@/domain/progress/unlocks";
 import { GroupedChecklist } from "./GroupedChecklist";
 import { useUnlockables } from "./progressHooks";
@@ -19,9 +19,9 @@ function MilestoneSummary({ tiers }: { tiers: readonly Tier[] }): ReactElement {
 
 export function MilestoneChecklist({ revealed }: SegmentProps): ReactElement {
   const { t } = useTranslation("progress");
-  const game = useGame();
+  const allMilestones = useUnlockables("milestone");
   const unlocks = useUnlocksForOrdering();
-  const tiers = useMemo(() => listTiers(game), [game]);
+  const tiers = useMemo(() => groupByTier(allMilestones), [allMilestones]);
   const groups = useMemo(
     () =>
       tiers.map(({ tier, milestones }) => ({ id: String(tier), name: t("tier", { tier }), unlockables: milestones })),

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useGame } from "@/context/world";
+import { useGameSelection } from "@/components/game/useGameSelection";
 import { GroupedChecklist } from "./GroupedChecklist";
 import { useUnlockables } from "./progressHooks";
 import { UnlockSummary } from "./ProgressSummary";
@@ -8,7 +8,7 @@ import type { SegmentProps } from "./segments";
 
 export function ResearchChecklist({ revealed }: SegmentProps): ReactElement {
   const { t } = useTranslation("progress");
-  const { researchTrees } = useGame();
+  const researchTrees = useGameSelection((game) => game.researchTrees);
   const topics = useUnlockables("research");
   const groups = useMemo(
     () => researchTrees.map((tree) => ({ ...tree, unlockables: topics.filter(({ treeId }) => treeId === tree.id) })),

@@ -1,5 +1,6 @@
 import memoizeOne from "memoize-one";
-import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { useGameSelection } from "@/components/game/useGameSelection";
 import { useGame, useMapData, useWorldData } from "@/context/world";
 import type { Unlockable } from "@/domain/game/types";
 import { listCrashSites, type CrashSite } from "@/domain/progress/crashSites";
@@ -16,8 +17,7 @@ export function useUnlockedCount(unlockables: readonly Unlockable[]): number {
 }
 
 export function useUnlockables(kind: Unlockable["kind"]): readonly Unlockable[] {
-  const game = useGame();
-  return useMemo(() => listUnlockables(game, kind), [game, kind]);
+  return useGameSelection(useShallow((game) => listUnlockables(game, kind)));
 }
 
 const listCrashSitesOnce = memoizeOne(listCrashSites);

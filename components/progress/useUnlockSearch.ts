@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { useDebounce } from "use-debounce";
+import { useGameSelection } from "@/components/game/useGameSelection";
 import { SEARCH_DEBOUNCE_MS } from "@/components/game/useItemSearch";
-import { useGame } from "@/context/world";
 import type { Unlockable } from "@/domain/game/types";
 import { listSearchTerms, searchUnlockables } from "@/domain/progress/unlockSearch";
 
@@ -14,11 +14,12 @@ interface UnlockSearch {
 
 /** Starts as a search for `revealed` that finds nothing else, although other unlockables may share its name. */
 export function useUnlockSearch(unlockables: readonly Unlockable[], revealed?: Unlockable): UnlockSearch {
-  const game = useGame();
   const [query, setQuery] = useState(revealed?.name ?? "");
   const [debouncedQuery] = useDebounce(query.trim(), SEARCH_DEBOUNCE_MS);
+  // A list that is not being searched need not re-render when the game data changes.
+  const game = useGameSelection((currentGame) => (debouncedQuery === "" ? null : currentGame));
   const results = useMemo(() => {
-    if (debouncedQuery === "") return null;
+    if (!game) return null;
     if (debouncedQuery === revealed?.name) return [revealed];
     return searchUnlockables(debouncedQuery, listSearchTerms(game, unlockables));
   }, [debouncedQuery, game, revealed, unlockables]);

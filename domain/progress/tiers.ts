@@ -7,11 +7,14 @@ export interface Tier {
   milestones: readonly Unlockable[];
 }
 
-/** In ascending order, from tier 0. */
-export function listTiers(game: GameData): Tier[] {
-  const milestones = listUnlockables(game, "milestone");
+export function groupByTier(milestones: readonly Unlockable[]): Tier[] {
   const tierNumbers = new Set(milestones.map(({ tier = 0 }) => tier));
   return Array.from(tierNumbers, (tier) => ({ tier, milestones: milestones.filter((entry) => entry.tier === tier) }));
+}
+
+/** In ascending order, from tier 0. */
+export function listTiers(game: GameData): Tier[] {
+  return groupByTier(listUnlockables(game, "milestone"));
 }
 
 /**

@@ -27,3 +27,10 @@ defineScene("everything unlocked", { world: "late", tab: "progress" }, async (pa
   await openAdviser(page);
   await capture("adviser-all-unlocked");
 });
+
+defineScene("nothing to try recipes on", { tab: "progress" }, async (page, capture) => {
+  await openAdviser(page);
+  await capture("adviser-no-plans");
+  await page.getByRole("searchbox", { name: "Search recipes" }).fill("zzz");
+  await capture("adviser-no-match");
+});

@@ -40,3 +40,12 @@ defineScene("progress from a link", { world: "mid" }, async (page, capture) => {
   await tapControl(page, /^Up next:/, "link");
   await capture("progress-revealed");
 });
+
+defineScene("progress with everything done", { world: "late", tab: "progress" }, async (page, capture) => {
+  await capture("progress-complete");
+  await tapControl(page, "Space Elevator", "tab");
+  await capture("progress-last-phase");
+  await tapControl(page, "Alternates", "tab");
+  await tapControl(page, "Can find now", "radio");
+  await capture("progress-filter-empty");
+});
