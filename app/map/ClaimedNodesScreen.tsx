@@ -1,4 +1,5 @@
-import { useCallback, useState, type ReactElement } from "react";
+import { dequal } from "dequal/lite";
+import { memo, useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -19,6 +20,9 @@ import { SectionLabel } from "@/ui/SectionLabel";
 import { ChipTabs } from "@/ui/Tabs/ChipTabs";
 import { sizes, spacing, useIsShort, useIsWide } from "@/ui/theme";
 
+/** An edit of a claim gives new options with the same content. */
+const FilterTabs = memo(ChipTabs<string>, dequal);
+
 export function ClaimedNodesScreen(): ReactElement {
   const { t } = useTranslation("claims");
   const navigation = useAppNavigation();
@@ -30,15 +34,14 @@ export function ClaimedNodesScreen(): ReactElement {
   const { shownClaims, choice } = useClaimFilter(totals.claimedPoints);
   const [sheet, setSheet] = useState<{ point: MapPoint; isOpen: boolean } | null>(null);
   const openSheet = useCallback((point: MapPoint) => setSheet({ point, isOpen: true }), []);
-
-  function closeSheet(): void {
-    setSheet((current) => current && { ...current, isOpen: false });
-  }
-
-  function showOnMap(point: MapPoint): void {
-    closeSheet();
-    navigation.push("Map", { focus: { pointId: point.id } });
-  }
+  const closeSheet = useCallback(() => setSheet((current) => current && { ...current, isOpen: false }), []);
+  const showOnMap = useCallback(
+    (point: MapPoint) => {
+      closeSheet();
+      navigation.push("Map", { focus: { pointId: point.id } });
+    },
+    [closeSheet, navigation],
+  );
 
   const claimCount = shownClaims.length;
   const isEmpty = claimCount === 0 && balancesState.builtPlanCount === 0;
@@ -48,7 +51,7 @@ export function ClaimedNodesScreen(): ReactElement {
     <View>
       {!isWide && <View style={styles.totals}>{totalsCard}</View>}
       {claimCount > 0 && <SectionLabel label={t("screen.count", { count: claimCount })} />}
-      {choice && <ChipTabs {...choice} style={styles.filter} />}
+      {choice && <FilterTabs {...choice} style={styles.filter} />}
     </View>
   );
   const panes = (
@@ -80,7 +83,7 @@ export function ClaimedNodesScreen(): ReactElement {
       onBack={navigation.goBack}
     >
       {isEmpty ? <NoClaims /> : <FrozenWhileCovered>{panes}</FrozenWhileCovered>}
-      {sheet && <ClaimSheet {...sheet} onClose={closeSheet} onShowOnMap={() => showOnMap(sheet.point)} />}
+      {sheet && <ClaimSheet {...sheet} onClose={closeSheet} onShowOnMap={showOnMap} />}
     </Screen>
   );
 }

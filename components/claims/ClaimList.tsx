@@ -8,6 +8,8 @@ import { ClaimCard } from "./ClaimCard";
 import { NoClaims } from "./NoClaims";
 
 const BATCH_SIZE = 3;
+/** A change of the filter renders every card within this distance of the viewport at once. */
+const DRAW_DISTANCE = 130;
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface ClaimListProps {
@@ -27,6 +29,7 @@ export function ClaimList({ claims, header, contentStyle, onPointPress }: ClaimL
       data={useIncrementalItems(claims, BATCH_SIZE)}
       keyExtractor={({ point }) => point.id}
       renderItem={renderClaim}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={contentStyle}
       ListEmptyComponent={NoClaims}

@@ -1,5 +1,5 @@
 import mapIcon from "@iconify-icons/material-symbols/map-outline-rounded";
-import type { ReactElement } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { PointGlyph } from "@/components/points/PointGlyph";
@@ -17,10 +17,10 @@ interface ClaimSheetProps {
   isOpen: boolean;
   onClose: () => void;
   /** Adds a "Show on map" button. */
-  onShowOnMap?: () => void;
+  onShowOnMap?: (point: MapPoint) => void;
 }
 
-export function ClaimSheet({ point, isOpen, onClose, onShowOnMap }: ClaimSheetProps): ReactElement {
+export const ClaimSheet = memo(function ClaimSheet({ point, isOpen, onClose, onShowOnMap }: ClaimSheetProps) {
   const { t } = useTranslation("claims");
   const game = useGame();
   const { unclaimPoint } = useClaimActions();
@@ -41,13 +41,18 @@ export function ClaimSheet({ point, isOpen, onClose, onShowOnMap }: ClaimSheetPr
       <ClaimControls key={point.id} point={point} />
       <View style={styles.actions}>
         {onShowOnMap && (
-          <Button icon={mapIcon} label={t("screen.showOnMap")} onPress={onShowOnMap} style={styles.action} />
+          <Button
+            icon={mapIcon}
+            label={t("screen.showOnMap")}
+            onPress={() => onShowOnMap(point)}
+            style={styles.action}
+          />
         )}
         <Button variant="destructive" label={t("screen.unclaim")} onPress={handleUnclaim} style={styles.action} />
       </View>
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

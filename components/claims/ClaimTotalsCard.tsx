@@ -1,6 +1,6 @@
 import boltIcon from "@iconify-icons/material-symbols/bolt-rounded";
 import nearMeIcon from "@iconify-icons/material-symbols/near-me-outline-rounded";
-import { memo, type ReactElement } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatQuantity } from "@/components/game/gameWording";
@@ -50,12 +50,12 @@ const ResourceBalanceRow = memo(function ResourceBalanceRow(balance: ResourceBal
   );
 });
 
-export function ClaimTotalsCard({
+export const ClaimTotalsCard = memo(function ClaimTotalsCard({
   balances: { resources, power },
   isComplete,
   builtPlanCount,
   unsolvedPlanCount,
-}: ClaimBalancesState): ReactElement {
+}: ClaimBalancesState) {
   const { t } = useTranslation("claims");
   const hasPower = power.supply > 0 || power.demand > 0;
   return (
@@ -85,6 +85,6 @@ export function ClaimTotalsCard({
       {unsolvedPlanCount > 0 && <Notice tone="warning" message={t("balance.unsolved", { count: unsolvedPlanCount })} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ section: { gap: spacing.sm }, card: { gap: spacing.md } });

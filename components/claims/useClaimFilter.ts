@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useDebounce } from "use-debounce";
 import { getPointName } from "@/components/points/pointWording";
 import { useGame } from "@/context/world";
 import { sortClaimedPoints, type ClaimedPoint } from "@/domain/map/claimTotals";
@@ -25,21 +26,26 @@ export function useClaimFilter(claimedPoints: readonly ClaimedPoint[]): ClaimFil
   const game = useGame();
   const [selectedGroupId, setSelectedGroupId] = useState(ALL_GROUPS);
 
-  return useMemo(() => {
-    const claims = sortClaimedPoints(game, claimedPoints);
-    const pointsByGroupId = new Map(claims.map((claim) => [getGroupId(claim), claim.point]));
-    if (claims.length < MIN_FILTERED_CLAIM_COUNT || pointsByGroupId.size === 1) {
-      return { shownClaims: claims, choice: null };
-    }
-    // The last claim of the selected resource can be unclaimed.
-    const value = pointsByGroupId.has(selectedGroupId) ? selectedGroupId : ALL_GROUPS;
-    const options = [
-      { value: ALL_GROUPS, label: t("screen.filter.all") },
-      ...Array.from(pointsByGroupId, ([groupId, point]) => ({ value: groupId, label: getPointName(game, point) })),
-    ];
-    return {
-      shownClaims: value === ALL_GROUPS ? claims : claims.filter((claim) => getGroupId(claim) === value),
-      choice: { label: t("screen.filter.label"), options, value, onChange: setSelectedGroupId },
-    };
-  }, [claimedPoints, game, selectedGroupId, t]);
+  // The tab is drawn first and the list in the next task; FlashList does not tolerate a deferred value.
+  const [listedGroupId] = useDebounce(selectedGroupId, 0);
+  const claims = useMemo(() => sortClaimedPoints(game, claimedPoints), [claimedPoints, game]);
+  const pointsByGroupId = useMemo(() => new Map(claims.map((claim) => [getGroupId(claim), claim.point])), [claims]);
+  const hasFilter = claims.length >= MIN_FILTERED_CLAIM_COUNT && pointsByGroupId.size > 1;
+  // The last claim of the selected resource can be unclaimed.
+  const resolveGroupId = (groupId: string): string =>
+    hasFilter && pointsByGroupId.has(groupId) ? groupId : ALL_GROUPS;
+
+  const shownGroupId = resolveGroupId(listedGroupId);
+  const shownClaims = useMemo(
+    () => (shownGroupId === ALL_GROUPS ? claims : claims.filter((claim) => getGroupId(claim) === shownGroupId)),
+    [claims, shownGroupId],
+  );
+  if (!hasFilter) return { shownClaims, choice: null };
+
+  const options = [
+    { value: ALL_GROUPS, label: t("screen.filter.all") },
+    ...Array.from(pointsByGroupId, ([groupId, point]) => ({ value: groupId, label: getPointName(game, point) })),
+  ];
+  const value = resolveGroupId(selectedGroupId);
+  return { shownClaims, choice: { label: t("screen.filter.label"), options, value, onChange: setSelectedGroupId } };
 }

@@ -1,17 +1,18 @@
 import fitIcon from "@iconify-icons/material-symbols/fit-screen-outline-rounded";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Point2D } from "@/domain/map/mapBounds";
 import { IconButton } from "@/ui/IconButton";
 import { createThemedStyles, floatingShadow, radii, spacing } from "@/ui/theme";
+import { getContentBounds } from "./mapCamera";
 import { MapCanvas, type MapCanvasHandle, type MapCanvasProps } from "./MapCanvas";
 import { useSetPlayerMarker } from "./useSetPlayerMarker";
 
 const INSETS = { top: spacing.sm, right: spacing.sm, bottom: 0, left: 0 };
 
 interface FittedMapProps extends Omit<MapCanvasProps, "ref" | "insets" | "initialView" | "onLongPress"> {
-  /** The camera moves to show these whenever the array or the map's height changes. */
+  /** The camera moves to show these whenever their bounding box or the map's height changes. */
   fitPositions: readonly Point2D[];
 }
 
@@ -23,7 +24,9 @@ export function FittedMap({ fitPositions, ...canvasProps }: FittedMapProps): Rea
   const setPlayerMarker = useSetPlayerMarker();
   const [height, setHeight] = useState(0);
 
-  useEffect(() => canvasRef.current?.fitPoints(fitPositions), [fitPositions, height]);
+  const bounds = getContentBounds(fitPositions);
+  const fitCamera = useEffectEvent(() => canvasRef.current?.fitPoints(fitPositions));
+  useEffect(() => fitCamera(), [bounds.x, bounds.y, bounds.width, bounds.height, height]);
 
   return (
     <View style={styles.card} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>

@@ -1,4 +1,4 @@
-import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
+import { memo, useCallback, useImperativeHandle, useRef, useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from "react-native";
 import { TILE_SETS } from "@/assets/map/tileSets";
@@ -59,7 +59,7 @@ const ZOOM_STEP = 2;
 const CAMERA_ACTION_NAMES = ["zoomIn", "zoomOut", "north", "east", "south", "west"] as const;
 
 /** The world map with the active world's marks. It fills its parent. */
-export function MapCanvas({
+export const MapCanvas = memo(function MapCanvas({
   ref,
   testID,
   insets = ZERO_INSETS,
@@ -69,7 +69,7 @@ export function MapCanvas({
   onCollectiblesDoubleTap,
   onLongPress,
   ...contentProps
-}: MapCanvasProps): ReactElement {
+}: MapCanvasProps) {
   const { t } = useTranslation("map");
   const { backgroundColor } = TILE_SETS[useTheme().colorScheme];
   const windowSize = useWindowDimensions();
@@ -187,6 +187,6 @@ export function MapCanvas({
       {view && <ScaleBar scale={view.camera.scale} left={insets.left} bottom={insets.bottom} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ canvas: { flex: 1 } });

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getItemGlyph, getMapPointGlyph } from "@/components/game/glyphs/glyphLookups";
 import { getPurityLabel } from "@/components/points/pointWording";
-import { usePreference } from "@/context/preferences";
+import { usePreference, useStoredPreference } from "@/context/preferences";
 import { useGame, useMapData } from "@/context/world";
 import { PURITIES } from "@/domain/game/constants";
 import { getItem } from "@/domain/game/lookups";
@@ -106,11 +106,11 @@ interface SearchSheetProps {
 
 export function SearchSheet({ isOpen, onClose, onSubmit }: SearchSheetProps): ReactElement {
   const { t } = useTranslation("map");
-  const [query] = usePreference(MAP_SEARCH_PREFERENCE);
+  const storedQuery = useStoredPreference(MAP_SEARCH_PREFERENCE);
 
   function handleSubmit(): void {
     onClose();
-    onSubmit(createPointFilter(query));
+    onSubmit(createPointFilter(storedQuery.read()));
   }
 
   return (

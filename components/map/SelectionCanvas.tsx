@@ -1,4 +1,13 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactElement, type RefObject } from "react";
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from "react";
 import { usePreference, useStoredPreference } from "@/context/preferences";
 import { useMapData, useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
@@ -32,7 +41,9 @@ export function SelectionCanvas({
   const setPlayerMarker = useSetPlayerMarker();
   const marks = usePointMarks();
   const player = useWorldData(getPlayerMarker);
-  const [layers, setLayers] = usePreference(MAP_LAYERS_PREFERENCE);
+  const storedLayers = useStoredPreference(MAP_LAYERS_PREFERENCE);
+  // The layer sheet shows a toggle before the canvas renders.
+  const layers = useDeferredValue(usePreference(MAP_LAYERS_PREFERENCE)[0]);
   const storedView = useStoredPreference(MAP_VIEW_PREFERENCE);
   const [initialView] = useState((): InitialMapView => {
     if (selectedPoint) return { fit: [selectedPoint] };
@@ -55,15 +66,20 @@ export function SelectionCanvas({
   const handleLongPress = useCallback(
     (position: Point2D) => {
       setPlayerMarker(position);
-      if (layers.hiddenLayerIds.includes(PLAYER_LAYER_ID)) setLayers(showLayers(layers, [PLAYER_LAYER_ID]));
+      const settings = storedLayers.read();
+      if (settings.hiddenLayerIds.includes(PLAYER_LAYER_ID))
+        storedLayers.write(showLayers(settings, [PLAYER_LAYER_ID]));
     },
-    [layers, setLayers, setPlayerMarker],
+    [setPlayerMarker, storedLayers],
   );
 
-  function handleViewChange(view: MapView): void {
-    setIsMeasured(true);
-    storedView.write(view);
-  }
+  const handleViewChange = useCallback(
+    (view: MapView) => {
+      setIsMeasured(true);
+      storedView.write(view);
+    },
+    [storedView],
+  );
 
   return (
     <MapCanvas

@@ -17,7 +17,7 @@ export async function holdLoadingStates(page: Page) {
 /** Drops every later timeout that is long enough to be that of a toast. */
 export async function holdToasts(page: Page) {
   await page.evaluate((minDelayMs) => {
-    const { setTimeout } = window;
+    const setTimeout = window.setTimeout.bind(window);
     window.setTimeout = ((handler: TimerHandler, delayMs = 0, ...parameters: unknown[]) =>
       delayMs >= minDelayMs ? 0 : setTimeout(handler, delayMs, ...parameters)) as typeof window.setTimeout;
   }, MIN_TOAST_DURATION_MS);
