@@ -1,9 +1,11 @@
 import { findImprovement } from "@/domain/planner/improvement";
 import type { EditContext } from "@/domain/planner/planContext";
 import { EMPTY_PLAN_DEFINITION, type PlanDefinition } from "@/domain/planner/planDefinition";
+import { solvePlan } from "@/domain/planner/solvePlan";
 import { listSurplusUses } from "@/domain/planner/surplusUses";
 import {
   asSaved,
+  createBatchPlan,
   createRatePlan,
   createTierContext,
   everythingContext,
@@ -130,6 +132,30 @@ describe("pinning", () => {
     const saved = savePlan(standardContext, createRatePlan({ "Packaged Fuel": 10, Fuel: 10 }));
     const edited = pinRecipe(oilContext, saved, getItemId("Fuel"), getRecipeId("Unpackage Fuel"));
     expect(listNames(oilContext, edited)).toContain("Diluted Packaged Fuel");
+  });
+
+  test("adds a second recipe for an item when only that yields an input of the pinned recipe", () => {
+    const saved = savePlan(standardContext, createRatePlan({ Silica: 60, "Quartz Crystal": 600 }));
+    const edited = pinRecipe(everythingContext, saved, getItemId("Silica"), getRecipeId("Distilled Silica"));
+    expect(listNames(everythingContext, edited)).toEqual(
+      expect.arrayContaining(["Quartz Crystal", "Quartz Purification"]),
+    );
+  });
+
+  describe("a recipe with a locked input", () => {
+    const tier5 = createTierContext(5, "Leached Copper Ingot", "Iron Wire");
+    const pinLeachedCopper = (definition: PlanDefinition) =>
+      pinRecipe(tier5, savePlan(tier3, definition), getItemId("Copper Ingot"), getRecipeId("Leached Copper Ingot"));
+    const blocker = { itemId: getItemId("Sulfuric Acid") };
+
+    test("names that input, although other recipes could avoid the pinned item", () => {
+      expect(solvePlan(tier5, pinLeachedCopper(createRatePlan({ Wire: 60 })))).toMatchObject(blocker);
+    });
+
+    test("keeps the recipes of the part that it blocks in a batch", () => {
+      const edited = pinLeachedCopper(createBatchPlan({ Wire: 60, "Iron Plate": 10 }));
+      expect(getSolvedPlan(tier5, edited).batch?.blockers).toMatchObject([blocker]);
+    });
   });
 });
 

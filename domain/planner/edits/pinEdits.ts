@@ -26,7 +26,7 @@ function releaseItem(game: GameData, definition: PlanDefinition, itemId: string)
 
 /**
  * Makes `recipeId` the only recipe for `itemId`. The other items keep their recipes, except those that would form a
- * loop with it that cannot be balanced.
+ * loop with it that cannot be balanced and that other recipes avoid.
  */
 export function pinRecipe(
   context: PlanContext,
@@ -39,7 +39,9 @@ export function pinRecipe(
   const result = solveSelection(context, pinned);
   if (result.status !== "unbalancedLoop") return keepRecipes(pinned, result);
   const withoutLoop = releaseRecipes(pinned, (keptId) => result.recipeIds.includes(keptId));
-  return keepRecipes(pinned, solveSelection(context, withoutLoop));
+  const reselected = solveSelection(context, withoutLoop);
+  const isUsed = reselected.status === "solved" && reselected.selectedRecipeIds.includes(recipeId);
+  return isUsed ? keepRecipes(pinned, reselected) : pinned;
 }
 
 /** Lets the solver select the item's recipe again. */

@@ -1,7 +1,7 @@
 import { collectCandidates } from "./candidates";
 import type { Process } from "./processes";
 import type { PlanRequest } from "./request";
-import { closeProducts } from "./selectRecipes";
+import { createWideScope } from "./selectRecipes";
 import { solveProgram } from "./solveProgram";
 
 /** Everything that could make the demands of a request. */
@@ -26,7 +26,7 @@ function findMakeableItems(processes: readonly Process[]): Set<string> {
 }
 
 export function createChain(request: PlanRequest): Chain {
-  const candidates = collectCandidates(request, closeProducts(request));
+  const candidates = collectCandidates(request, createWideScope(request));
   return { request, candidates, makeableIds: findMakeableItems(candidates) };
 }
 

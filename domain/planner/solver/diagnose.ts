@@ -6,8 +6,13 @@ import type { PlanFailure } from "@/domain/planner/planResult";
 import { findBlocker } from "./blockers";
 import { createChain, isFeasible, type Chain } from "./chain";
 import type { Process } from "./processes";
-import type { PlanRequest } from "./request";
+import { removeChoices, type PlanRequest } from "./request";
 import { solveProgram } from "./solveProgram";
+
+interface ItemChain {
+  chain: Chain;
+  itemId: string;
+}
 
 /** A loop that cannot yield its items even when everything from outside it is free. */
 function findUnbalancedLoop({ request, candidates, makeableIds }: Chain): PlanFailure | undefined {
@@ -46,26 +51,46 @@ function findShortSupply({ request, candidates }: Chain): PlanFailure | undefine
 function diagnoseTarget(chain: Chain, targetItemId: string): PlanFailure {
   const { request } = chain;
   if (request.pinsByItemId.size === 0 && request.keptRecipes.size === 0) return findBlocker(chain, targetItemId);
-  const freeChain = createChain({
-    ...request,
-    pinsByItemId: new Map<string, Recipe>(),
-    keptRecipes: new Set<Recipe>(),
-  });
+  const freeChain = createChain(removeChoices(request));
   if (!isFeasible(freeChain)) return findBlocker(freeChain, targetItemId);
   return findUnbalancedLoop(chain) ?? findBlocker(chain, targetItemId);
 }
 
+/** The chain of an input of `recipe` that nothing unlocked makes, whatever the plan keeps or pins. */
+export function findLockedInput(request: PlanRequest, recipe: Recipe): ItemChain | undefined {
+  return recipe.inputs
+    .map((input) => ({ chain: createChain({ ...removeChoices(request), demands: [input] }), itemId: input.itemId }))
+    .find(({ chain }) => !isFeasible(chain));
+}
+
+/** By-products can make a target feasible although a recipe that is pinned in its chain has a locked input. */
+function findLockedPin(request: PlanRequest, targetChains: readonly ItemChain[]): PlanFailure | undefined {
+  for (const recipe of request.pinsByItemId.values()) {
+    const target = targetChains.find(({ chain }) => chain.candidates.some(({ id }) => id === recipe.id));
+    const input = target && findLockedInput(request, recipe);
+    if (input) return { ...findBlocker(input.chain, input.itemId), targetItemId: target.itemId };
+  }
+  return undefined;
+}
+
 /** Explains why no crafts meet the demands of `request`. */
 export function diagnoseFailure(request: PlanRequest): PlanFailure {
+  const targetChains: ItemChain[] = [];
   for (const demand of request.demands) {
     const chain = createChain({ ...request, demands: [demand] });
     if (!isFeasible(chain)) return diagnoseTarget(chain, demand.itemId);
+    targetChains.push({ chain, itemId: demand.itemId });
   }
   // Each target can be made, so the fault lies in the amounts: a supply limit, or the rule for pinned by-products.
-  const pins = [...request.pinsByItemId];
-  const recipeIds = pins.map(([, recipe]) => recipe.id);
-  const itemIds = pins.map(([itemId]) => itemId);
+  const recipeIds = Array.from(request.pinsByItemId.values(), ({ id }) => id);
   // A maximised plan scales to its limits, so it cannot exceed one.
   const shortSupply = request.inputLimits ? undefined : findShortSupply(createChain(request));
-  return shortSupply ?? { status: "unbalancedLoop", recipeIds, itemIds };
+  return (
+    shortSupply ??
+    findLockedPin(request, targetChains) ?? {
+      status: "unbalancedLoop",
+      recipeIds,
+      itemIds: [...request.pinsByItemId.keys()],
+    }
+  );
 }

@@ -6,7 +6,6 @@ import {
   removeColumn,
   removeEntry,
   replaceOutputs,
-  type Column,
   type Entry,
   type Matrix,
   type Row,

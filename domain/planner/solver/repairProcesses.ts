@@ -1,4 +1,5 @@
 import { appendValue } from "@/domain/game/indexes";
+import type { ItemAmount } from "@/domain/game/types";
 import { sumBy } from "@/domain/planner/amounts";
 import { findComponents } from "@/domain/planner/findComponents";
 
@@ -13,35 +14,48 @@ export interface RepairProcesses {
   prices: ReadonlyMap<string, number>;
 }
 
+interface Producer {
+  process: Process;
+  cost: number;
+  netOutput: number;
+}
+
 const LOOP_PRICE_ITERATION_COUNT = 32;
+
+/** The processes that may make more of each item. For a pinned item, that is only the pinned recipe. */
+function indexProducers(request: PlanRequest, processes: readonly Process[]): Map<string, Producer[]> {
+  const producersByItemId = new Map<string, Producer[]>();
+  for (const process of processes) {
+    if (process.limit < Infinity) continue;
+    const cost = getObjectiveCost(request, process);
+    for (const { itemId } of process.outputs) {
+      const isAllowed = (request.pinsByItemId.get(itemId)?.id ?? process.id) === process.id;
+      const netOutput = getNetOutput(process, itemId);
+      if (isAllowed && netOutput > 0) appendValue(producersByItemId, itemId, { process, cost, netOutput });
+    }
+  }
+  return producersByItemId;
+}
 
 /**
  * For each item, the process that makes up a deficit: the cheapest one, by-products aside. Prices are iterated round
  * a loop, where that of a loop that consumes more than it yields grows without bound, so repairs do not enter it.
  */
 export function chooseRepairProcesses(request: PlanRequest, processes: readonly Process[]): RepairProcesses {
-  const producersByItemId = new Map<string, Process[]>();
-  for (const process of processes) {
-    for (const { itemId } of process.outputs) {
-      const isAllowed = (request.pinsByItemId.get(itemId)?.id ?? process.id) === process.id;
-      if (isAllowed && process.limit === Infinity && getNetOutput(process, itemId) > 0) {
-        appendValue(producersByItemId, itemId, process);
-      }
-    }
-  }
+  const producersByItemId = indexProducers(request, processes);
   const listInputIds = (itemId: string): string[] =>
-    (producersByItemId.get(itemId) ?? []).flatMap(({ inputs }) => inputs.map((input) => input.itemId));
+    (producersByItemId.get(itemId) ?? []).flatMap(({ process }) => process.inputs.map((input) => input.itemId));
 
   const prices = new Map<string, number>();
   const choices = new Map<string, Process | undefined>();
+  const getInputCost = ({ itemId, amount }: ItemAmount): number => amount * (prices.get(itemId) ?? 0);
   function chooseProcess(itemId: string): void {
     const producers = producersByItemId.get(itemId) ?? [];
-    const unitCosts = producers.map((process) => {
-      const inputCost = sumBy(process.inputs, (input) => input.amount * (prices.get(input.itemId) ?? 0));
-      return (getObjectiveCost(request, process) + inputCost) / getNetOutput(process, itemId);
-    });
+    const unitCosts = producers.map(
+      ({ process, cost, netOutput }) => (cost + sumBy(process.inputs, getInputCost)) / netOutput,
+    );
     const price = Math.min(...unitCosts);
-    choices.set(itemId, producers[unitCosts.indexOf(price)]);
+    choices.set(itemId, producers[unitCosts.indexOf(price)]?.process);
     if (producers.length > 0) prices.set(itemId, price);
   }
 

@@ -82,6 +82,11 @@ export function restrictToRecipes(request: PlanRequest, recipes: Iterable<Recipe
   return { ...request, keptRecipes: new Set(recipes), openItemIds: new Set() };
 }
 
+/** The request of a plan that keeps and pins nothing. */
+export function removeChoices(request: PlanRequest): PlanRequest {
+  return { ...restrictToRecipes(request, []), pinsByItemId: new Map() };
+}
+
 export function removeSomersloops(request: PlanRequest): PlanRequest {
   return { ...request, somersloopsByRecipeId: new Map() };
 }

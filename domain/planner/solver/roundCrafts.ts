@@ -141,7 +141,7 @@ export function roundCrafts(
   const processes = collectKeptCandidates(restrictToRecipes(request, recipes));
   const repairProcesses = chooseRepairProcesses(request, processes);
   const first = roundRuns(request, processes, repairProcesses, runs);
-  if (first.status !== "solved") return first;
+  if (first.status !== "solved" || first.leftovers.length === 0) return first;
 
   const getCost = (process: Process): number => getObjectiveCost(request, process);
   const demands = mergeAmounts([...request.demands, ...first.leftovers]);

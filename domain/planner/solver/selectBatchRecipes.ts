@@ -33,28 +33,32 @@ function excludeRecipes(request: PlanRequest, excludedRecipes: readonly Recipe[]
   return { ...request, context: { ...request.context, availability: { ...availability, isRecipeUsable } } };
 }
 
-function hasSmallerAlternative({ context }: PlanRequest, { outputs: [product] }: Recipe): boolean {
-  return listRecipesByOutput(context.game, product.itemId).some(
+/** True if the solver selected `recipe`, and another one makes fewer of its product in a craft. */
+function isReplaceable(request: PlanRequest, recipe: Recipe): boolean {
+  if (isChosenRecipe(request, recipe)) return false;
+  const { game, availability } = request.context;
+  const [product] = recipe.outputs;
+  return listRecipesByOutput(game, product.itemId).some(
     (other) =>
       other.outputs[0].itemId === product.itemId &&
       other.outputs[0].amount < product.amount &&
-      context.availability.isRecipeUsable(other),
+      availability.isRecipeUsable(other),
   );
 }
 
-/** The recipes that could give way to one with a smaller craft, by the cost of their leftover, highest first. */
+/** The recipes that one with a smaller craft could replace, by the cost of their leftover, highest first. */
 function listWastefulRecipes(request: PlanRequest, trial: Trial): Recipe[] {
   const getLeftoverCost = ({ outputs: [product] }: Recipe): number =>
     trial.leftovers.find(({ itemId }) => itemId === product.itemId)?.cost ?? 0;
   return listRecipes(trial)
-    .filter((recipe) => getLeftoverCost(recipe) > 0)
-    .filter((recipe) => !isChosenRecipe(request, recipe) && hasSmallerAlternative(request, recipe))
+    .filter((recipe) => getLeftoverCost(recipe) > 0 && isReplaceable(request, recipe))
     .sort((first, second) => getLeftoverCost(second) - getLeftoverCost(first));
 }
 
 /** A selection that is cheaper than `selection` in whole crafts; null if none is found. Somersloops are ignored. */
 export function selectBatchRecipes(fullRequest: PlanRequest, selection: Flows): Recipe[] | null {
   const request = removeSomersloops(fullRequest);
+  if (!listRecipes(selection).some((recipe) => isReplaceable(request, recipe))) return null;
   const acceptedCost = getTotalCost(request, selection.runs) * ACCEPTED_COST_RATIO;
   const isAddedFallback = ({ process }: ProcessRun): boolean =>
     getFallbackPenalty(request, process) > 0 && !selection.runs.some((run) => run.process.id === process.id);

@@ -1,6 +1,7 @@
 import type { Recipe } from "@/domain/game/types";
+import { hasItem } from "@/domain/planner/amounts";
 
-import { collectCandidates, type ClosedItemPredicate } from "./candidates";
+import { collectCandidates, type SelectionScope } from "./candidates";
 import { removeSomersloops, type PlanRequest } from "./request";
 import { solveFlows, type FlowResult, type Flows } from "./solveFlows";
 
@@ -9,22 +10,27 @@ export function listRecipes({ runs }: Pick<Flows, "runs">): Recipe[] {
 }
 
 /** Closes the main products of the kept recipes. */
-export function closeProducts({ keptRecipes, openItemIds }: PlanRequest): ClosedItemPredicate {
+export function createWideScope({ keptRecipes, openItemIds }: PlanRequest): SelectionScope {
   const productIds = new Set(Array.from(keptRecipes, (recipe) => recipe.outputs[0].itemId));
-  return (itemId) => productIds.has(itemId) && !openItemIds.has(itemId);
+  return { isClosed: (itemId) => productIds.has(itemId) && !openItemIds.has(itemId), canForce: () => true };
 }
 
-/** Closes every output of the kept recipes that the plan already uses, by-products included. */
-function closeUsedOutputs(request: PlanRequest): ClosedItemPredicate {
-  const isProduct = closeProducts(request);
-  const usedIds = new Set(request.demands.map(({ itemId }) => itemId));
+/** Also closes the by-products that the plan already uses, and forces only the targets and a pinned recipe's inputs. */
+function createNarrowScope(request: PlanRequest): SelectionScope {
+  const { demands, keptRecipes, openItemIds, pinsByItemId } = request;
+  const wideScope = createWideScope(request);
+  const usedIds = new Set(demands.map(({ itemId }) => itemId));
   const outputIds = new Set<string>();
-  for (const { inputs, outputs } of request.keptRecipes) {
+  for (const { inputs, outputs } of keptRecipes) {
     for (const { itemId } of inputs) usedIds.add(itemId);
     for (const { itemId } of outputs) outputIds.add(itemId);
   }
-  return (itemId) =>
-    isProduct(itemId) || (outputIds.has(itemId) && usedIds.has(itemId) && !request.openItemIds.has(itemId));
+  return {
+    isClosed: (itemId) =>
+      wideScope.isClosed(itemId) || (outputIds.has(itemId) && usedIds.has(itemId) && !openItemIds.has(itemId)),
+    canForce: (itemId) =>
+      hasItem(demands, itemId) || [...pinsByItemId.values()].some(({ inputs }) => hasItem(inputs, itemId)),
+  };
 }
 
 /**
@@ -33,9 +39,10 @@ function closeUsedOutputs(request: PlanRequest): ClosedItemPredicate {
  */
 export function selectRecipes(fullRequest: PlanRequest): FlowResult {
   const request = removeSomersloops(fullRequest);
-  const candidates = collectCandidates(request, closeUsedOutputs(request));
+  const candidates = collectCandidates(request, createNarrowScope(request));
   const flows = solveFlows(request, candidates);
   if (flows || request.keptRecipes.size === 0) return flows;
-  const widerCandidates = collectCandidates(request, closeProducts(request));
-  return widerCandidates.length > candidates.length ? solveFlows(request, widerCandidates) : null;
+  const widerCandidates = collectCandidates(request, createWideScope(request));
+  const triedIds = new Set(candidates.map(({ id }) => id));
+  return widerCandidates.every(({ id }) => triedIds.has(id)) ? null : solveFlows(request, widerCandidates);
 }

@@ -5,6 +5,7 @@ import { setBatchMachineCount, setStepClock, setStepSomersloops } from "@/domain
 import { solvePlan } from "@/domain/planner/solvePlan";
 import {
   createBatchPlan,
+  createPin,
   createRatePlan,
   createTierContext,
   everythingContext,
@@ -95,6 +96,10 @@ test("costs that are gathered or crafted by hand are listed as such", () => {
   expect(steps.map(({ kind }) => kind).sort()).toEqual(["handCrafted", "handGathered"]);
 });
 
+test("a Portable Miner is crafted by hand until its alternate is unlocked", () => {
+  expect(getSolvedPlan(tier2, createBatchPlan({ "Portable Miner": 2 })).steps).toMatchObject([{ kind: "handCrafted" }]);
+});
+
 test("a locked part is named while the rest is planned", () => {
   const partial = getSolvedPlan(tier2, createBatchPlan({ "Iron Plate": 10, Plastic: 10 }));
   expect(nameAmounts(partial.targets)).toEqual({ "Iron Plate": 10 });
@@ -124,4 +129,18 @@ test("a loop that only a limited supply sustains gets a source of its own when r
   const suppliedInputs = [{ itemId: getItemId("Turbofuel"), limit: 40 }];
   const definition = createBatchPlan({ "Ionized Fuel": 100, "Rocket Fuel": 13 }, { suppliedInputs });
   expect(listRecipeNames(getSolvedPlan(standardContext, definition))).toContain("Compacted Coal");
+});
+
+test("a pinned recipe that only rounding needs gets recipes for its inputs", () => {
+  const overrides = [createPin("Silica", "Distilled Silica")];
+  const definition = createBatchPlan({ "Cooling System": 1 }, { objective: "standardRecipes", overrides });
+  expect(solvePlan(everythingContext, definition).status).toBe("solved");
+});
+
+test("a pinned loop that only rounding needs is named", () => {
+  const overrides = [createPin("Heavy Oil Residue", "Unpackage Heavy Oil Residue")];
+  expect(solvePlan(everythingContext, createBatchPlan({ Rubber: 50 }, { overrides }))).toMatchObject({
+    status: "unbalancedLoop",
+    recipeIds: [getRecipeId("Unpackage Heavy Oil Residue")],
+  });
 });

@@ -11,7 +11,18 @@ export interface BatchFlows extends BalancedFlows {
   blockers: readonly Blocker[];
 }
 
-/** Rounds to whole crafts. If that needs more of a supplied item than there is, a recipe is selected for the rest. */
+/** Names the pins that only rounding needs, or else the recipes of the short item. */
+function createLoopFailure({ pinsByItemId }: PlanRequest, { runs }: BalancedFlows, itemId: string): PlanFailure {
+  const processes = runs.map(({ process }) => process);
+  const idlePins = [...pinsByItemId.values()].filter((recipe) => !processes.some(({ id }) => id === recipe.id));
+  const loopMembers = idlePins.length > 0 ? idlePins : processes.filter((process) => process.itemId === itemId);
+  return { status: "unbalancedLoop", recipeIds: loopMembers.map(({ id }) => id), itemIds: [itemId] };
+}
+
+/**
+ * Rounds to whole crafts. That can need more of an item than is supplied, or run a pinned recipe that by-products had
+ * made unnecessary. Recipes are then selected for the short item.
+ */
 function roundWithTopUps(
   request: PlanRequest,
   flows: BalancedFlows,
@@ -22,17 +33,9 @@ function roundWithTopUps(
 
   // A supply can also sustain a loop that consumes more than it yields. Any item of that loop may then be the short one.
   const productIds = flows.selectedRecipes.map(({ outputs }) => outputs[0].itemId);
-  const itemId = [rounded.itemId, ...productIds].find(
-    (candidateId) => request.suppliedLimits.has(candidateId) && !toppedUpIds.includes(candidateId),
-  );
-  if (itemId === undefined) {
-    const producers = flows.runs.filter(({ process }) => process.itemId === rounded.itemId);
-    return {
-      status: "unbalancedLoop",
-      recipeIds: producers.map(({ process }) => process.id),
-      itemIds: [rounded.itemId],
-    };
-  }
+  const suppliedIds = [rounded.itemId, ...productIds].filter((candidateId) => request.suppliedLimits.has(candidateId));
+  const itemId = [...suppliedIds, rounded.itemId].find((candidateId) => !toppedUpIds.includes(candidateId));
+  if (itemId === undefined) return createLoopFailure(request, flows, rounded.itemId);
   const shortIds = [...toppedUpIds, itemId];
   // The item is the only demand, so that its chain does not rely on by-products that the other targets happen to leave.
   const topUp = selectRecipes({
@@ -41,7 +44,11 @@ function roundWithTopUps(
     keptRecipes: new Set([...request.keptRecipes, ...flows.selectedRecipes]),
     suppliedLimits: new Map([...request.suppliedLimits].filter(([suppliedId]) => !shortIds.includes(suppliedId))),
   });
-  if (topUp?.status !== "solved") return { status: "insufficientSupply", itemId };
+  if (topUp?.status !== "solved") {
+    return suppliedIds.includes(itemId)
+      ? { status: "insufficientSupply", itemId }
+      : createLoopFailure(request, flows, itemId);
+  }
   const selectedRecipes = [...new Set([...flows.selectedRecipes, ...listRecipes(topUp)])];
   return roundWithTopUps(request, { ...flows, selectedRecipes }, shortIds);
 }
@@ -62,7 +69,9 @@ function solveUnblockedDemands(request: PlanRequest): BatchFlows | PlanFailure {
   const demands = request.demands.filter((demand) => demand.itemId !== targetItemId);
   const rest = solveUnblockedDemands({ ...request, demands });
   if (rest.status !== "solved") return rest;
-  return { ...rest, blockers: [{ targetItemId, itemId, missingUnlocks }, ...rest.blockers] };
+  // The recipes that the plan keeps for the locked target must survive an edit or a save.
+  const selectedRecipes = [...new Set([...rest.selectedRecipes, ...request.keptRecipes])];
+  return { ...rest, selectedRecipes, blockers: [{ targetItemId, itemId, missingUnlocks }, ...rest.blockers] };
 }
 
 /** The first two stages in whole crafts. A locked target is left out and named, unless every target is locked. */

@@ -51,6 +51,12 @@ describe("pinned recipes", () => {
     expect(nameAmounts(plan.totals.surplus)).toEqual({ "Neural-Quantum Processor": 0.4 });
   });
 
+  test("water as a by-product does not excuse a surplus that is made for the pinned item's sake", () => {
+    const settings = { objective: "standardRecipes" as const, overrides: [createPin("Silica", "Distilled Silica")] };
+    const plan = getSolvedPlan(everythingContext, createRatePlan({ Battery: 60 }, settings));
+    expect(nameAmounts(plan.totals.surplus)).not.toHaveProperty("Aluminum Scrap");
+  });
+
   test.each([
     ["Heavy Oil Residue", "Unpackage Heavy Oil Residue"],
     ["Dark Matter Residue", "Ficsonium Fuel Rod"],
@@ -59,6 +65,13 @@ describe("pinned recipes", () => {
     const overrides = [createPin(itemName, recipeName)];
     const result = solvePlan(everythingContext, createRatePlan({ [itemName]: 10 }, { overrides }));
     expect(result.status === "unbalancedLoop" && result.recipeIds).toContain(getRecipeId(recipeName));
+  });
+
+  test("a locked input of the pinned recipe is named when by-products cannot supply the item", () => {
+    const overrides = [createPin("Silica", "Distilled Silica")];
+    const context = createTierContext(7, "Distilled Silica");
+    const result = solvePlan(context, createRatePlan({ "Aluminum Ingot": 60 }, { overrides }));
+    expect(result).toMatchObject({ targetItemId: getItemId("Aluminum Ingot"), itemId: getItemId("Nitric Acid") });
   });
 
   test("a locked pin is substituted, with a notice", () => {
