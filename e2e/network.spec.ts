@@ -8,7 +8,7 @@ const SMELTER = /× Smelter/;
 async function openLargeNetworkAtProduct(page: Page) {
   await openPreview(page, "late");
   await openNetwork(page, "Project Assembly");
-  await zoomToStep(page, "Ballistic Warp Drive");
+  await zoomToStep(page, "Ballistic");
 }
 
 test("tapping a step opens its sheet", async ({ page }) => {

@@ -1,12 +1,12 @@
 import { Fragment, type ReactElement } from "react";
 import type { GameData } from "@/domain/game/types";
 import { LABEL_HEIGHT, TALL_LABEL_HEIGHT } from "@/domain/network/dimensions";
+import { estimateTextWidth } from "@/ui/Text/estimateTextWidth";
 import { radii, textRoles, useTheme } from "@/ui/theme";
 import { getFlowWording } from "./flowWording";
 import { MergedShapes, traceRoundedRectangle } from "./MergedShapes";
 import { isFlowOfStep, LABEL_PADDING, type SceneFlow } from "./networkScene";
 import { FittedText } from "./SvgParts";
-import { estimateTextWidth } from "./textFitting";
 
 const TONE_BY_FLOW_KIND = { internal: "neutral", target: "success", surplus: "warning" } as const;
 const FIRST_BASELINE = 15;

@@ -50,16 +50,15 @@ function Legend({ flows }: { flows: readonly SceneFlow[] }): ReactElement {
 
 interface NetworkControlsProps {
   flows: readonly SceneFlow[];
-  bottomInset: number;
   onZoom: (factor: number) => void;
   onFit: () => void;
 }
 
-export function NetworkControls({ flows, bottomInset, onZoom, onFit }: NetworkControlsProps): ReactElement {
+export function NetworkControls({ flows, onZoom, onFit }: NetworkControlsProps): ReactElement {
   const { t } = useTranslation("network");
   const styles = useStyles();
   return (
-    <View style={[styles.bar, { bottom: bottomInset + spacing.sm }]}>
+    <View style={styles.bar}>
       <Legend flows={flows} />
       <View style={styles.buttons}>
         <IconButton icon={zoomOutIcon} label={t("zoomOut")} onPress={() => onZoom(1 / ZOOM_STEP)} />
@@ -73,6 +72,7 @@ export function NetworkControls({ flows, bottomInset, onZoom, onFit }: NetworkCo
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     position: "absolute",
+    bottom: spacing.sm,
     left: spacing.md,
     right: spacing.md,
     flexDirection: "row",

@@ -26,22 +26,15 @@ import { createNetworkScene, type NetworkScene } from "./networkScene";
 import { describeStep } from "./stepDescription";
 
 /** In viewport units; with it, the smallest card is a 44-point target. */
-const TAP_TOLERANCE = { detailed: 8, overview: 20 };
+const TAP_TOLERANCE = { detailed: 8, overview: 30 };
 
 interface NetworkProps {
   /** The step whose sheet is open. Its flows stay highlighted after the sheet closes, until a tap on the background. */
   selectedStepId: string | null;
   onSelectStep: (stepId: string) => void;
-  /** The height that is covered at the bottom. */
-  bottomInset?: number;
 }
 
-function NetworkViewer({
-  scene,
-  selectedStepId,
-  onSelectStep,
-  bottomInset = 0,
-}: NetworkProps & { scene: NetworkScene }): ReactElement {
+function NetworkViewer({ scene, selectedStepId, onSelectStep }: NetworkProps & { scene: NetworkScene }): ReactElement {
   const { t } = useTranslation("network");
   const { layout, steps, flows } = scene;
   const panZoom = useRef<PanZoomHandle>(null);
@@ -125,7 +118,7 @@ function NetworkViewer({
           ref={panZoom}
           testID="network"
           contentSize={layout}
-          insets={{ top: spacing.md, left: spacing.xs, right: spacing.xs, bottom: bottomInset + CONTROLS_HEIGHT }}
+          insets={{ top: spacing.md, left: spacing.xs, right: spacing.xs, bottom: CONTROLS_HEIGHT }}
           maxScale={MAX_SCALE}
           getInitialCamera={(bounds) => getOpeningCamera(scene, bounds)}
           onCameraSettled={({ camera, viewport }) => {
@@ -138,7 +131,6 @@ function NetworkViewer({
       </View>
       <NetworkControls
         flows={flows}
-        bottomInset={bottomInset}
         onZoom={(factor) => panZoom.current?.zoomBy(factor)}
         onFit={() =>
           panZoom.current?.fitRect(

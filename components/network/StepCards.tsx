@@ -30,10 +30,11 @@ export function listCardShapes(
   { colors, getTone }: Theme,
   steps: readonly SceneStep[],
   highlightedStepId: string | null,
+  strokeWidth = 1,
 ): Shape[] {
-  const normal = { fill: colors.surface, stroke: colors.track, strokeWidth: 1 };
-  const stalled = { ...normal, stroke: getTone("warning").text, strokeWidth: 1.5 };
-  const highlighted = { ...normal, stroke: colors.accent, strokeWidth: 2.5 };
+  const normal = { fill: colors.surface, stroke: colors.track, strokeWidth };
+  const stalled = { ...normal, stroke: getTone("warning").text, strokeWidth: 1.5 * strokeWidth };
+  const highlighted = { ...normal, stroke: colors.accent, strokeWidth: 2.5 * strokeWidth };
   return steps.map(({ step, card }) => {
     const restingPaint = isMachineStep(step) && step.isStalledBySurplus ? stalled : normal;
     return {

@@ -1,18 +1,15 @@
 import type { ReactElement } from "react";
-import { G, Path } from "react-native-svg";
+import { G, Path, Text } from "react-native-svg";
 import { getStepGlyphItemId, getStepTitle } from "@/components/editor/stepWording";
-import { doRectanglesIntersect, type Rectangle } from "@/domain/map/mapBounds";
-import { radii, textRoles, useTheme } from "@/ui/theme";
+import { fontFamilies, radii, useTheme } from "@/ui/theme";
 import { MergedShapes, traceRoundedRectangle } from "./MergedShapes";
-import { listTileShapes, TILE_GLYPH_RATIO, type StepLayerProps } from "./StepCards";
-import { FittedText, GlyphShape } from "./SvgParts";
-import { estimateTextWidth } from "./textFitting";
+import { layoutNames, NAME_FONT_SIZE, NAME_LINE_HEIGHT } from "./overviewNames";
+import { listCardShapes, listTileShapes, TILE_GLYPH_RATIO, type StepLayerProps } from "./StepCards";
+import { GlyphShape } from "./SvgParts";
 
 const MIN_TILE_SIZE = 15;
 const MAX_TILE_SIZE = 30;
-const TILE_SIZE_PER_SCALE = 130;
-const NAME_HEIGHT = 15;
-const MAX_NAME_WIDTH = 110;
+const TILE_SIZE_PER_SCALE = 90;
 
 interface StepOverviewProps extends StepLayerProps {
   scale: number;
@@ -30,23 +27,12 @@ export function StepOverview({ game, steps, highlightedStepId, scale, layoutWidt
     const x = (card.x + card.width / 2) * scale;
     const y = (card.y + card.height / 2) * scale;
     const bounds = { x: x - tileSize / 2, y: y - tileSize / 2, width: tileSize, height: tileSize };
-    return { step, itemId: getStepGlyphItemId(step), x, y, bounds };
+    return { step, title: getStepTitle(game, step), itemId: getStepGlyphItemId(step), x, y, bounds };
   });
   const highlightedTile = tiles.find(({ step }) => step.id === highlightedStepId);
 
   // The products come last in `steps` and are named first.
-  const occupied: Rectangle[] = tiles.map(({ bounds }) => bounds);
-  const names = tiles.toReversed().flatMap(({ step, x, y }) => {
-    const text = getStepTitle(game, step);
-    const width = Math.min(MAX_NAME_WIDTH, estimateTextWidth(text, textRoles.caption.fontSize)) + 4;
-    const left = Math.max(0, Math.min(x - width / 2, layoutWidth * scale - width));
-    const bounds = { x: left, y: y + tileSize / 2 + 1, width, height: NAME_HEIGHT };
-    if (occupied.some((other) => doRectanglesIntersect(other, bounds))) return [];
-    occupied.push(bounds);
-    return { id: step.id, text, bounds };
-  });
-  const cardPaint = { fill: theme.colors.controlPressed };
-  const cardShapes = steps.map(({ card }) => ({ path: traceRoundedRectangle(card, radii.field), paint: cardPaint }));
+  const names = layoutNames(tiles.toReversed(), layoutWidth * scale);
   const namePaint = { fill: theme.colors.background, fillOpacity: 0.85 };
   const nameShapes = names.map(({ bounds }) => ({
     path: traceRoundedRectangle(bounds, radii.small),
@@ -55,7 +41,7 @@ export function StepOverview({ game, steps, highlightedStepId, scale, layoutWidt
 
   return (
     <>
-      <MergedShapes shapes={cardShapes} />
+      <MergedShapes shapes={listCardShapes(theme, steps, null, 1 / scale)} />
       <G transform={[1 / scale, 0, 0, 1 / scale, 0, 0]}>
         <MergedShapes shapes={[...nameShapes, ...listTileShapes(theme, tiles, tileSize)]} />
         {highlightedTile && (
@@ -69,18 +55,20 @@ export function StepOverview({ game, steps, highlightedStepId, scale, layoutWidt
         {tiles.map(({ step, itemId, x, y }) => (
           <GlyphShape key={step.id} itemId={itemId} x={x} y={y} size={tileSize * TILE_GLYPH_RATIO} />
         ))}
-        {names.map(({ id, text, bounds }) => (
-          <FittedText
-            key={id}
-            x={bounds.x + bounds.width / 2}
-            y={bounds.y + NAME_HEIGHT - 4}
-            text={text}
-            variant="caption"
-            color={theme.colors.text}
-            maxWidth={MAX_NAME_WIDTH}
-            isCentred
-          />
-        ))}
+        {names.flatMap(({ lines, bounds }) =>
+          lines.map((line, index) => (
+            <Text
+              key={`${bounds.x}:${bounds.y}:${index}`}
+              transform={[1, 0, 0, 1, bounds.x + bounds.width / 2, bounds.y + (index + 1) * NAME_LINE_HEIGHT - 1]}
+              fill={theme.colors.text}
+              fontFamily={fontFamilies.medium}
+              fontSize={NAME_FONT_SIZE}
+              textAnchor="middle"
+            >
+              {line}
+            </Text>
+          )),
+        )}
       </G>
     </>
   );

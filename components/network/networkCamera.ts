@@ -15,6 +15,8 @@ export const MAX_FIT_SCALE = 1.1;
 export const READING_SCALE = 0.75;
 
 const MIN_READABLE_SCALE = 0.6;
+/** The overview has room for nearly every name at this scale. */
+const NAMED_OVERVIEW_SCALE = 0.22;
 const MIN_OPENING_STEP_COUNT = 6;
 
 /** The centre of the last step, which makes the product. */
@@ -28,10 +30,15 @@ function countVisibleSteps({ steps }: NetworkScene, camera: Camera, { viewport }
   return steps.filter(({ card }) => doRectanglesIntersect(card, visibleRect)).length;
 }
 
-/** Shows the whole network, unless that is too small to read and several steps fit around the product. */
+/** The whole network if it is readable; else the cards around the product if enough fit; else a named overview. */
 export function getOpeningCamera(scene: NetworkScene, bounds: CameraBounds): Camera {
   const fitted = fitCamera({ x: 0, y: 0, ...bounds.content }, bounds.insets, bounds, MAX_FIT_SCALE);
   if (fitted.scale >= MIN_READABLE_SCALE) return fitted;
-  const atProduct = centreCamera(getProductPoint(scene), READING_SCALE, bounds.insets, bounds);
-  return countVisibleSteps(scene, atProduct, bounds) >= MIN_OPENING_STEP_COUNT ? atProduct : fitted;
+  const centreOnProduct = (scale: number): Camera => centreCamera(getProductPoint(scene), scale, bounds.insets, bounds);
+  const minStepCount = Math.min(MIN_OPENING_STEP_COUNT, scene.steps.length / 3);
+  const readable = [READING_SCALE, MIN_READABLE_SCALE]
+    .map(centreOnProduct)
+    .find((camera) => countVisibleSteps(scene, camera, bounds) >= minStepCount);
+  if (readable) return readable;
+  return fitted.scale >= NAMED_OVERVIEW_SCALE ? fitted : centreOnProduct(NAMED_OVERVIEW_SCALE);
 }

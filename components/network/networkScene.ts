@@ -6,8 +6,8 @@ import { layoutNetwork, type NetworkLayout } from "@/domain/network/layoutNetwor
 import { buildNetworkGraph, listFlows, type NetworkFlow, type NetworkMeasurer } from "@/domain/network/networkGraph";
 import type { LinkLayout } from "@/domain/network/routeLink";
 import type { PlanStep, SolvedPlan } from "@/domain/planner/planResult";
+import { estimateTextWidth } from "@/ui/Text/estimateTextWidth";
 import { textRoles } from "@/ui/theme";
-import { estimateTextWidth } from "./textFitting";
 
 export const CARD_TILE_SIZE = 36;
 export const CARD_PADDING = 9;

@@ -1,4 +1,5 @@
-import { estimateTextWidth, fitText } from "./textFitting";
+import { estimateTextWidth } from "@/ui/Text/estimateTextWidth";
+import { fitText } from "./textFitting";
 
 test("text that fits is unchanged", () => {
   expect(fitText("Wire", 16, 100)).toEqual({ text: "Wire", fontSize: 16 });
