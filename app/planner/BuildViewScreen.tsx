@@ -18,10 +18,12 @@ import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { Spinner } from "@/ui/Spinner";
+import { useIsWide } from "@/ui/theme";
 
 function SavedPlanBuildView({ plan }: { plan: PlanRow }): ReactElement {
   const { t } = useTranslation(["build", "plans"]);
   const navigation = useAppNavigation();
+  const isWide = useIsWide();
   const definition = useSavedDefinition(plan);
   const context = usePlanContext(definition.maximization?.source === "claims");
   const sharePlan = useSharePlan(definition);
@@ -36,6 +38,7 @@ function SavedPlanBuildView({ plan }: { plan: PlanRow }): ReactElement {
       eyebrow={t("title")}
       onBack={navigation.goBack}
       scroll={isFailure}
+      fullWidth={isWide && !isFailure}
       actions={
         !isFailure && (
           <IconButton icon={shareIcon} label={t("plans:action.share")} onPress={() => sharePlan(plan.name)} />

@@ -168,7 +168,7 @@ describe("Build view", () => {
 
     await pressControl("Build cost");
 
-    expect(screen.getByText("24 Cable")).toBeOnTheScreen();
+    expect(screen.getByLabelText("24 Cable")).toBeOnTheScreen();
   });
 });
 

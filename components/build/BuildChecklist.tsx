@@ -4,44 +4,28 @@ import clearIcon from "@iconify-icons/material-symbols/restart-alt-rounded";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { describeBlockers } from "@/components/editor/failureWording";
 import { getStepTitle } from "@/components/editor/stepWording";
 import { useUndoableCommit } from "@/components/layout/useUndoableCommit";
-import { useAvailability, useCommit, useGame, useWorldData } from "@/context/world";
+import { useCommit, useGame, useWorldData } from "@/context/world";
 import { listBuildEntries, type BuildEntry } from "@/domain/build/buildSheet";
 import { getSetBuiltWrites, isStepBuilt } from "@/domain/build/builtSteps";
-import { DEFAULT_CLOCK_PCT } from "@/domain/game/constants";
-import { isMachineStep, type SolvedPlan } from "@/domain/planner/planResult";
+import type { SolvedPlan } from "@/domain/planner/planResult";
 import { Button } from "@/ui/Button";
 import { playHaptic } from "@/ui/haptics";
 import { Notice } from "@/ui/Notice";
 import { ProgressBar } from "@/ui/ProgressBar";
+import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
-import { sizes, spacing } from "@/ui/theme";
-import { BuildCostSheet } from "./BuildCostSheet";
+import { sizes, spacing, useIsWide } from "@/ui/theme";
+import { BuildCostList } from "./BuildCostList";
+import { BuildNotices } from "./BuildNotices";
 import { BuildStepCard } from "./BuildStepCard";
 
-function PlanNotices({ planId, plan }: { planId: string; plan: SolvedPlan }): ReactElement {
-  const { t } = useTranslation("build");
-  const game = useGame();
-  const hasDraft = useWorldData(({ drafts }) => drafts.has(planId));
-  const canSetClocks = useAvailability().isUnlocked(game.features.overclocking);
-  const needsClocks = plan.steps
-    .filter(isMachineStep)
-    .some((step) => (step.evenClockPct ?? step.clockPct) !== DEFAULT_CLOCK_PCT);
-  return (
-    <>
-      {needsClocks && !canSetClocks && <Notice message={t("clockNotice")} style={styles.item} />}
-      {hasDraft && <Notice message={t("draftNotice")} style={styles.item} />}
-      {plan.notices.length > 0 && <Notice tone="warning" message={t("substituteNotice")} style={styles.item} />}
-      {describeBlockers(game, plan).map(({ itemId, title, message }) => (
-        <Notice key={itemId} tone="warning" title={title} message={message} style={styles.item} />
-      ))}
-    </>
-  );
-}
+const SIDE_PANE_WIDTH = 340;
+/** About one card on each side of the viewport. */
+const DRAW_DISTANCE = 200;
 
 export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedPlan }): ReactElement {
   const { t } = useTranslation("build");
@@ -49,6 +33,7 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
   const commit = useCommit();
   const commitWithUndo = useUndoableCommit();
   const isMotionReduced = useReducedMotion();
+  const isWide = useIsWide();
   const list = useRef<FlashListRef<BuildEntry>>(null);
   const [isCostOpen, setIsCostOpen] = useState(false);
   const builtSteps = useWorldData((data) => data.builtSteps);
@@ -79,65 +64,85 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
     void commitWithUndo(t("cleared"), () => getSetBuiltWrites(planId, [...titlesByStepId.keys()], false));
   }
 
+  const progress = (
+    <View style={styles.progress}>
+      <View style={styles.progressHeading}>
+        <Text variant="figure" aria-live="polite">
+          {t("progress", { built: builtCount, total: entries.length })}
+        </Text>
+        {!isWide && <Button label={t("cost.title")} icon={costIcon} onPress={() => setIsCostOpen(true)} />}
+      </View>
+      <ProgressBar fraction={builtCount / entries.length} tone={nextEntry ? "accent" : "success"} />
+    </View>
+  );
+  const nextAction = (
+    <View style={styles.footer}>
+      {nextEntry ? (
+        <Button
+          label={t("tickNext", { step: titlesByStepId.get(nextEntry.step.id) })}
+          icon={checkIcon}
+          variant="primary"
+          size="large"
+          onPress={() => void tickNextStep(nextEntry)}
+        />
+      ) : (
+        <Notice tone="success" title={t("complete")} />
+      )}
+    </View>
+  );
+  const costList = <BuildCostList entries={entries} remainingEntries={remainingEntries} />;
+
   return (
-    <>
-      <View style={styles.progress}>
-        <View style={styles.progressHeading}>
-          <Text variant="figure" aria-live="polite">
-            {t("progress", { built: builtCount, total: entries.length })}
-          </Text>
-          <Button label={t("cost.title")} icon={costIcon} onPress={() => setIsCostOpen(true)} />
+    <View style={styles.panes}>
+      <View style={styles.fill}>
+        {!isWide && progress}
+        <FlashList
+          ref={list}
+          data={entries}
+          extraData={builtSteps}
+          drawDistance={DRAW_DISTANCE}
+          keyExtractor={({ step }) => step.id}
+          initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={<BuildNotices planId={planId} plan={plan} />}
+          ListFooterComponent={
+            builtCount > 0 ? <Button label={t("clear")} icon={clearIcon} variant="text" onPress={clearTicks} /> : null
+          }
+          renderItem={({ item }) => (
+            <View style={styles.item}>
+              <BuildStepCard
+                entry={item}
+                titlesByStepId={titlesByStepId}
+                perMinute={plan.mode !== "batch"}
+                isBuilt={isStepBuilt(builtSteps, planId, item.step.id)}
+                isNext={item === nextEntry}
+                onChange={setBuilt}
+              />
+            </View>
+          )}
+        />
+
+        {!isWide && nextAction}
+      </View>
+      {isWide && (
+        <View style={styles.sidePane}>
+          {progress}
+          <ScrollView contentContainerStyle={styles.content}>{costList}</ScrollView>
+          {nextAction}
         </View>
-        <ProgressBar fraction={builtCount / entries.length} tone={nextEntry ? "accent" : "success"} />
-      </View>
-      <FlashList
-        ref={list}
-        data={entries}
-        extraData={builtSteps}
-        keyExtractor={({ step }) => step.id}
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={<PlanNotices planId={planId} plan={plan} />}
-        ListFooterComponent={
-          builtCount > 0 ? <Button label={t("clear")} icon={clearIcon} variant="text" onPress={clearTicks} /> : null
-        }
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            <BuildStepCard
-              entry={item}
-              titlesByStepId={titlesByStepId}
-              perMinute={plan.mode !== "batch"}
-              isBuilt={isStepBuilt(builtSteps, planId, item.step.id)}
-              isNext={item === nextEntry}
-              onChange={setBuilt}
-            />
-          </View>
-        )}
-      />
-      <View style={styles.footer}>
-        {nextEntry ? (
-          <Button
-            label={t("tickNext", { step: titlesByStepId.get(nextEntry.step.id) })}
-            icon={checkIcon}
-            variant="primary"
-            size="large"
-            onPress={() => void tickNextStep(nextEntry)}
-          />
-        ) : (
-          <Notice tone="success" title={t("complete")} />
-        )}
-      </View>
-      <BuildCostSheet
-        entries={entries}
-        remainingEntries={remainingEntries}
-        isOpen={isCostOpen}
-        onClose={() => setIsCostOpen(false)}
-      />
-    </>
+      )}
+      <Sheet title={t("cost.title")} isOpen={isCostOpen} onClose={() => setIsCostOpen(false)}>
+        {costList}
+      </Sheet>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: "row" },
+  // The two panes share one gutter.
+  sidePane: { width: SIDE_PANE_WIDTH, marginLeft: -sizes.gutter },
   progress: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
   progressHeading: {
     flexDirection: "row",

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ItemAmount } from "@/components/game/ItemAmount";
 import type { PlanEdge } from "@/domain/planner/planResult";
 import { Badge } from "@/ui/Badge";
@@ -21,16 +21,19 @@ interface BuildFlowsProps {
 }
 
 const GLYPH_INDENT = 27;
+// At font scale 1. When the item would get less than this, the badge wraps to its own line.
+const MIN_ITEM_WIDTH = 170;
 
 export function BuildFlows({ side, flows, perMinute }: BuildFlowsProps): ReactNode {
   const { t } = useTranslation("build");
+  const { fontScale } = useWindowDimensions();
   if (flows.length === 0) return null;
   return (
     <View style={styles.flows}>
       <Text variant="eyebrow">{t(side)}</Text>
       {flows.map(({ edge, route }) => (
         <View key={edge.id} style={styles.flow}>
-          <View style={styles.item}>
+          <View style={[styles.item, { flexBasis: MIN_ITEM_WIDTH * fontScale }]}>
             <ItemAmount itemId={edge.itemId} amount={edge.amount} perMinute={perMinute} size="large" />
             {route !== null && (
               <Text variant="detail" color="muted" style={styles.route}>
@@ -48,6 +51,6 @@ export function BuildFlows({ side, flows, perMinute }: BuildFlowsProps): ReactNo
 const styles = StyleSheet.create({
   flows: { gap: spacing.xs },
   flow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end", gap: spacing.xs },
-  item: { flexGrow: 1, flexShrink: 1, flexBasis: "55%" },
+  item: { flexGrow: 1, flexShrink: 1 },
   route: { paddingLeft: GLYPH_INDENT },
 });

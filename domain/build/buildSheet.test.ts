@@ -9,7 +9,7 @@ import {
   nameAmounts,
   standardContext,
 } from "@/test/planFixtures";
-import { getBuildCost, listBuildEntries } from "./buildSheet";
+import { listBuildCost, listBuildEntries } from "./buildSheet";
 
 function listPlateEntries(ratePerMin: number, override: Partial<StepOverride> = {}) {
   const overrides = [{ ...createPin("Iron Plate", "Iron Plate"), ...override }];
@@ -33,15 +33,15 @@ test("whole machines get the clock that gives the exact rate", () => {
 
 test("shards are counted at the evened-out clock", () => {
   // 1.2 constructors at 250% become 2 at 150%, which need one shard each.
-  expect(getBuildCost(game, listPlateEntries(60, { clockPct: 250 })).shardCount).toBe(2);
+  expect(nameAmounts(listBuildCost(game, listPlateEntries(60, { clockPct: 250 })))).toMatchObject({ "Power Shard": 2 });
 });
 
 test("Somersloops are counted over whole machines", () => {
-  expect(getBuildCost(game, listPlateEntries(60, { somersloops: 1 })).somersloopCount).toBe(2);
+  expect(nameAmounts(listBuildCost(game, listPlateEntries(60, { somersloops: 1 })))).toMatchObject({ Somersloop: 2 });
 });
 
 test("the cost sums the parts of every whole machine", () => {
-  const { parts } = getBuildCost(game, listPlateEntries(60));
+  const parts = listBuildCost(game, listPlateEntries(60));
   // 2 Miner Mk.1, 3 Smelters and 3 Constructors.
   expect(nameAmounts(parts)).toEqual({
     "Portable Miner": 2,
@@ -57,6 +57,6 @@ test("the cost sums the parts of every whole machine", () => {
 test("the cost of a resource well includes its pressurizer", () => {
   const entries = listBuildEntries(getSolvedPlan(standardContext, createRatePlan({ "Nitrogen Gas": 60 })));
   const pressurizerParts = getMachine(game, entries[0]!.setup!.pressurizers!.machineId).buildCost;
-  const partIds = getBuildCost(game, entries).parts.map(({ itemId }) => itemId);
+  const partIds = listBuildCost(game, entries).map(({ itemId }) => itemId);
   expect(partIds).toEqual(expect.arrayContaining(pressurizerParts.map(({ itemId }) => itemId)));
 });

@@ -1,3 +1,4 @@
+import { POWER_SHARD_ID, SOMERSLOOP_ID } from "@/domain/game/constants";
 import { getShardCount } from "@/domain/game/formulas";
 import { getMachine } from "@/domain/game/lookups";
 import type { GameData, ItemAmount } from "@/domain/game/types";
@@ -30,13 +31,6 @@ export interface BuildEntry {
   outgoingEdges: PlanEdge[];
 }
 
-export interface BuildCost {
-  /** Largest amount first. Belts and pipes are priced by length and left out. */
-  parts: readonly ItemAmount[];
-  shardCount: number;
-  somersloopCount: number;
-}
-
 function getBuildSetup(step: MachineStep): BuildSetup {
   const machines = { machineId: step.machineId, wholeMachineCount: step.wholeMachineCount };
   const pressurizers = step.kind === "extraction" ? step.pressurizer : null;
@@ -61,7 +55,8 @@ export function listBuildEntries(plan: SolvedPlan): BuildEntry[] {
   return [...entriesByStepId.values()];
 }
 
-export function getBuildCost(game: GameData, entries: readonly BuildEntry[]): BuildCost {
+/** The parts by descending amount, then shards and Somersloops. Belts and pipes are priced by length and left out. */
+export function listBuildCost(game: GameData, entries: readonly BuildEntry[]): ItemAmount[] {
   const setups = entries.flatMap(({ setup }) => setup ?? []);
   const buildings = setups.flatMap(({ machines, pressurizers }) =>
     pressurizers ? [machines, pressurizers] : machines,
@@ -69,12 +64,15 @@ export function getBuildCost(game: GameData, entries: readonly BuildEntry[]): Bu
   const parts = buildings.flatMap(({ machineId, wholeMachineCount }) =>
     scaleAmounts(getMachine(game, machineId).buildCost, wholeMachineCount),
   );
-  return {
-    parts: mergeAmounts(parts).sort((left, right) => right.amount - left.amount),
-    shardCount: sumBy(setups, ({ shardCount }) => shardCount),
-    somersloopCount: sumBy(
-      setups,
-      ({ machines, somersloopsPerMachine }) => machines.wholeMachineCount * somersloopsPerMachine,
-    ),
-  };
+  const boosters = [
+    { itemId: POWER_SHARD_ID, amount: sumBy(setups, ({ shardCount }) => shardCount) },
+    {
+      itemId: SOMERSLOOP_ID,
+      amount: sumBy(setups, (setup) => setup.machines.wholeMachineCount * setup.somersloopsPerMachine),
+    },
+  ];
+  return [
+    ...mergeAmounts(parts).sort((left, right) => right.amount - left.amount),
+    ...boosters.filter(({ amount }) => amount > 0),
+  ];
 }
