@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ItemGlyph } from "@/components/game/Glyph";
 import { useGame } from "@/context/world";
-import { getPlanId, isSavedPlan, type ListedPlan } from "@/domain/world/planList";
+import { isSavedPlan, type ListedPlan } from "@/domain/world/planList";
 import { Badge } from "@/ui/Badge";
 import { PressableCard } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
@@ -99,8 +99,7 @@ export const PlanCard = memo(function PlanCard({ plan, actions, onOpenMenu }: Pl
     : [{ label: t("action.discard"), ...deleteAction }];
 
   return (
-    // The key closes a swiped row and drops its summary when the list recycles it for another plan.
-    <SwipeRow key={getPlanId(plan)} actions={swipeActions}>
+    <SwipeRow actions={swipeActions}>
       <PlanCardContent plan={plan} actions={actions} onOpenMenu={onOpenMenu} />
       <IconButton
         icon={menuIcon}

@@ -1,11 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { UpNextCard } from "@/components/progress/UpNextCard";
 import { useIsWorldLoaded, useWorldData } from "@/context/world";
 import { getPlanId, sortByLastEdit, type ListedPlan } from "@/domain/world/planList";
-import { useIncrementalItems } from "@/ui/IncrementalList";
 import { FLOATING_ACTION_CLEARANCE } from "@/ui/Screen";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { Text } from "@/ui/Text";
@@ -19,10 +17,11 @@ import { usePlanActions } from "./usePlanActions";
 /** A section label or a plan. */
 type ListItem = string | ListedPlan;
 
-const ROWS_PER_BATCH = 3;
+/** A section label and the cards that fill a phone. */
+const INITIAL_ROW_COUNT = 5;
+const ROWS_PER_BATCH = 2;
+const RENDERED_VIEWPORT_COUNT = 3;
 const MIN_PLAN_COUNT_FOR_FILTER = 12;
-// A duplicate appears at the top, where the list's scroll anchoring would keep it out of view.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 function useListItems(query: string): ListItem[] {
   const { t } = useTranslation("plans");
@@ -49,7 +48,7 @@ export function PlanList(): ReactElement {
   const { t } = useTranslation("plans");
   const actions = usePlanActions();
   const [query, setQuery] = useState("");
-  const items = useIncrementalItems(useListItems(query), ROWS_PER_BATCH);
+  const items = useListItems(query);
   const hasManyPlans = useWorldData(({ plans }) => plans.size >= MIN_PLAN_COUNT_FOR_FILTER);
   const [menu, setMenu] = useState<{ plan: ListedPlan; isOpen: boolean } | null>(null);
   const openMenu = useCallback((plan: ListedPlan) => setMenu({ plan, isOpen: true }), []);
@@ -69,12 +68,15 @@ export function PlanList(): ReactElement {
 
   return (
     <>
-      <FlashList
+      {/* FlashList would delay the first cards by its measuring passes, and swipe rows cannot be recycled. */}
+      <FlatList
+        testID="plan-list"
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === "string" ? item : getPlanId(item))}
-        getItemType={(item) => typeof item}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        maxToRenderPerBatch={ROWS_PER_BATCH}
+        windowSize={RENDERED_VIEWPORT_COUNT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

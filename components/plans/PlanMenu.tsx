@@ -1,4 +1,4 @@
-import builtIcon from "@iconify-icons/material-symbols/construction-rounded";
+import buildIcon from "@iconify-icons/material-symbols/construction-rounded";
 import duplicateIcon from "@iconify-icons/material-symbols/content-copy-outline-rounded";
 import deleteIcon from "@iconify-icons/material-symbols/delete-outline-rounded";
 import editIcon from "@iconify-icons/material-symbols/edit-outline-rounded";
@@ -15,7 +15,7 @@ import { getPlanName } from "./planWording";
 import { RenamePlanDialog } from "./RenamePlanDialog";
 import type { PlanActions } from "./usePlanActions";
 import { useSavedDefinition } from "./useSavedDefinition";
-import { useSharePlan } from "./useSharePlan";
+import { useMenuShare } from "./useSharePlan";
 
 interface PlanMenuProps<Plan extends ListedPlan> {
   plan: Plan;
@@ -27,14 +27,14 @@ interface PlanMenuProps<Plan extends ListedPlan> {
 function SavedPlanMenu({ plan, actions, ...menuProps }: PlanMenuProps<PlanRow>): ReactElement {
   const { t } = useTranslation("plans");
   const navigation = useAppNavigation();
-  const sharePlan = useSharePlan(useSavedDefinition(plan));
+  const { requestShare, shareIfRequested } = useMenuShare(useSavedDefinition(plan), plan.name);
   const isLoaded = useIsWorldLoaded();
   const hasDraft = useWorldData(({ drafts }) => drafts.has(plan.id));
   const [isRenaming, setIsRenaming] = useState(false);
 
   const items: MenuItem[] = [
-    { label: t("action.build"), icon: builtIcon, onPress: () => navigation.push("BuildView", { planId: plan.id }) },
-    { label: t("action.share"), icon: shareIcon, disabled: !isLoaded, onPress: () => sharePlan(plan.name) },
+    { label: t("action.build"), icon: buildIcon, onPress: () => navigation.push("BuildView", { planId: plan.id }) },
+    { label: t("action.share"), icon: shareIcon, disabled: !isLoaded, onPress: requestShare },
     { label: t("action.rename"), icon: editIcon, onPress: () => setIsRenaming(true) },
     { label: t("action.duplicate"), icon: duplicateIcon, onPress: () => actions.duplicatePlan(plan) },
     ...(hasDraft
@@ -44,7 +44,7 @@ function SavedPlanMenu({ plan, actions, ...menuProps }: PlanMenuProps<PlanRow>):
   ];
   return (
     <>
-      <Menu title={plan.name} items={items} {...menuProps} />
+      <Menu title={plan.name} items={items} onClosed={shareIfRequested} {...menuProps} />
       {isRenaming && <RenamePlanDialog planId={plan.id} name={plan.name} onClose={() => setIsRenaming(false)} />}
     </>
   );

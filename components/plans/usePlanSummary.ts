@@ -1,10 +1,11 @@
 import { useCallback } from "react";
-import { useDeferredResult } from "@/context/useDeferredResult";
 import { usePlanContext } from "@/context/usePlanContext";
+import { useTaskResult } from "@/context/useTaskResult";
 import { useIsWorldLoaded, useWorldStore } from "@/context/world";
 import type { PlanContext } from "@/domain/planner/planContext";
 import type { PlanResult } from "@/domain/planner/planResult";
 import { solvePlan } from "@/domain/planner/solvePlan";
+import type { Task } from "@/domain/scheduling/timeSlices";
 import { isSavedPlan, type ListedPlan } from "@/domain/world/planList";
 import { readDefinition } from "@/domain/world/plans";
 import { describePower, getPlanGoal } from "./planWording";
@@ -40,16 +41,20 @@ export function usePlanSummary(plan: ListedPlan): PlanSummary | null {
   const isLoaded = useIsWorldLoaded();
   const context = usePlanContext(isLoaded && getPlanGoal(plan).maximization?.source === "claims");
 
-  const summarizePlan = useCallback(() => {
-    // Step overrides and claims are not among the start-up rows.
-    if (!isLoaded) return null;
-    const cached = summariesByPlan.get(plan);
-    if (cached && isSameContext(cached.context, context)) return cached.summary;
-    const definition = isSavedPlan(plan) ? readDefinition(worldStore.getState().data, plan) : plan.definition;
-    const summary = summarizeResult(solvePlan(context, definition));
-    summariesByPlan.set(plan, { context, summary });
-    return summary;
-  }, [context, isLoaded, plan, worldStore]);
+  const summarizePlan = useCallback(
+    function* (): Task<PlanSummary | null> {
+      // Step overrides and claims are not among the start-up rows.
+      if (!isLoaded) return null;
+      const cached = summariesByPlan.get(plan);
+      if (cached && isSameContext(cached.context, context)) return cached.summary;
+      yield;
+      const definition = isSavedPlan(plan) ? readDefinition(worldStore.getState().data, plan) : plan.definition;
+      const summary = summarizeResult(solvePlan(context, definition));
+      summariesByPlan.set(plan, { context, summary });
+      return summary;
+    },
+    [context, isLoaded, plan, worldStore],
+  );
 
-  return useDeferredResult(summarizePlan).result ?? summariesByPlan.get(plan)?.summary ?? null;
+  return useTaskResult(summarizePlan).result ?? summariesByPlan.get(plan)?.summary ?? null;
 }

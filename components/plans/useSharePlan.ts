@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { getFailureWording } from "@/components/editor/failureWording";
 import { useServices } from "@/context/runtime";
@@ -21,5 +22,26 @@ export function useSharePlan(definition: PlanDefinition): (name: string) => void
     sharing
       .shareText(formatPlanText(context.game, name, result))
       .catch(() => showToast(t("failed"), { tone: "error" }));
+  };
+}
+
+interface MenuShare {
+  requestShare: () => void;
+  /** For the menu's `onClosed`. */
+  shareIfRequested: () => void;
+}
+
+/** The system share sheet pauses the app, which would freeze a menu's exit animation, so it opens after that. */
+export function useMenuShare(definition: PlanDefinition, name: string): MenuShare {
+  const sharePlan = useSharePlan(definition);
+  const isRequested = useRef(false);
+  return {
+    requestShare: () => {
+      isRequested.current = true;
+    },
+    shareIfRequested: () => {
+      if (isRequested.current) sharePlan(name);
+      isRequested.current = false;
+    },
   };
 }
