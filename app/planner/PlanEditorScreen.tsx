@@ -7,17 +7,17 @@ import type { ScreenProps } from "@/app/screenProps";
 import { EditorBody } from "@/components/editor/EditorBody";
 import { FirstTargetSearch } from "@/components/editor/inputs/FirstTargetSearch";
 import { EditorSheets } from "@/components/editor/sheets/EditorSheets";
+import { useEditorLayout } from "@/components/editor/useEditorLayout";
 import { usePlanEditor } from "@/components/editor/usePlanEditor";
 import { useSheetStack } from "@/components/editor/useSheetStack";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
-import { useIsWide } from "@/ui/theme";
 
 export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactElement {
   const { t } = useTranslation(["editor", "common"]);
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
+  const hasTwoPanes = useEditorLayout() !== "singlePane";
   const editor = usePlanEditor(route.params.planId);
   const [openSheets, sheets] = useSheetStack();
   const { mode, targets } = editor.definition;
@@ -30,14 +30,14 @@ export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactEle
       title={editor.name}
       eyebrow={t(editor.hasChanges ? "mode.draftEyebrow" : "mode.eyebrow", { mode: t(`mode.${mode}`) })}
       onBack={navigation.goBack}
-      fullWidth={isWide && !needsTarget}
+      fullWidth={hasTwoPanes && !needsTarget}
       extendsToBottom
       actions={
         <>
           {(editor.canUndo || editor.canRedo) && (
             <IconButton icon={undoIcon} label={t("actions.undo")} disabled={!editor.canUndo} onPress={editor.undo} />
           )}
-          {(isWide || needsTarget) && (editor.canUndo || editor.canRedo) && (
+          {(hasTwoPanes || needsTarget) && (editor.canUndo || editor.canRedo) && (
             <IconButton icon={redoIcon} label={t("actions.redo")} disabled={!editor.canRedo} onPress={editor.redo} />
           )}
           {!needsTarget && (

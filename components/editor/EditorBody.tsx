@@ -1,20 +1,21 @@
 import networkIcon from "@iconify-icons/material-symbols/account-tree-outline-rounded";
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDebounce } from "use-debounce";
 import { PlanNetwork } from "@/components/network/PlanNetwork";
-import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Tabs } from "@/ui/Tabs";
-import { createThemedStyles, radii, sizes, spacing, useIsWide } from "@/ui/theme";
+import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
 import type { EditorProps, EditorSheet } from "./editorSheet";
-import { ListHeader } from "./ListHeader";
+import { PlanInputs } from "./inputs/PlanInputs";
+import { MainAction } from "./MainAction";
+import { PlanMessages } from "./results/PlanMessages";
 import { StepList } from "./results/StepList";
 import { SummaryBar } from "./results/SummaryBar";
+import { useEditorLayout } from "./useEditorLayout";
 import { useImprovement } from "./useImprovement";
-import { useSaveFlow } from "./useSaveFlow";
 
 const VIEWS = ["list", "network"] as const;
 const LIST_PANE_WIDTH = 400;
@@ -24,32 +25,10 @@ interface EditorBodyProps extends EditorProps {
   openSheets: readonly EditorSheet[];
 }
 
-function MainAction(props: EditorProps): ReactElement {
-  const { t } = useTranslation(["editor", "common"]);
-  const { requestSave } = useSaveFlow(props);
-  const { hasChanges, plan } = props.editor;
-  if (hasChanges)
-    return (
-      <Button
-        label={t("common:save")}
-        variant={plan ? "primary" : "raised"}
-        onPress={() => requestSave({ opensBuildView: false })}
-      />
-    );
-  return (
-    <Button
-      label={t("actions.buildShort")}
-      variant="raised"
-      disabled={!plan}
-      onPress={() => requestSave({ opensBuildView: true })}
-    />
-  );
-}
-
 const EditorPanes = memo(function EditorPanes({ openSheets, ...props }: EditorBodyProps) {
   const { t } = useTranslation("editor");
   const styles = useStyles();
-  const isWide = useIsWide();
+  const layout = useEditorLayout();
   const { bottom } = useSafeAreaInsets();
   const { editor, sheets } = props;
   const { plan } = editor;
@@ -57,8 +36,10 @@ const EditorPanes = memo(function EditorPanes({ openSheets, ...props }: EditorBo
   const improvement = useImprovement(editor, openSheets.length > 0);
   const selectedStepId = openSheets.find((sheet) => sheet.kind === "step")?.stepId ?? null;
   const selectStep = useCallback((stepId: string) => sheets.open({ kind: "step", stepId }), [sheets]);
+  const openSummary = useCallback(() => sheets.open({ kind: "summary" }), [sheets]);
 
-  const hasTabs = plan !== null && !isWide;
+  const hasTabs = plan !== null && layout !== "listBesideNetwork";
+  const hasInputPane = layout === "inputsBesideResults";
   const isListCovered = hasTabs && view === "network";
   const tabs = useMemo(
     () =>
@@ -75,31 +56,64 @@ const EditorPanes = memo(function EditorPanes({ openSheets, ...props }: EditorBo
       ),
     [hasTabs, t, view],
   );
-  const network = plan && <PlanNetwork plan={plan} selectedStepId={selectedStepId} onSelectStep={selectStep} />;
+  // The inputs and the messages scroll away with the steps.
   const listHeader = useMemo(
-    () => <ListHeader editor={editor} sheets={sheets} improvement={improvement} tabs={tabs} />,
-    [editor, improvement, sheets, tabs],
+    () => (
+      <View style={styles.header}>
+        {hasInputPane ? tabs : <PlanInputs editor={editor} sheets={sheets} />}
+        <PlanMessages editor={editor} sheets={sheets} improvement={improvement} />
+        {!hasInputPane && tabs}
+      </View>
+    ),
+    [editor, hasInputPane, improvement, sheets, styles, tabs],
+  );
+  const network = plan && <PlanNetwork plan={plan} selectedStepId={selectedStepId} onSelectStep={selectStep} />;
+  const networkCover = isListCovered && (
+    <View style={[StyleSheet.absoluteFill, styles.networkCover, hasInputPane && { paddingBottom: bottom }]}>
+      <View style={styles.tabs}>{tabs}</View>
+      {network}
+    </View>
+  );
+  const results = (
+    <View style={styles.fill}>
+      {/* The list stays mounted under the network, so that returning to it is instant. */}
+      <View aria-hidden={isListCovered} style={styles.fill}>
+        <StepList plan={plan} header={listHeader} selectedStepId={selectedStepId} onSelectStep={selectStep} />
+      </View>
+      {!hasInputPane && networkCover}
+    </View>
+  );
+  const summaryBar = (
+    <SummaryBar
+      plan={plan}
+      variant={layout === "singlePane" ? "docked" : "card"}
+      onExpand={openSummary}
+      action={<MainAction {...props} />}
+    />
   );
 
+  if (hasInputPane) {
+    return (
+      <View style={styles.panes}>
+        <View aria-hidden={isListCovered} style={styles.fill}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.header}>
+            <PlanInputs {...props} />
+          </ScrollView>
+          {summaryBar}
+        </View>
+        <View style={[styles.resultPane, { marginBottom: bottom }]}>{results}</View>
+        {networkCover}
+      </View>
+    );
+  }
   return (
     <View style={styles.panes}>
-      <View style={isWide ? styles.listPane : styles.fill}>
-        <View style={styles.fill}>
-          {/* The list stays mounted under the network, so that returning to it is instant. */}
-          <View aria-hidden={isListCovered} style={styles.fill}>
-            <StepList plan={plan} header={listHeader} selectedStepId={selectedStepId} onSelectStep={selectStep} />
-          </View>
-          {isListCovered && (
-            <View style={[StyleSheet.absoluteFill, styles.networkCover]}>
-              <View style={styles.tabs}>{tabs}</View>
-              {network}
-            </View>
-          )}
-        </View>
-        <SummaryBar plan={plan} onExpand={() => sheets.open({ kind: "summary" })} action={<MainAction {...props} />} />
+      <View style={layout === "singlePane" ? styles.fill : styles.listPane}>
+        {results}
+        {summaryBar}
       </View>
-      {isWide && (
-        <View style={[styles.networkPane, { marginBottom: bottom + spacing.md }]}>
+      {layout === "listBesideNetwork" && (
+        <View style={[styles.networkPane, { marginBottom: bottom + spacing.sm }]}>
           {network ?? <EmptyState icon={networkIcon} title={t("view.noNetwork")} />}
         </View>
       )}
@@ -110,14 +124,18 @@ const EditorPanes = memo(function EditorPanes({ openSheets, ...props }: EditorBo
 export function EditorBody({ editor, ...props }: EditorBodyProps): ReactElement {
   // The list and the network lie under the Step sheet, so they wait for a pause in a slider drag.
   const [debouncedEditor] = useDebounce(editor, SLIDER_PAUSE_MS);
-  const settledEditor = useDeferredValue(debouncedEditor);
   const isStepOpen = props.openSheets.some(({ kind }) => kind === "step");
-  return <EditorPanes editor={isStepOpen ? settledEditor : editor} {...props} />;
+  // An edit is painted in its field or sheet first, and the panes follow in an interruptible pass.
+  const deferredEditor = useDeferredValue(isStepOpen ? debouncedEditor : editor);
+  return <EditorPanes editor={deferredEditor} {...props} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   panes: { flex: 1, flexDirection: "row" },
+  header: { gap: 8, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  // The two panes share one gutter.
+  resultPane: { flex: 1, marginLeft: -sizes.gutter },
   listPane: { width: LIST_PANE_WIDTH },
   networkPane: {
     flex: 1,

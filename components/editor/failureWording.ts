@@ -1,3 +1,4 @@
+import { dequal } from "dequal/lite";
 import { getRequirementsLabel } from "@/components/game/gameWording";
 import { getItem, getMachine } from "@/domain/game/lookups";
 import type { GameData, UnlockRequirements } from "@/domain/game/types";
@@ -19,40 +20,50 @@ export function joinItemNames(game: GameData, itemIds: readonly string[]): strin
   return joinNames(itemIds.map((itemId) => getItem(game, itemId).name));
 }
 
-function getUnlockMessage(game: GameData, missingUnlocks: UnlockRequirements): string {
-  if (missingUnlocks.length === 0) return i18n.t("editor:failure.noMachine");
-  return i18n.t("editor:failure.unlockedBy", { unlocks: getRequirementsLabel(game, missingUnlocks) });
+function getUnlockMessage(game: GameData, missingUnlocks: UnlockRequirements, count = 1): string {
+  if (missingUnlocks.length === 0) return i18n.t("editor:failure.noMachine", { count });
+  return i18n.t("editor:failure.unlockedBy", { count, unlocks: getRequirementsLabel(game, missingUnlocks) });
 }
 
-function getBlockerWording(
-  game: GameData,
-  { itemId, missingUnlocks }: Blocker,
-  targetItemIds: readonly string[],
-): FailureWording {
+function getBlockerWording(game: GameData, { itemId, targetItemId, missingUnlocks }: Blocker): FailureWording {
   const unlockMessage = getUnlockMessage(game, missingUnlocks);
-  const dependentIds = targetItemIds.filter((targetItemId) => targetItemId !== itemId);
-  const dependents = { count: dependentIds.length, targets: joinItemNames(game, dependentIds) };
   return {
     title: i18n.t("editor:failure.noUnlockedRecipe", { item: getItem(game, itemId).name }),
-    message: dependents.count > 0 ? i18n.t("editor:failure.neededBy", { ...dependents, unlockMessage }) : unlockMessage,
+    message:
+      targetItemId === itemId
+        ? unlockMessage
+        : i18n.t("editor:failure.neededBy", { target: getItem(game, targetItemId).name, unlockMessage }),
   };
 }
 
-/** One entry for each locked item of a batch, however many of its targets need that item. */
-export function describeBlockers(game: GameData, { batch }: Pick<SolvedPlan, "batch">): (Blocker & FailureWording)[] {
+/** One entry for each unlock that a batch lacks, however many of its items wait for that unlock. */
+export function describeBlockers(
+  game: GameData,
+  { batch }: Pick<SolvedPlan, "batch">,
+): (FailureWording & Pick<Blocker, "missingUnlocks">)[] {
   const blockers = batch?.blockers ?? [];
-  return [...new Map(blockers.map((blocker) => [blocker.itemId, blocker])).values()].map((blocker) => {
-    const targetItemIds = blockers
-      .filter(({ itemId }) => itemId === blocker.itemId)
-      .map(({ targetItemId }) => targetItemId);
-    return { ...blocker, ...getBlockerWording(game, blocker, targetItemIds) };
+  const requirements = new Map(blockers.map(({ missingUnlocks }) => [JSON.stringify(missingUnlocks), missingUnlocks]));
+  return [...requirements.values()].map((missingUnlocks) => {
+    const group = blockers.filter((blocker) => dequal(blocker.missingUnlocks, missingUnlocks));
+    const itemIds = [...new Set(group.map(({ itemId }) => itemId))];
+    return {
+      missingUnlocks,
+      title: i18n.t("editor:failure.noUnlockedRecipe", { item: joinItemNames(game, itemIds) }),
+      message: i18n.t("editor:failure.leftOut", {
+        unlockMessage: getUnlockMessage(game, missingUnlocks, itemIds.length),
+        targets: joinItemNames(
+          game,
+          group.map(({ targetItemId }) => targetItemId),
+        ),
+      }),
+    };
   });
 }
 
 export function getFailureWording(game: GameData, failure: PlanFailure): FailureWording {
   switch (failure.status) {
     case "noUnlockedRecipe":
-      return getBlockerWording(game, failure, [failure.targetItemId]);
+      return getBlockerWording(game, failure);
     case "lockedGenerator":
       return {
         title: i18n.t("editor:failure.lockedGenerator", { generator: getMachine(game, failure.generatorId).name }),

@@ -2,8 +2,9 @@ import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatNumberInput } from "@/domain/numbers/formatNumber";
 import { parseNumberInput, type NumberInputResult, type NumberRules } from "@/domain/numbers/parseNumberInput";
+import { estimateTextWidth } from "@/ui/Text/estimateTextWidth";
 import { TextField, type TextFieldProps } from "@/ui/TextField";
-import { spacing } from "@/ui/theme";
+import { spacing, textRoles } from "@/ui/theme";
 import { NumberInputError } from "./NumberInputError";
 
 interface NumberFieldProps
@@ -15,7 +16,7 @@ interface NumberFieldProps
   onChange: (value: number) => void;
   onValidityChange?: (isValid: boolean) => void;
   onSubmit?: () => void;
-  /** Shares one row with a compact field; the error spans the row. */
+  /** Shares one row with a compact field, which wraps if `leading` would get less than its flex basis. */
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -30,7 +31,7 @@ interface TypedInput {
 const MAX_TEXT_LENGTH = 18;
 const MIN_COMPACT_CHARACTERS = 2;
 const MAX_COMPACT_CHARACTERS = 9;
-const COMPACT_WIDTHS = { padding: 34, digit: 11, suffixCharacter: 8.5 };
+const COMPACT_WIDTHS = { padding: 34, digit: 11 };
 
 function hasDecimalCommaLocale(): boolean {
   return (0.5).toLocaleString().includes(",");
@@ -38,7 +39,7 @@ function hasDecimalCommaLocale(): boolean {
 
 function getCompactWidth(text: string, suffix: string, fontScale: number): number {
   const characterCount = Math.min(Math.max(text.length, MIN_COMPACT_CHARACTERS), MAX_COMPACT_CHARACTERS);
-  const textWidth = characterCount * COMPACT_WIDTHS.digit + suffix.length * COMPACT_WIDTHS.suffixCharacter;
+  const textWidth = characterCount * COMPACT_WIDTHS.digit + estimateTextWidth(suffix, textRoles.detail.fontSize);
   return COMPACT_WIDTHS.padding + textWidth * fontScale;
 }
 
@@ -95,22 +96,24 @@ export function NumberField({
     <View style={styles.container}>
       <View style={styles.row}>
         {leading}
-        <TextField
-          {...fieldProps}
-          value={text}
-          onChangeText={handleChangeText}
-          onBlur={() => {
-            if (!isInvalid) setTypedInput(null);
-          }}
-          onSubmitEditing={isInvalid ? undefined : onSubmit}
-          isInvalid={isInvalid}
-          inputMode={isInteger ? "numeric" : "decimal"}
-          returnKeyType="done"
-          maxLength={MAX_TEXT_LENGTH}
-          selectTextOnFocus
-          style={isCompact ? { width: getCompactWidth(text, fieldProps.suffix ?? "", fontScale) } : styles.fill}
-        />
-        {trailing}
+        <View style={isCompact ? styles.compactControls : styles.controls}>
+          <TextField
+            {...fieldProps}
+            value={text}
+            onChangeText={handleChangeText}
+            onBlur={() => {
+              if (!isInvalid) setTypedInput(null);
+            }}
+            onSubmitEditing={isInvalid ? undefined : onSubmit}
+            isInvalid={isInvalid}
+            inputMode={isInteger ? "numeric" : "decimal"}
+            returnKeyType="done"
+            maxLength={MAX_TEXT_LENGTH}
+            selectTextOnFocus
+            style={isCompact ? { width: getCompactWidth(text, fieldProps.suffix ?? "", fontScale) } : styles.fill}
+          />
+          {trailing}
+        </View>
       </View>
       {typedInput && <NumberInputError result={typedInput.result} rules={rules} onChooseValue={handleChooseValue} />}
     </View>
@@ -119,6 +122,8 @@ export function NumberField({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm, rowGap: spacing.xxs },
+  controls: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  compactControls: { marginLeft: "auto", flexDirection: "row", alignItems: "center", gap: spacing.sm },
   fill: { flex: 1 },
 });

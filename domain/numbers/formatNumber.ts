@@ -14,8 +14,11 @@ function getFractionDigits(magnitude: number, preferredDigits: number): number {
   return Math.min(MAX_FRACTION_DIGITS, Math.max(preferredDigits, twoSignificantDigits));
 }
 
-/** Groups thousands and drops trailing zeros. A value below 1 keeps two significant digits, so it never reads as 0. */
-export function formatNumber(value: number, maxFractionDigits = 2): string {
+/**
+ * Groups thousands and drops trailing zeros. A value below 1 keeps two significant digits, so it never reads as 0,
+ * and a value of five or more digits has no fraction by default.
+ */
+export function formatNumber(value: number, maxFractionDigits = Math.abs(value) < 10_000 ? 2 : 0): string {
   const magnitude = Math.abs(value);
   const [whole = "", fraction = ""] = magnitude.toFixed(getFractionDigits(magnitude, maxFractionDigits)).split(".");
   const groupedWhole = whole.length > 3 ? whole.replace(/\B(?=(\d{3})+$)/g, ",") : whole;

@@ -1,6 +1,17 @@
+import type { Page } from "@playwright/test";
 import { closeSheet, getField, openPlan, openStep, pickItem, startPlan } from "@/e2e/support/editor";
+import { showNetwork } from "@/e2e/support/network";
 import { openTab, tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
+
+/** Starts on Progress and ends on Planner home. */
+async function toggleAlternate(page: Page, name: string) {
+  await tapControl(page, "Alternates", "tab");
+  await tapControl(page, "Search alternates");
+  await page.getByRole("searchbox").fill(name);
+  await tapControl(page, name, "checkbox");
+  await openTab(page, "planner");
+}
 
 defineScene("editor: new plan", { world: "tier1" }, async (page, capture) => {
   await tapControl(page, "New Plan");
@@ -15,6 +26,14 @@ defineScene("editor: new plan", { world: "tier1" }, async (page, capture) => {
   await tapControl(page, "Change Iron Plate");
   await pickItem(page, "Computer");
   await capture("editor-locked");
+  await tapControl(page, "Save");
+  await page.keyboard.press("Enter");
+  await page.getByText("Plan saved").waitFor();
+  await tapControl(page, "Back");
+  await capture("plans-needs-fix");
+  await tapControl(page, "Options for Computer");
+  await tapControl(page, "Build view");
+  await capture("build-failure");
 });
 
 defineScene("editor: rate plan", { world: "mid" }, async (page, capture) => {
@@ -41,9 +60,7 @@ defineScene("editor: Recipe compare and network", { world: "mid" }, async (page,
   await capture("editor-compare");
   await tapControl(page, "Use Reinforced Iron Plate");
   await capture("editor-pinned");
-  // A tablet shows the network beside the list.
-  const networkTab = page.getByRole("tab", { name: "Network" });
-  if (page.viewportSize()!.width < 768) await networkTab.tap();
+  await showNetwork(page);
   await capture("editor-network");
 });
 
@@ -80,11 +97,7 @@ defineScene("editor: loop", { world: "mid" }, async (page, capture) => {
 });
 
 defineScene("editor: improvement", { world: "mid", tab: "progress" }, async (page, capture) => {
-  await tapControl(page, "Alternates", "tab");
-  await tapControl(page, "Search alternates");
-  await page.getByRole("searchbox").fill("Iron Alloy");
-  await tapControl(page, "Iron Alloy Ingot", "checkbox");
-  await openTab(page, "planner");
+  await toggleAlternate(page, "Iron Alloy Ingot");
   await openPlan(page, "Plate works");
   await page.getByText(/^Save \d+%/).waitFor();
   await capture("editor-improvement");
@@ -104,6 +117,9 @@ defineScene("editor: batch", { world: "mid" }, async (page, capture) => {
 defineScene("editor: power", { world: "late" }, async (page, capture) => {
   await openPlan(page, "Plutonium plant");
   await capture("editor-power");
+  await tapControl(page, "Use the spare Plutonium Waste");
+  await capture("editor-waste");
+  await closeSheet(page);
   await tapControl(page, /^Change Nuclear/);
   await capture("editor-generators");
   await tapControl(page, "Coal", "radio");
@@ -117,4 +133,35 @@ defineScene("editor: large figures", { world: "late" }, async (page, capture) =>
   await tapControl(page, "Back");
   await openPlan(page, "Project Assembly");
   await capture("editor-many-targets");
+  await tapControl(page, "Add target");
+  await capture("editor-target-picker");
+  await pickItem(page, "Battery");
+  await tapControl(page, "Show fewer");
+  await capture("editor-collapsed-targets");
+});
+
+defineScene("editor: fuel gathered by hand", { world: "fresh" }, async (page, capture) => {
+  await tapControl(page, "New Plan");
+  await tapControl(page, "Power", "radio");
+  await tapControl(page, /^Change Biomass/);
+  await capture("editor-generators-locked");
+  await tapControl(page, "Wood", "radio");
+  await openStep(page, "Wood");
+  await capture("editor-step-hand-gathered");
+});
+
+defineScene("editor: batch with locked parts", { world: "mid", tab: "progress" }, async (page, capture) => {
+  await tapControl(page, "Space Elevator", "tab");
+  await tapControl(page, "Plan this: Main Body");
+  await page.getByText(/The plan leaves out/).scrollIntoViewIfNeeded();
+  await capture("editor-batch-locked");
+});
+
+defineScene("editor: substituted recipe", { world: "mid", tab: "progress" }, async (page, capture) => {
+  await toggleAlternate(page, "Stitched Iron Plate");
+  await openPlan(page, "Plate works");
+  await page.getByText("Stitched Iron Plate is locked").waitFor();
+  await capture("editor-substitution");
+  await tapControl(page, "Build");
+  await capture("build-notice");
 });

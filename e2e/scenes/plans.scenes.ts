@@ -40,15 +40,26 @@ defineScene("Planner home with long names", { world: "late" }, async (page, capt
   await capture("plans-late");
 });
 
+defineScene("Planner home with a filter", { world: "large" }, async (page, capture) => {
+  await page.getByRole("searchbox").fill("motor");
+  await capture("plans-filter");
+  await page.getByRole("searchbox").fill("trains");
+  await capture("plans-filter-no-match");
+});
+
 defineScene("Build view", { world: "mid" }, async (page, capture) => {
   await tapControl(page, "Options for Plate works");
   await tapControl(page, "Build view");
   await capture("build");
   await tickSteps(page, 2);
   await capture("build-in-progress");
-  await tapControl(page, "Build cost");
-  await capture("build-cost");
-  await tapControl(page, "Close");
+  // A wide screen shows the cost beside the steps.
+  const costButton = page.getByRole("button", { name: "Build cost" });
+  if (await costButton.isVisible()) {
+    await costButton.tap();
+    await capture("build-cost");
+    await tapControl(page, "Close");
+  }
   await tapControl(page, "Back");
   await capture("plans-built");
   await tapControl(page, "Options for Coal lake");

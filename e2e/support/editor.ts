@@ -16,11 +16,20 @@ export async function startPlan(page: Page, itemName: string, mode: "Rate" | "Ba
   await pickItem(page, itemName);
 }
 
+/** Scrolls a virtualized `list` until it renders `row`. */
+async function scrollUntilVisible(list: Locator, row: Locator) {
+  await list.waitFor();
+  await expect(async () => {
+    if (await row.isVisible()) return;
+    await list.evaluate((element) => element.scrollBy(0, 300));
+    await expect(row).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+}
+
 export async function openPlan(page: Page, planName: string) {
-  await page
-    .getByRole("button", { name: new RegExp(`^${planName}`) })
-    .first()
-    .tap();
+  const card = page.getByRole("button", { name: new RegExp(`^${planName}`) }).first();
+  await scrollUntilVisible(page.getByTestId("plan-list"), card);
+  await card.tap();
 }
 
 export function getField(page: Page, label: string): Locator {
@@ -31,15 +40,8 @@ export function getStep(page: Page, title: string): Locator {
   return page.getByRole("button", { name: `${title} step`, exact: true });
 }
 
-/** Scrolls the virtualized list until the step is rendered, and opens its sheet. */
 export async function openStep(page: Page, title: string) {
-  const list = page.getByTestId("step-list");
-  await list.waitFor();
-  await expect(async () => {
-    if (await getStep(page, title).isVisible()) return;
-    await list.evaluate((element) => element.scrollBy(0, 300));
-    await expect(getStep(page, title)).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [0], timeout: 20_000 });
+  await scrollUntilVisible(page.getByTestId("step-list"), getStep(page, title));
   await getStep(page, title).tap();
 }
 

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { openPlan } from "./editor";
 import { tapControl } from "./preview";
 
 const NAME_TO_GLYPH_OFFSET = 16;
@@ -7,13 +8,18 @@ export function getNetworkText(page: Page, text: string | RegExp) {
   return page.getByTestId("network").getByText(text, { exact: true }).first();
 }
 
-export async function openNetwork(page: Page, planName: string) {
-  await tapControl(page, new RegExp(`^${planName}`));
+/** Starts in the editor. */
+export async function showNetwork(page: Page) {
   await page.getByRole("button", { name: "More actions" }).waitFor();
-  // A wide screen shows the network beside the list, without tabs.
+  // A tablet shows the network beside the list, without tabs.
   const tab = page.getByRole("tab", { name: "Network" });
   if (await tab.isVisible()) await tab.tap();
   await getNetworkText(page, /./).waitFor();
+}
+
+export async function openNetwork(page: Page, planName: string) {
+  await openPlan(page, planName);
+  await showNetwork(page);
 }
 
 export async function getNetworkTextCentre(page: Page, text: string | RegExp) {

@@ -1,48 +1,39 @@
-import { FlashList } from "@shopify/flash-list";
 import { memo, useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { PlanEditor } from "@/components/editor/usePlanEditor";
 import { ItemRow, NoMatchingItems } from "@/components/game/ItemRow";
+import { SearchList } from "@/components/game/SearchList";
 import { useItemSearch } from "@/components/game/useItemSearch";
-import type { ItemEntry } from "@/domain/game/itemAccess";
 import { setTargets } from "@/domain/planner/edits/targetEdits";
-import { useIncrementalItems } from "@/ui/IncrementalList";
 import { Text } from "@/ui/Text";
-import { SearchField } from "@/ui/TextField";
-import { sizes, spacing } from "@/ui/theme";
+import { sizes, spacing, useIsShort } from "@/ui/theme";
 import { ModeSwitch } from "./ModeSwitch";
 
-const ROWS_PER_BATCH = 4;
-
-interface ItemListProps {
-  entries: readonly ItemEntry[];
-  onSelect: (itemId: string) => void;
-}
-
-const ItemList = memo(function ItemList({ entries, onSelect }: ItemListProps) {
+const ItemResults = memo(function ItemResults({ onSelect }: { onSelect: (itemId: string) => void }) {
+  const { t } = useTranslation("game");
   const { bottom } = useSafeAreaInsets();
+  const [query, setQuery] = useState("");
   return (
-    <FlashList
-      data={entries}
+    <SearchList
+      label={t("search.label")}
+      query={query}
+      onQueryChange={setQuery}
+      items={useItemSearch(query)}
       keyExtractor={({ item }) => item.id}
-      renderItem={({ item: entry }) => <ItemRow entry={entry} onPress={onSelect} />}
-      ListEmptyComponent={NoMatchingItems}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom: bottom + spacing.md }}
+      renderItem={(entry) => <ItemRow entry={entry} onPress={onSelect} />}
+      emptyState={<NoMatchingItems />}
+      bottomInset={bottom}
     />
   );
 });
 
 /** Fills an empty plan's screen, so that one tap on an item gives the first result. */
 export function FirstTargetSearch({ editor }: { editor: PlanEditor }): ReactElement {
-  const { t } = useTranslation(["editor", "game"]);
+  const { t } = useTranslation("editor");
+  const isShort = useIsShort();
   const { applyEdit, context } = editor;
-  const [query, setQuery] = useState("");
-  const entries = useIncrementalItems(useItemSearch(query), ROWS_PER_BATCH);
   const selectItem = useCallback(
     (itemId: string) => {
       Keyboard.dismiss();
@@ -55,17 +46,18 @@ export function FirstTargetSearch({ editor }: { editor: PlanEditor }): ReactElem
     <>
       <View style={styles.header}>
         <ModeSwitch editor={editor} />
-        <Text role="heading" variant="heading" style={styles.prompt}>
-          {t(editor.definition.mode === "batch" ? "target.batchPrompt" : "target.ratePrompt")}
-        </Text>
-        <SearchField label={t("game:search.label")} value={query} onChangeText={setQuery} />
+        {!isShort && (
+          <Text role="heading" variant="heading" style={styles.prompt}>
+            {t(editor.definition.mode === "batch" ? "target.batchPrompt" : "target.ratePrompt")}
+          </Text>
+        )}
       </View>
-      <ItemList entries={entries} onSelect={selectItem} />
+      <ItemResults onSelect={selectItem} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  header: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs },
   prompt: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
 });

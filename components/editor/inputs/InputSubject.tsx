@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Pressable } from "@/ui/Pressable";
 import { Text } from "@/ui/Text";
-import { sizes, spacing } from "@/ui/theme";
+import { estimateTextWidth } from "@/ui/Text/estimateTextWidth";
+import { sizes, spacing, textRoles } from "@/ui/theme";
 
 export const INPUT_GLYPH_SIZE = 40;
 
@@ -14,8 +15,17 @@ interface InputSubjectProps {
   action?: { label: string; onPress: () => void };
 }
 
+/** The approximate width at which `title` takes two lines and no word breaks, at font scale 1. */
+function estimateMinTitleWidth(title: string): number {
+  const getWidth = (text: string): number => estimateTextWidth(text, textRoles.bodyStrong.fontSize);
+  return Math.max(getWidth(title) / 2, ...title.split(" ").map(getWidth));
+}
+
 /** The item or machine at the start of an input row. */
 export function InputSubject({ glyph, title, detail, action }: InputSubjectProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = INPUT_GLYPH_SIZE + spacing.sm + estimateMinTitleWidth(title) * fontScale;
+  const style = [styles.subject, { flexBasis }];
   const content = (
     <>
       {glyph}
@@ -29,15 +39,22 @@ export function InputSubject({ glyph, title, detail, action }: InputSubjectProps
       </View>
     </>
   );
-  if (!action) return <View style={styles.subject}>{content}</View>;
+  if (!action) return <View style={style}>{content}</View>;
   return (
-    <Pressable role="button" accessibilityHint={detail} pressedScale={0.97} style={styles.subject} {...action}>
+    <Pressable role="button" accessibilityHint={detail} pressedScale={0.97} style={style} {...action}>
       {content}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  subject: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: sizes.touchTarget },
+  subject: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
   lines: { flex: 1 },
 });

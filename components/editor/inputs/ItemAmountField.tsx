@@ -1,7 +1,7 @@
 import removeIcon from "@iconify-icons/material-symbols/close-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { NumberField } from "@/components/fields/NumberField";
 import { ItemGlyph } from "@/components/game/Glyph";
 import { useGame } from "@/context/world";
@@ -12,9 +12,6 @@ import { IconButton } from "@/ui/IconButton";
 import { spacing } from "@/ui/theme";
 import { INPUT_GLYPH_SIZE, InputSubject } from "./InputSubject";
 
-// Beyond these the field would leave the name too little width, so it moves to a line of its own.
-const MAX_INLINE_FONT_SCALE = 1.2;
-const MAX_INLINE_LENGTH = 7;
 const COMPUTED_RATE_DIGIT_COUNT = 5;
 
 /** A computed rate, such as the product of a surplus, has more decimals than a field can show. */
@@ -47,7 +44,6 @@ export function ItemAmountField({
   onRemove,
 }: ItemAmountFieldProps): ReactElement {
   const { t } = useTranslation("editor");
-  const { fontScale } = useWindowDimensions();
   const item = getItem(useGame(), itemId);
   const subject = (
     <InputSubject
@@ -65,40 +61,35 @@ export function ItemAmountField({
       style={styles.remove}
     />
   );
-  const subjectRow = (
-    <View style={styles.row}>
-      {subject}
-      {removeButton}
-    </View>
-  );
-  if (amount === null) return subjectRow;
+  if (amount === null) {
+    return (
+      <View style={styles.row}>
+        {subject}
+        {removeButton}
+      </View>
+    );
+  }
 
-  const shownAmount = shortenAmount(amount);
-  const isStacked = fontScale > MAX_INLINE_FONT_SCALE || formatNumberInput(shownAmount).length > MAX_INLINE_LENGTH;
   const suffixByUnit = {
     rate: t("unit.perMinute"),
     quantity: isFluid(item) ? t("unit.cubicMetres") : undefined,
     share: t("unit.parts"),
   };
   return (
-    <View>
-      {isStacked && subjectRow}
-      <NumberField
-        {...(unit === "quantity" ? QUANTITY_RULES : RATE_RULES)}
-        variant="compact"
-        label={label ?? t(`target.${unit}`, { item: item.name })}
-        suffix={suffixByUnit[unit]}
-        value={shownAmount}
-        onChange={onChange}
-        leading={isStacked ? <View style={styles.spacer} /> : subject}
-        trailing={!isStacked && removeButton}
-      />
-    </View>
+    <NumberField
+      {...(unit === "quantity" ? QUANTITY_RULES : RATE_RULES)}
+      variant="compact"
+      label={label ?? t(`target.${unit}`, { item: item.name })}
+      suffix={suffixByUnit[unit]}
+      value={shortenAmount(amount)}
+      onChange={onChange}
+      leading={subject}
+      trailing={removeButton}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  spacer: { flex: 1 },
   remove: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 });

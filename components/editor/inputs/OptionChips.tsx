@@ -6,15 +6,15 @@ import objectiveIcon from "@iconify-icons/material-symbols/tune-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorProps } from "@/components/editor/editorSheet";
+import { useEditorLayout } from "@/components/editor/useEditorLayout";
 import { Chip, ChipGroup } from "@/ui/Chip";
-import { useIsWide } from "@/ui/theme";
 
 export function OptionChips({ editor, sheets }: EditorProps): ReactElement {
   const { t } = useTranslation("editor");
   const { mode, objective, suppliedInputs, maximization } = editor.definition;
   const objectiveName = t(`objective.${objective}.name`);
   return (
-    <ChipGroup scroll={!useIsWide()}>
+    <ChipGroup scroll={useEditorLayout() === "singlePane"}>
       {mode !== "power" && (
         <Chip
           icon={addIcon}

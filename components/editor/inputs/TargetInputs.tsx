@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { EditorProps } from "@/components/editor/editorSheet";
 import { setTargets } from "@/domain/planner/edits/targetEdits";
 import { Button } from "@/ui/Button";
+import { IncrementalList } from "@/ui/IncrementalList";
 import { InputCard } from "./InputCard";
 import { ItemAmountField } from "./ItemAmountField";
 
@@ -18,9 +19,12 @@ export function TargetInputs({ editor, sheets }: EditorProps): ReactElement {
   const amountKey = isBatch ? "quantity" : "ratePerMin";
 
   // A long list opens collapsed, so that the results stay on screen. Adding or removing a target expands it.
-  const [initialCount] = useState(definition.targets.length);
-  const [isExpanded, setIsExpanded] = useState(initialCount <= MAX_UNCOLLAPSED_TARGET_COUNT);
-  if (!isExpanded && definition.targets.length !== initialCount) setIsExpanded(true);
+  const targetCount = definition.targets.length;
+  const isCollapsible = targetCount > MAX_UNCOLLAPSED_TARGET_COUNT;
+  const [collapsedAtCount, setCollapsedAtCount] = useState(isCollapsible ? targetCount : null);
+  const isExpanded = collapsedAtCount !== targetCount;
+  if (isExpanded && collapsedAtCount !== null) setCollapsedAtCount(null);
+  const blockedItemIds = editor.plan?.batch?.blockers.map(({ targetItemId }) => targetItemId) ?? [];
   const shownTargets = isExpanded ? definition.targets : definition.targets.slice(0, COLLAPSED_TARGET_COUNT);
 
   function setAmount(itemId: string, amount: number): void {
@@ -44,22 +48,25 @@ export function TargetInputs({ editor, sheets }: EditorProps): ReactElement {
 
   return (
     <InputCard>
-      {shownTargets.map(({ itemId, [amountKey]: amount = 0 }) => (
-        <ItemAmountField
-          key={`${amountKey}:${itemId}`}
-          itemId={itemId}
-          unit={isBatch ? "quantity" : isMaximized ? "share" : "rate"}
-          amount={isMaximized && !hasSeveralTargets ? null : amount}
-          onChange={(nextAmount) => setAmount(itemId, nextAmount)}
-          onReplace={() => sheets.open({ kind: "targetPicker", replacedItemId: itemId })}
-          onRemove={hasSeveralTargets ? () => removeTarget(itemId) : undefined}
-        />
-      ))}
-      {!isExpanded && (
+      <IncrementalList batchSize={MAX_UNCOLLAPSED_TARGET_COUNT}>
+        {shownTargets.map(({ itemId, [amountKey]: amount = 0 }) => (
+          <ItemAmountField
+            key={`${amountKey}:${itemId}`}
+            itemId={itemId}
+            unit={isBatch ? "quantity" : isMaximized ? "share" : "rate"}
+            amount={isMaximized && !hasSeveralTargets ? null : amount}
+            detail={blockedItemIds.includes(itemId) ? t("target.leftOut") : undefined}
+            onChange={(nextAmount) => setAmount(itemId, nextAmount)}
+            onReplace={() => sheets.open({ kind: "targetPicker", replacedItemId: itemId })}
+            onRemove={hasSeveralTargets ? () => removeTarget(itemId) : undefined}
+          />
+        ))}
+      </IncrementalList>
+      {isCollapsible && (
         <Button
           variant="text"
-          label={t("target.showAll", { count: initialCount })}
-          onPress={() => setIsExpanded(true)}
+          label={isExpanded ? t("target.showFewer") : t("target.showAll", { count: targetCount })}
+          onPress={() => setCollapsedAtCount(isExpanded ? targetCount : null)}
         />
       )}
     </InputCard>

@@ -52,13 +52,13 @@ export function PlanNotices({ editor: { context }, sheets, plan }: EditorProps &
         />
       )}
       {plan.power && plan.power.netMW < 0 && <Notice tone="warning" title={t("failure.negativeNetPower.title")} />}
-      {describeBlockers(game, plan).map(({ itemId, title, message, missingUnlocks }) => (
+      {describeBlockers(game, plan).map(({ title, message, missingUnlocks }) => (
         <Notice
-          key={itemId}
+          key={message}
           tone="warning"
           icon={lockIcon}
           title={title}
-          message={t("notice.restPlanned", { message })}
+          message={message}
           action={createProgressAction(missingUnlocks)}
         />
       ))}

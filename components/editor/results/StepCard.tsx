@@ -1,7 +1,7 @@
 import { dequal } from "dequal/lite";
-import { memo, type ReactElement, type ReactNode } from "react";
+import { memo, useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { getStepGlyphItemId, getStepTitle } from "@/components/editor/stepWording";
 import { formatItemAmount } from "@/components/game/gameWording";
 import { ItemGlyph } from "@/components/game/Glyph";
@@ -17,6 +17,10 @@ import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { formatMachineCount, formatMinutes, getCraftCountText, getStepDetail, listStepNotes } from "./stepFacts";
 import { StepNotes } from "./StepNotes";
+
+// Beyond these, the figures would squeeze the machine line, so it moves under the heading.
+const MAX_INLINE_FONT_SCALE = 1.2;
+const MAX_INLINE_FIGURE_LENGTH = 5;
 
 interface StepFigures {
   figure: string;
@@ -65,6 +69,14 @@ function StepCardContent({ step, isRate, isSelected, onPress }: StepCardProps): 
   const detail = getStepDetail(game, step);
   const figures = useStepFigures(step);
   const notes = listStepNotes(game, step);
+  const { fontScale } = useWindowDimensions();
+  const isDetailInline =
+    !figures || (fontScale <= MAX_INLINE_FONT_SCALE && figures.figure.length <= MAX_INLINE_FIGURE_LENGTH);
+  const detailText = (
+    <Text variant="detail" color="muted">
+      {detail}
+    </Text>
+  );
   const recipeTags = [
     step.kind === "recipe" && getRecipe(game, step.recipeId).isAlternate && t("compare.alternate"),
     step.kind === "recipe" && step.isPinned && t("compare.pinned"),
@@ -91,9 +103,7 @@ function StepCardContent({ step, isRate, isSelected, onPress }: StepCardProps): 
         <View style={styles.titles}>
           {recipeTags.length > 0 && <Text variant="eyebrow">{recipeTags.join(" · ")}</Text>}
           <Text variant="label">{title}</Text>
-          <Text variant="detail" color="muted">
-            {detail}
-          </Text>
+          {isDetailInline && detailText}
         </View>
         {figures && (
           <View style={styles.figures}>
@@ -109,6 +119,7 @@ function StepCardContent({ step, isRate, isSelected, onPress }: StepCardProps): 
           </View>
         )}
       </View>
+      {!isDetailInline && detailText}
       {step.inputs.length > 0 ? (
         <RecipeFlow inputs={step.inputs} outputs={step.outputs} perMinute={isRate} />
       ) : (
@@ -121,7 +132,13 @@ function StepCardContent({ step, isRate, isSelected, onPress }: StepCardProps): 
 }
 
 // Each solve returns new step objects, and a slider drag changes only one of them.
-export const StepCard = memo(StepCardContent, dequal);
+const MemoizedContent = memo(StepCardContent, dequal);
+
+/** New figures for the same step render in an interruptible pass. A recycled card shows its new step at once. */
+export function StepCard(props: StepCardProps): ReactElement {
+  const deferredProps = useDeferredValue(props);
+  return <MemoizedContent {...(deferredProps.step.id === props.step.id ? deferredProps : props)} />;
+}
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: 12 },

@@ -2,7 +2,6 @@ import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { memo, useCallback, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
-import { FrozenWhileCovered } from "@/components/layout/FrozenWhileCovered";
 import type { PlanStep, SolvedPlan } from "@/domain/planner/planResult";
 import { useIncrementalItems } from "@/ui/IncrementalList";
 import { sizes, spacing } from "@/ui/theme";
@@ -16,6 +15,8 @@ interface StepListProps {
 }
 
 const ROWS_PER_BATCH = 1;
+/** About one card on each side of the viewport. Every mounted card renders again after each edit. */
+const DRAW_DISTANCE = 200;
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
 const getStepKey = ({ id }: PlanStep): string => id;
@@ -36,18 +37,17 @@ export const StepList = memo(function StepList({ plan, header, selectedStepId, o
     [isRate, selectedStepId, onSelectStep],
   );
   return (
-    <FrozenWhileCovered>
-      <FlashList
-        testID="step-list"
-        data={shownSteps}
-        keyExtractor={getStepKey}
-        renderItem={renderStep}
-        ListHeaderComponent={header}
-        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
-    </FrozenWhileCovered>
+    <FlashList
+      testID="step-list"
+      data={shownSteps}
+      keyExtractor={getStepKey}
+      drawDistance={DRAW_DISTANCE}
+      renderItem={renderStep}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
   );
 });
 

@@ -1,5 +1,6 @@
 import expandIcon from "@iconify-icons/material-symbols/expand-less-rounded";
-import type { ReactElement, ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,7 +15,8 @@ import type { SolvedPlan } from "@/domain/planner/planResult";
 import { Icon } from "@/ui/Icon";
 import { Pressable } from "@/ui/Pressable";
 import { Text } from "@/ui/Text";
-import { createThemedStyles, radii, sizes, spacing, useIsWide } from "@/ui/theme";
+import { useToastClearance } from "@/ui/Toast";
+import { createThemedStyles, radii, sizes, spacing } from "@/ui/theme";
 
 const MAX_RAW_COUNT = 3;
 const MAX_RAW_TEXT_LENGTH = 13;
@@ -40,7 +42,7 @@ function selectShownRaw(raw: readonly ItemAmount[]): ItemAmount[] {
   return textLength > MAX_RAW_TEXT_LENGTH ? shown.slice(0, -1) : shown;
 }
 
-function SummaryTotals({ plan, onExpand }: { plan: SolvedPlan; onExpand: () => void }): ReactElement {
+const SummaryTotals = memo(function SummaryTotals({ plan, onExpand }: { plan: SolvedPlan; onExpand: () => void }) {
   const { t } = useTranslation("editor");
   const game = useGame();
   const styles = useStyles();
@@ -52,12 +54,13 @@ function SummaryTotals({ plan, onExpand }: { plan: SolvedPlan; onExpand: () => v
     value: formatCompactNumber(totals.wholeMachineCount),
     unit: t("unit.machines", { count: totals.wholeMachineCount }),
   };
-  const shownRaw = selectShownRaw(totals.raw);
-  const hiddenRawCount = totals.raw.length - shownRaw.length;
+  const resources = [...totals.raw, ...totals.manual];
+  const shownRaw = selectShownRaw(resources);
+  const hiddenRawCount = resources.length - shownRaw.length;
   const rawSuffix = hiddenRawCount > 0 ? `+${hiddenRawCount}` : batch ? t("summary.rawTotal") : t("unit.perMinute");
   const spokenTotals = [
     ...[powerFigure, machineFigure].map(({ value, unit }) => `${value} ${unit}`),
-    ...totals.raw.map((raw) => formatItemAmount(game, raw, !batch)),
+    ...resources.map((raw) => formatItemAmount(game, raw, !batch)),
   ];
 
   return (
@@ -83,30 +86,37 @@ function SummaryTotals({ plan, onExpand }: { plan: SolvedPlan; onExpand: () => v
         ))}
         <View style={styles.raw}>
           <Text variant="detail" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {totals.raw.length > 0 ? rawSuffix : t("summary.noRaw")}
+            {resources.length > 0 ? rawSuffix : t("summary.noRaw")}
           </Text>
           <Icon icon={expandIcon} size={20} />
         </View>
       </View>
     </Pressable>
   );
-}
+});
 
 interface SummaryBarProps {
   /** Null while the plan has no result. */
   plan: SolvedPlan | null;
+  /** "docked" extends under the home indicator. */
+  variant: "docked" | "card";
   onExpand: () => void;
   action: ReactNode;
 }
 
-export function SummaryBar({ plan, onExpand, action }: SummaryBarProps): ReactElement {
+export function SummaryBar({ plan, variant, onExpand, action }: SummaryBarProps): ReactElement {
   const { t } = useTranslation("editor");
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const isWide = useIsWide();
-  const inset = isWide ? [styles.card, { marginBottom: bottom + spacing.md }] : { paddingBottom: bottom + spacing.sm };
+  const [height, setHeight] = useState(0);
+  const isDocked = variant === "docked";
+  const inset = bottom + spacing.sm;
+  useToastClearance(useIsFocused() ? height + (isDocked ? 0 : inset) : 0);
   return (
-    <View style={[styles.bar, inset]}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.bar, isDocked ? { paddingBottom: inset } : [styles.card, { marginBottom: inset }]]}
+    >
       {plan ? (
         <SummaryTotals plan={plan} onExpand={onExpand} />
       ) : (

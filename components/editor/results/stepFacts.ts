@@ -22,7 +22,7 @@ export function formatMinutes(durationMin: number): string {
 
 /** Keeps two decimals, so that the counts of a list line up, and more where those would read as zero. */
 export function formatMachineCount(machineCount: number): string {
-  return machineCount >= 0.1 && machineCount < 1000 ? machineCount.toFixed(2) : formatNumber(machineCount);
+  return machineCount >= 0.1 && machineCount < 1000 ? machineCount.toFixed(2) : formatNumber(machineCount, 2);
 }
 
 export function getCraftCountText(step: MachineStep, count: number): string {

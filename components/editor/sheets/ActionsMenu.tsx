@@ -4,11 +4,11 @@ import discardIcon from "@iconify-icons/material-symbols/history-rounded";
 import shareIcon from "@iconify-icons/material-symbols/share-outline";
 import siteIcon from "@iconify-icons/material-symbols/location-on-outline-rounded";
 import redoIcon from "@iconify-icons/material-symbols/redo-rounded";
-import { useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
 import { useSaveFlow } from "@/components/editor/useSaveFlow";
-import { useSharePlan } from "@/components/plans/useSharePlan";
+import { useMenuShare } from "@/components/plans/useSharePlan";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { Menu, type MenuItem } from "@/ui/Menu";
 import { showToast } from "@/ui/Toast";
@@ -17,8 +17,7 @@ export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): Reac
   const { t } = useTranslation("editor");
   const navigation = useAppNavigation();
   const { requestSave } = useSaveFlow({ editor, sheets });
-  const sharePlan = useSharePlan(editor.definition);
-  const isShareRequested = useRef(false);
+  const { requestShare, shareIfRequested } = useMenuShare(editor.definition, editor.name);
   const { hasChanges, plan } = editor;
   const { isSaved } = editor.context;
 
@@ -47,9 +46,7 @@ export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): Reac
       label: t("actions.share"),
       icon: shareIcon,
       disabled: !plan,
-      onPress: () => {
-        isShareRequested.current = true;
-      },
+      onPress: requestShare,
     },
     ...(isSaved
       ? [{ label: t("actions.rename"), icon: renameIcon, onPress: () => sheets.open({ kind: "rename" }) }]
@@ -66,16 +63,5 @@ export function ActionsMenu({ editor, sheets, onClose }: EditorSheetProps): Reac
       : []),
   ];
 
-  return (
-    <Menu
-      isOpen
-      title={editor.name}
-      items={items}
-      onClose={onClose}
-      // The system share sheet pauses the app, which would freeze the menu's exit animation.
-      onClosed={() => {
-        if (isShareRequested.current) sharePlan(editor.name);
-      }}
-    />
-  );
+  return <Menu isOpen title={editor.name} items={items} onClose={onClose} onClosed={shareIfRequested} />;
 }

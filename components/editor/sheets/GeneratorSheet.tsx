@@ -69,7 +69,7 @@ export function GeneratorSheet({ editor, sheets, onClose }: EditorSheetProps): R
                 action={
                   isLocked
                     ? {
-                        label: t("power.showUnlock", { generator: generator.name }),
+                        label: t("power.showUnlock", { name: generator.name }),
                         onPress: () => openUnlock(missingUnlocks),
                       }
                     : undefined
@@ -79,20 +79,25 @@ export function GeneratorSheet({ editor, sheets, onClose }: EditorSheetProps): R
             </View>
             {!isLocked && (
               <ChipGroup>
-                {fuels.map(({ fuel, isLocked: isFuelLocked }) => {
+                {fuels.map(({ fuel, isLocked: isFuelLocked, missingUnlocks: missingFuelUnlocks }) => {
                   const { name } = getItem(context.game, fuel.fuelItemId);
                   const isSelected = generator.id === power?.generatorId && fuel.fuelItemId === power.fuelItemId;
-                  return (
+                  return isFuelLocked ? (
+                    <Chip
+                      key={fuel.fuelItemId}
+                      label={name}
+                      accessibilityLabel={t("power.showUnlock", { name })}
+                      icon={lockIcon}
+                      onPress={() => openUnlock(missingFuelUnlocks)}
+                    />
+                  ) : (
                     <Chip
                       key={fuel.fuelItemId}
                       role="radio"
                       raised
                       label={name}
-                      accessibilityLabel={isFuelLocked ? t("game:lockedName", { name }) : name}
-                      icon={isFuelLocked ? lockIcon : undefined}
-                      leading={!isFuelLocked && !isSelected && <ItemGlyph itemId={fuel.fuelItemId} variant="bare" />}
+                      leading={!isSelected && <ItemGlyph itemId={fuel.fuelItemId} variant="bare" />}
                       selected={isSelected}
-                      disabled={isFuelLocked}
                       onPress={() => selectFuel(fuel)}
                     />
                   );

@@ -1,6 +1,6 @@
 import addIcon from "@iconify-icons/material-symbols/add-rounded";
 import noUseIcon from "@iconify-icons/material-symbols/inventory-2-outline-rounded";
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
 import { joinItemNames } from "@/components/editor/failureWording";
@@ -12,7 +12,9 @@ import { useOpenNewPlan } from "@/context/useOpenNewPlan";
 import { getItem } from "@/domain/game/lookups";
 import type { ItemAmount } from "@/domain/game/types";
 import { createSurplusDefinition } from "@/domain/planner/edits/surplusPlan";
+import type { PlanDefinition } from "@/domain/planner/planDefinition";
 import { listSurplusUses, type SurplusUse } from "@/domain/planner/surplusUses";
+import { listWasteUses } from "@/domain/planner/wasteUses";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Icon } from "@/ui/Icon";
@@ -31,19 +33,24 @@ export function SurplusSheet({
   const openItemLookup = useOpenItemLookup();
   const openNewPlan = useOpenNewPlan();
   const { context, plan } = editor;
+  const isRate = editor.definition.mode !== "batch";
+  const wasteUses = useMemo(() => (isRate ? listWasteUses(context, surplus) : []), [context, isRate, surplus]);
   if (!plan) return null;
   const { game } = context;
-  const isRate = plan.mode !== "batch";
   const uses = listSurplusUses(context, editor.definition, plan, surplus);
+
+  function openSeparatePlan(definition: PlanDefinition): void {
+    sheets.closeAll();
+    void openNewPlan({ definition, suggestedName: suggestPlanName(game, definition) });
+  }
 
   function selectUse(use: SurplusUse): void {
     const { definition, product } = use;
-    sheets.closeAll();
     if (!definition) {
-      const separatePlan = createSurplusDefinition(context, surplus, use);
-      void openNewPlan({ definition: separatePlan, suggestedName: suggestPlanName(game, separatePlan) });
+      openSeparatePlan(createSurplusDefinition(context, surplus, use));
       return;
     }
+    sheets.closeAll();
     editor.applyEdit(() => definition);
     showToast(t("surplus.added", { amount: formatItemAmount(game, product, isRate) }));
   }
@@ -56,6 +63,20 @@ export function SurplusSheet({
       leading={<ItemGlyph itemId={surplus.itemId} size={52} />}
       onClose={onClose}
     >
+      {wasteUses.length > 0 && (
+        <RowGroup label={t("surplus.fuelUses")}>
+          {wasteUses.map(({ product, definition }) => (
+            <Row
+              key={product.itemId}
+              title={getItem(game, product.itemId).name}
+              detail={t("surplus.makes", { amount: formatQuantity(game, product, true) })}
+              leading={<ItemGlyph itemId={product.itemId} size={40} />}
+              chevron
+              onPress={() => openSeparatePlan(definition)}
+            />
+          ))}
+        </RowGroup>
+      )}
       {uses.length === 0 ? (
         <EmptyState icon={noUseIcon} title={t("surplus.none.title")} message={t("surplus.none.message")}>
           <Button label={t("surplus.none.lookUp")} onPress={() => openItemLookup(surplus.itemId)} />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { SheetControls } from "@/components/editor/editorSheet";
 import type { PlanEditor } from "@/components/editor/usePlanEditor";
 import { useAvailability, useGame } from "@/context/world";
-import { listRecipesByOutput } from "@/domain/game/lookups";
+import { getItem, listRecipesByOutput } from "@/domain/game/lookups";
 import { setSuppliedInput } from "@/domain/planner/edits/inputEdits";
 import type { PlanStep } from "@/domain/planner/planResult";
 import { Button } from "@/ui/Button";
@@ -20,7 +20,10 @@ interface StepActionsProps {
 
 export const StepActions = memo(function StepActions({ stepKind, itemId, applyEdit, sheets }: StepActionsProps) {
   const { t } = useTranslation("editor");
-  const hasRecipes = listRecipesByOutput(useGame(), itemId).some(useAvailability().isRecipeUsable);
+  const game = useGame();
+  const hasRecipes = listRecipesByOutput(game, itemId).some(useAvailability().isRecipeUsable);
+  // Beside "Change recipe" there is no room for the item's name.
+  const supplyLabel = hasRecipes ? t("supply.title") : t("supply.item", { item: getItem(game, itemId).name });
 
   function openSupply(): void {
     applyEdit((current) =>
@@ -44,7 +47,7 @@ export const StepActions = memo(function StepActions({ stepKind, itemId, applyEd
   return (
     <View style={styles.actions}>
       <Button
-        label={t(stepKind === "supplied" ? "supply.edit" : "supply.title")}
+        label={stepKind === "supplied" ? t("supply.edit") : supplyLabel}
         onPress={openSupply}
         style={styles.action}
       />
