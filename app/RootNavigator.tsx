@@ -82,10 +82,10 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigation} theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{
-          ...TransitionPresets.SlideFromRightIOS,
           headerShown: false,
           cardStyle: { flex: 1 },
-          ...(isMotionReduced && { animation: "none" }),
+          // With no animation the stack hides a covered screen by `display: none`, and its FlashList mounts every row.
+          ...(isMotionReduced ? { animation: "fade" } : TransitionPresets.SlideFromRightIOS),
         }}
       >
         <Stack.Screen name="Tabs" component={TabsScreen} />

@@ -9,6 +9,9 @@ import { openBrowserDatabase } from "./standIns/browserDatabase";
 import { browserFiles, browserSharing } from "./standIns/browserFiles";
 import { emulateFontScale } from "./standIns/browserFontScale";
 import { browserHashing } from "./standIns/browserHashing";
+import { keepHiddenScreensLaidOut } from "./standIns/browserHiddenScreens";
+
+keepHiddenScreensLaidOut();
 
 const previewUrl = new URL(location.href);
 

@@ -10,7 +10,6 @@ import { ClaimTotalsCard } from "@/components/claims/ClaimTotalsCard";
 import { NoClaims } from "@/components/claims/NoClaims";
 import { useClaimBalances } from "@/components/claims/useClaimBalances";
 import { useClaimFilter } from "@/components/claims/useClaimFilter";
-import { FrozenWhileCovered } from "@/components/layout/FrozenWhileCovered";
 import { useAppNavigation } from "@/context/useAppNavigation";
 import { useClaimTotals } from "@/context/useClaims";
 import type { MapPoint } from "@/domain/game/types";
@@ -82,7 +81,7 @@ export function ClaimedNodesScreen(): ReactElement {
       eyebrow={t("screen.eyebrow", { amount: formatNumber(totals.ratePerMin) })}
       onBack={navigation.goBack}
     >
-      {isEmpty ? <NoClaims /> : <FrozenWhileCovered>{panes}</FrozenWhileCovered>}
+      {isEmpty ? <NoClaims /> : panes}
       {sheet && <ClaimSheet {...sheet} onClose={closeSheet} onShowOnMap={showOnMap} />}
     </Screen>
   );
