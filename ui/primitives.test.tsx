@@ -95,6 +95,18 @@ describe("overlays", () => {
 
     expect(onClosed).toHaveBeenCalledTimes(1);
   });
+
+  test("call the onClosed of their last render", async () => {
+    const latestOnClosed = jest.fn();
+    await renderPrimitive(<StackedSheets onClosed={jest.fn()} />);
+    await pressButton("Open sheet");
+    await screen.rerender(<StackedSheets onClosed={latestOnClosed} />);
+
+    await pressButton("Close");
+    await advanceTime(EXIT_DURATION_MS);
+
+    expect(latestOnClosed).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe("Slider", () => {

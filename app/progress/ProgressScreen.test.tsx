@@ -72,6 +72,22 @@ describe("milestones", () => {
     expect(screen.getByRole("button", { name: "Tier 3, 0/4" })).toBeExpanded();
   });
 
+  test("opens the next tier when a tick completes the current one", async () => {
+    const unlocks = createUnlockRows(...[1, 2, 3, 4, 5].map((number) => `HUB Upgrade ${number}`));
+    await renderApp({ tab: "progress", rows: { unlocks } });
+
+    await pressControl("HUB Upgrade 6", "checkbox");
+
+    expect(screen.getByRole("button", { name: "Tier 1, 0/3" })).toBeExpanded();
+  });
+
+  test("lists what is left of the working tier first", async () => {
+    await renderApp({ tab: "progress", rows: { unlocks: createUnlockRows("Base Building") } });
+
+    expect(screen.getAllByRole("button", { name: /^Tier \d,/ })[0]).toHaveAccessibleName("Tier 1, 1/3");
+    expect(getCheckboxNames()).toEqual(["Logistics", "Field Research", "Base Building"]);
+  });
+
   test("finds a milestone in a collapsed tier by a machine that it unlocks", async () => {
     await renderApp({ tab: "progress" });
 

@@ -15,7 +15,7 @@ import { Chip, ChipGroup } from "@/ui/Chip";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { spacing } from "@/ui/theme";
+import { spacing, useIsShort } from "@/ui/theme";
 import { getScopeLabel } from "./adviserWording";
 import { AlternateOption } from "./AlternateOption";
 
@@ -49,6 +49,7 @@ export function AlternatePicker({
 }: AlternatePickerProps): ReactElement {
   const { t } = useTranslation("adviser");
   const navigation = useAppNavigation();
+  const isShort = useIsShort();
   const [selection, setSelection] = useState(() => initialSelection.map(({ unlockable }) => unlockable));
   const [query, setQuery] = useState("");
   const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
@@ -78,13 +79,29 @@ export function AlternatePicker({
       onBack={navigation.goBack}
       canInlineFooter
       footer={
-        <Button
-          label={selection.length > 0 ? t("picker.compare", { count: selection.length }) : t("picker.nonePicked")}
-          variant="primary"
-          size="large"
-          disabled={selection.length === 0}
-          onPress={compareSelection}
-        />
+        <>
+          {selection.length > 0 && !isShort && (
+            <ChipGroup scroll>
+              {selection.map((unlockable) => (
+                <Chip
+                  key={unlockable.id}
+                  label={unlockable.name}
+                  accessibilityLabel={t("remove", { name: unlockable.name })}
+                  icon={closeIcon}
+                  raised
+                  onPress={() => setSelected(unlockable, false)}
+                />
+              ))}
+            </ChipGroup>
+          )}
+          <Button
+            label={selection.length > 0 ? t("picker.compare", { count: selection.length }) : t("picker.nonePicked")}
+            variant="primary"
+            size="large"
+            disabled={selection.length === 0}
+            onPress={compareSelection}
+          />
+        </>
       }
     >
       <SearchList
@@ -105,25 +122,10 @@ export function AlternatePicker({
           <EmptyState icon={searchOffIcon} title={t("picker.noMatch.title")} message={t("picker.noMatch.message")} />
         }
       />
-      {selection.length > 0 && (
-        <ChipGroup scroll style={styles.selection}>
-          {selection.map((unlockable) => (
-            <Chip
-              key={unlockable.id}
-              label={unlockable.name}
-              accessibilityLabel={t("remove", { name: unlockable.name })}
-              icon={closeIcon}
-              raised
-              onPress={() => setSelected(unlockable, false)}
-            />
-          ))}
-        </ChipGroup>
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.xxs, padding: spacing.xs, paddingBottom: spacing.sm },
-  selection: { marginHorizontal: 0, paddingTop: spacing.xs },
 });

@@ -20,6 +20,11 @@ import { sizes, spacing } from "@/ui/theme";
 const MAINTAIN_POSITION = { disabled: true };
 const ROWS_PER_BATCH = 2;
 
+/** In display order, so that what the player does next comes first. */
+const SECTIONS = ["open", "skipped", "done"] as const;
+
+export type ChecklistSection = (typeof SECTIONS)[number];
+
 interface ChecklistProps<Item> {
   segment: ProgressSegment;
   summary: ReactNode;
@@ -30,8 +35,7 @@ interface ChecklistProps<Item> {
   onQueryChange: (query: string) => void;
   onResetFilters?: () => void;
   items: readonly Item[];
-  /** Done items follow the others under a heading, so that what is left comes first. */
-  isDone?: (item: Item) => boolean;
+  getSection?: (item: Item) => ChecklistSection;
   renderItem: (item: Item) => ReactElement;
   keyExtractor: (item: Item) => string;
   getItemType?: (item: Item) => string;
@@ -47,7 +51,7 @@ export function Checklist<Item>({
   onQueryChange,
   onResetFilters,
   items,
-  isDone = () => false,
+  getSection = () => "open",
   renderItem,
   ...listProps
 }: ChecklistProps<Item>): ReactElement {
@@ -57,9 +61,18 @@ export function Checklist<Item>({
   const isSearching = wasSearchOpened || query !== "";
   const searchLabel = t(`search.${segment}`);
 
-  const pendingItems = items.filter((item) => !isDone(item));
-  const doneItems = items.filter(isDone);
-  const shownItems = useIncrementalItems([...pendingItems, ...doneItems], ROWS_PER_BATCH);
+  const orderedItems = SECTIONS.flatMap((section) => items.filter((item) => getSection(item) === section));
+  const shownItems = useIncrementalItems(orderedItems, ROWS_PER_BATCH);
+
+  function renderHeading(item: Item, previousItem?: Item): ReactNode {
+    const section = getSection(item);
+    if (section === "open" || !previousItem || getSection(previousItem) === section) return null;
+    return (
+      <View style={styles.heading}>
+        <SectionLabel label={t(`sections.${section}`)} />
+      </View>
+    );
+  }
 
   function closeSearch(): void {
     setWasSearchOpened(false);
@@ -107,19 +120,19 @@ export function Checklist<Item>({
       )}
       <FlashList
         data={shownItems}
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <>
-            {item === doneItems[0] && pendingItems.length > 0 && (
-              <View style={styles.doneHeading}>
-                <SectionLabel label={t("doneHeading")} />
-              </View>
-            )}
+            {renderHeading(item, orderedItems[index - 1])}
             {renderItem(item)}
           </>
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EmptyState icon={noMatchIcon} title={t("empty.title")} message={t("empty.message")}>
+          <EmptyState
+            icon={noMatchIcon}
+            title={t("empty.title")}
+            message={t(query === "" ? "empty.filtered" : "empty.message")}
+          >
             <Button label={t("empty.showAll")} onPress={showEverything} />
           </EmptyState>
         }
@@ -138,6 +151,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   searchBar: { gap: spacing.xxs, paddingLeft: sizes.gutter, paddingRight: spacing.xs, paddingTop: spacing.sm },
   header: { gap: 8, paddingTop: spacing.sm, paddingBottom: 8 },
-  doneHeading: { paddingVertical: 8 },
+  heading: { paddingVertical: 8 },
   content: { paddingHorizontal: sizes.gutter },
 });

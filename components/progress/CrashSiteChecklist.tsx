@@ -75,7 +75,7 @@ export function CrashSiteChecklist(): ReactElement {
       onQueryChange={setQuery}
       onResetFilters={resetFilters}
       items={shownSites}
-      isDone={({ point }) => !isUnopenedOnly && collectedForOrdering.has(point.id)}
+      getSection={({ point }) => (!isUnopenedOnly && collectedForOrdering.has(point.id) ? "done" : "open")}
       keyExtractor={({ point }) => point.id}
       renderItem={(site) => <CrashSiteRow site={site} offersUndo={isUnopenedOnly} />}
     />

@@ -29,7 +29,7 @@ export function ElevatorChecklist({ revealed }: SegmentProps): ReactElement {
         query={query}
         onQueryChange={setQuery}
         items={results ?? phases}
-        isDone={({ id }) => isUnlocked(unlocks, id)}
+        getSection={({ id }) => (isUnlocked(unlocks, id) ? "done" : "open")}
         keyExtractor={({ id }) => id}
         renderItem={(phase) => (
           <PhaseCard phase={phase} isCurrent={phase === currentPhase} onEditPart={setEditedPart} />

@@ -11,7 +11,8 @@ interface GroupedChecklistProps {
   groups: readonly UnlockGroup[];
   /** Becomes the only expanded group whenever it changes. */
   currentGroupId?: string;
-  isDone?: (group: UnlockGroup) => boolean;
+  /** Expands in addition whenever it changes to a later group, which moves none of the rows above it. */
+  nextGroupId?: string;
   revealed?: Unlockable;
   summary: ReactNode;
   actions?: ReactNode;
@@ -27,7 +28,7 @@ function isGroup(entry: Entry): entry is UnlockGroup {
 export function GroupedChecklist({
   groups,
   currentGroupId,
-  isDone,
+  nextGroupId,
   revealed,
   ...checklistProps
 }: GroupedChecklistProps): ReactElement {
@@ -41,6 +42,12 @@ export function GroupedChecklist({
     setPreviousGroupId(currentGroupId);
     setExpandedIds([currentGroupId]);
   }
+  const nextIndex = groups.findIndex(({ id }) => id === nextGroupId);
+  const [previousNextIndex, setPreviousNextIndex] = useState(nextIndex);
+  if (nextIndex !== previousNextIndex) {
+    setPreviousNextIndex(nextIndex);
+    if (nextIndex > previousNextIndex) setExpandedIds((ids) => [...ids, nextGroupId]);
+  }
   const toggleGroup = useCallback((groupId: string) => {
     setExpandedIds((ids) => (ids.includes(groupId) ? ids.filter((id) => id !== groupId) : [...ids, groupId]));
   }, []);
@@ -51,7 +58,7 @@ export function GroupedChecklist({
       query={query}
       onQueryChange={setQuery}
       items={results ?? groups}
-      isDone={(entry) => isGroup(entry) && isDone?.(entry) === true}
+      getSection={(entry) => (isGroup(entry) ? entry.section : "open")}
       keyExtractor={({ id }) => id}
       // A group has animation state of its own, so its cell must not be recycled for another group.
       getItemType={(entry) => (isGroup(entry) ? entry.id : "row")}

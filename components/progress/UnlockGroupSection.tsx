@@ -4,6 +4,7 @@ import type { Unlockable } from "@/domain/game/types";
 import { CollapsibleSection } from "@/ui/Collapsible";
 import { IncrementalList } from "@/ui/IncrementalList";
 import { ProgressRing } from "@/ui/ProgressRing";
+import type { ChecklistSection } from "./Checklist";
 import { ChecklistCard } from "./ChecklistRow";
 import { useUnlockedCount } from "./progressHooks";
 import { TickAllChip } from "./TickAllChip";
@@ -16,6 +17,7 @@ export interface UnlockGroup {
   id: string;
   name: string;
   unlockables: readonly Unlockable[];
+  section: ChecklistSection;
 }
 
 interface UnlockGroupSectionProps {

@@ -12,6 +12,12 @@ export function countUnlocked(unlocks: UnlockRows, unlockables: readonly Unlocka
   return unlockables.reduce((count, { id }) => count + Number(isUnlocked(unlocks, id)), 0);
 }
 
+export function sortLockedFirst(unlocks: UnlockRows, unlockables: readonly Unlockable[]): Unlockable[] {
+  return [...unlockables].sort(
+    (first, second) => Number(isUnlocked(unlocks, first.id)) - Number(isUnlocked(unlocks, second.id)),
+  );
+}
+
 export function countChangedUnlocks(before: UnlockRows, after: UnlockRows): number {
   const ids = new Set([...before.keys(), ...after.keys()]);
   return [...ids].filter((id) => isUnlocked(before, id) !== isUnlocked(after, id)).length;

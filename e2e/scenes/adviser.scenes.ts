@@ -1,6 +1,7 @@
 import { compareRecipes, openAdviser, tickRecipes } from "@/e2e/support/adviser";
 import { tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
+import { holdLoadingStates, holdToasts } from "@/e2e/support/transientStates";
 
 defineScene("comparing and unlocking", { world: "mid", tab: "progress" }, async (page, capture) => {
   await openAdviser(page);
@@ -10,6 +11,7 @@ defineScene("comparing and unlocking", { world: "mid", tab: "progress" }, async 
   await tapControl(page, "Compare 3 recipes");
   await page.getByText("Best pick").waitFor();
   await capture("adviser-results");
+  await holdToasts(page);
   await page
     .getByRole("button", { name: /^Unlock / })
     .last()
@@ -21,6 +23,10 @@ defineScene("no effect", { world: "mid", tab: "progress" }, async (page, capture
   await openAdviser(page);
   await compareRecipes(page, ["Coated Iron Canister", "Diluted Fuel"]);
   await capture("adviser-no-effect");
+  await tapControl(page, "Add a recipe");
+  await holdLoadingStates(page);
+  await compareRecipes(page, ["Pure Iron Ingot"]);
+  await capture("adviser-checking");
 });
 
 defineScene("everything unlocked", { world: "late", tab: "progress" }, async (page, capture) => {

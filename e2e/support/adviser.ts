@@ -9,7 +9,11 @@ export async function openAdviser(page: Page) {
 
 export async function tickRecipes(page: Page, recipeNames: string[]) {
   for (const recipeName of recipeNames) {
+    // The search is debounced, and the introduction shows exactly while the list is unfiltered.
+    const introduction = page.getByRole("heading", { name: "What does the MAM offer?" });
+    await introduction.waitFor();
     await page.getByRole("searchbox", { name: "Search recipes" }).fill(recipeName);
+    await introduction.waitFor({ state: "hidden" });
     await tapControl(page, recipeName, "checkbox");
   }
 }

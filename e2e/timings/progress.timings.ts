@@ -28,6 +28,7 @@ defineTiming("hard drive adviser", async (page, { timeAction, timeTap }) => {
   await timeTap("tick a recipe", page.getByRole("checkbox", { name: "Adhered Iron Plate" }));
   await page.getByRole("searchbox", { name: "Search recipes" }).focus();
   await timeAction("recipe search keystroke", () => page.keyboard.type("p"));
+  await tapControl(page, "Clear search");
   await tickRecipes(page, ["Pure Iron Ingot"]);
   await timeTap("compare two recipes", page.getByRole("button", { name: "Compare 2 recipes" }), TRIALS_SETTLE_MS);
   await page.getByText("Best pick").waitFor();

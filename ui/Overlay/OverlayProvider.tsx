@@ -5,7 +5,6 @@ import {
   useCallback,
   useDeferredValue,
   useEffect,
-  useEffectEvent,
   useMemo,
   useState,
   type ReactElement,
@@ -58,10 +57,6 @@ const OverlayLayer = memo(function OverlayLayer({ entry, isTop, store }: Overlay
   const isContentMounted = useDeferredValue(true, false);
   const requestClose = useCallback(() => store.getState().requestClose(id), [id, store]);
   const layerState = useMemo(() => ({ isClosing, requestClose }), [isClosing, requestClose]);
-  const finishExit = useEffectEvent(() => {
-    store.getState().removeEntry(id);
-    entry.onClosed?.();
-  });
 
   useEffect(() => {
     if (!isTop) return;
@@ -75,9 +70,9 @@ const OverlayLayer = memo(function OverlayLayer({ entry, isTop, store }: Overlay
   // A timer ends the exit because an interrupted animation never reports completion, which would leave the layer mounted.
   useEffect(() => {
     if (!isClosing) return;
-    const timer = setTimeout(finishExit, EXIT_DURATION_MS);
+    const timer = setTimeout(() => store.getState().finishClosing(id), EXIT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isClosing]);
+  }, [id, isClosing, store]);
 
   return (
     <View

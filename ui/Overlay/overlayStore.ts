@@ -17,7 +17,8 @@ interface OverlayState {
   /** Asks the owner of the entry to close it, unless it is closing already. */
   requestClose: (id: number) => void;
   closeEntry: (id: number) => void;
-  removeEntry: (id: number) => void;
+  /** Removes the entry and calls its `onClosed`. */
+  finishClosing: (id: number) => void;
 }
 
 export type OverlayStore = StoreApi<OverlayState>;
@@ -39,6 +40,10 @@ export function createOverlayStore(): OverlayStore {
       set(({ entries }) => ({
         entries: entries.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
       })),
-    removeEntry: (id) => set(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) })),
+    finishClosing: (id) => {
+      const { entries } = get();
+      set({ entries: entries.filter((entry) => entry.id !== id) });
+      entries.find((entry) => entry.id === id)?.onClosed?.();
+    },
   }));
 }
