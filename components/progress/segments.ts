@@ -1,7 +1,7 @@
 import type { ProgressSegment } from "@/context/navigation";
 import type { Unlockable } from "@/domain/game/types";
 
-export type UnlockSegment = Exclude<ProgressSegment, "crashSites">;
+type UnlockSegment = Exclude<ProgressSegment, "crashSites">;
 
 export const SEGMENTS: readonly ProgressSegment[] = ["milestones", "research", "alternates", "elevator", "crashSites"];
 

@@ -6,7 +6,7 @@ import { readSaveFile, type LoadedSave, type ReadFailure } from "@/domain/save-f
 
 export type ImportFailure = ReadFailure | { status: "unreadable" };
 
-export type SaveReaderState =
+type SaveReaderState =
   | { step: "instructions" }
   | { step: "reading"; fileName: string; percent: number }
   | { step: "failed"; fileName: string | null; failure: ImportFailure }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ItemGlyph } from "@/components/game/Glyph";
+import { getPurityLabel } from "@/components/points/pointWording";
 import { useCommit, useGame, useMapData } from "@/context/world";
 import { PURITIES } from "@/domain/game/constants";
 import { getItem } from "@/domain/game/lookups";
@@ -54,7 +55,7 @@ export function NodeOverrideSheet({ point, isOpen, onClose }: NodeOverrideSheetP
           <SectionLabel label={t("nodeOverride.purity")} />
           <SegmentedControl
             label={t("nodeOverride.purity")}
-            options={PURITIES.map((purity) => ({ value: purity, label: t(`worldSettings.purities.${purity}`) }))}
+            options={PURITIES.map((purity) => ({ value: purity, label: getPurityLabel(purity) }))}
             value={point.purity}
             onChange={(purity) => void commit((data) => [getNodeOverrideWrite(data, point.id, { purity })])}
           />

@@ -1,7 +1,7 @@
 import memoizeOne from "memoize-one";
 import type { GameData, Gated, Recipe } from "@/domain/game/types";
 
-export interface Rewards {
+interface Rewards {
   /** Machines, belts and pipes first, then recipes, equipment and other buildings. */
   names: string[];
   recipes: Recipe[];

@@ -2,7 +2,7 @@ import type { GameData, Unlockable } from "@/domain/game/types";
 import type { RowWrite } from "@/domain/world/rowChanges";
 import { countUnlocked, getSetUnlockedWrites, isUnlocked, listUnlockables, type UnlockRows } from "./unlocks";
 
-export interface Tier {
+interface Tier {
   tier: number;
   milestones: readonly Unlockable[];
 }

@@ -4,7 +4,7 @@ import type { GameData, Unlockable } from "@/domain/game/types";
 import { getRewards } from "./rewards";
 
 /** One name under which an unlockable can be found. */
-export interface UnlockSearchTerm {
+interface UnlockSearchTerm {
   name: string;
   unlockable: Unlockable;
 }

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { AccessibilityInfo, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, type ButtonProps } from "@/ui/Button";
@@ -44,6 +44,8 @@ function DialogContent({
   const visibility = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
   const growStyle = useAnimatedStyle(() => ({ transform: [{ scale: 0.8 + 0.2 * visibility.get() }] }));
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   useEffect(() => {
     visibility.set(isClosing ? withTiming(0, { duration: EXIT_DURATION_MS }) : withSpring(1, springs.dialog));

@@ -2,7 +2,7 @@ import addIcon from "@iconify-icons/material-symbols/add-rounded";
 import removeIcon from "@iconify-icons/material-symbols/remove-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { playHaptic } from "@/ui/haptics";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
@@ -21,7 +21,10 @@ export function Stepper({ label, value, max, onChange }: StepperProps): ReactEle
 
   function changeBy(delta: number): void {
     playHaptic("selection");
-    onChange(Math.min(max, Math.max(0, value + delta)));
+    const nextValue = Math.min(max, Math.max(0, value + delta));
+    onChange(nextValue);
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
   }
 
   return (
@@ -32,7 +35,7 @@ export function Stepper({ label, value, max, onChange }: StepperProps): ReactEle
         disabled={value <= 0}
         onPress={() => changeBy(-1)}
       />
-      <Text variant="figure" align="center" aria-live="polite" aria-label={`${label}: ${value}`} style={styles.value}>
+      <Text variant="figure" align="center" aria-label={`${label}: ${value}`} style={styles.value}>
         {value}
       </Text>
       <IconButton icon={addIcon} label={t("increase", { label })} disabled={value >= max} onPress={() => changeBy(1)} />

@@ -6,7 +6,7 @@ export const MAX_FONT_SCALE = 2;
 // Titles are large already, and would otherwise break inside a word.
 const MAX_TITLE_FONT_SCALE = 1.3;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: Foreground;
   align?: "center" | "right";

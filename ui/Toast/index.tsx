@@ -21,7 +21,7 @@ export const FOOTER_CLEARANCE = 80;
 
 const ICON_BY_TONE = { success: successIcon, error: errorIcon, neutral: infoIcon };
 
-export interface ToastOptions {
+interface ToastOptions {
   tone?: keyof typeof ICON_BY_TONE;
   onUndo?: () => unknown;
   /** A button other than Undo. */

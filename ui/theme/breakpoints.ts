@@ -7,5 +7,6 @@ export function useIsWide(): boolean {
 
 /** True on a phone in landscape, where headers and footers must leave room for the content. */
 export function useIsShort(): boolean {
-  return useWindowDimensions().height < sizes.shortBreakpoint;
+  const { width, height } = useWindowDimensions();
+  return height < sizes.shortBreakpoint && width > sizes.shortBreakpoint;
 }

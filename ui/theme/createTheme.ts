@@ -3,11 +3,11 @@ import { getColorScale, type ColorScale, type ColorScheme, type Hue } from "./hu
 
 const HUE_BY_SEMANTIC_TONE = { accent: "orange", error: "red", success: "green", warning: "amber" } as const;
 
-export type SemanticTone = keyof typeof HUE_BY_SEMANTIC_TONE;
+type SemanticTone = keyof typeof HUE_BY_SEMANTIC_TONE;
 /** "neutral" is the hue of the theme. */
 export type ToneName = SemanticTone | "neutral" | Hue;
 
-export interface Tone {
+interface Tone {
   surface: string;
   surfacePressed: string;
   border: string;
@@ -16,7 +16,7 @@ export interface Tone {
   solid: string;
 }
 
-export interface ThemeColors {
+interface ThemeColors {
   background: string;
   /** Sheets, outlined cards and the tab bar. */
   surface: string;

@@ -1,5 +1,5 @@
 export { useIsShort, useIsWide } from "./breakpoints";
-export type { SemanticTone, Theme, Tone, ToneName } from "./createTheme";
+export type { Theme, ToneName } from "./createTheme";
 export { getForegroundColor, type Foreground } from "./foreground";
 export { DEFAULT_HUE, getColorScale, HUES, type ColorScheme, type Hue } from "./hues";
 export { createThemedStyles, ThemeProvider, useTheme } from "./ThemeProvider";
