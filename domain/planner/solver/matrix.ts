@@ -93,7 +93,7 @@ export function addInput(column: Column, row: Row, amount: number): void {
   if (output.amount < -tolerance) addInput(column, row, -output.amount);
 }
 
-/** Gives `column` the `outputs` of another column, times `weight`, in place of its own. */
+/** Replaces the outputs of `column` with `outputs` times `weight`, net of its inputs. */
 export function replaceOutputs(column: Column, outputs: readonly Entry[], weight: number): void {
   const { inputs } = column;
   removeColumn(column);

@@ -12,7 +12,7 @@ import {
 } from "./matrix";
 import { pruneProducers } from "./priceBounds";
 
-/** An eliminated column. Its value balances an eliminated row: `(demand + Σ entry.amount × value) / amount`. */
+/** An eliminated row and column. The column's value is the one that balances the row against `absorbers`. */
 interface Substitution {
   eliminated: Entry;
   demand: number;
@@ -104,9 +104,9 @@ function eliminateRow(row: Row, substitutions: Substitution[]): boolean {
 
 /**
  * Shrinks `matrix` without changing its optimum, in passes from the resources to the demands. What remains are the
- * items whose best producer depends on a by-product, a loop or a limit.
+ * items whose best producer depends on a by-product, a loop or a limit. Returns null if a demand has no producer.
  */
-export function presolveMatrix(matrix: Matrix): PresolvedMatrix {
+export function presolveMatrix(matrix: Matrix): PresolvedMatrix | null {
   const substitutions: Substitution[] = [];
   // An exact row can have a negative price, which the price bounds do not cover.
   const canPrune = !matrix.rows.some(({ isExact }) => isExact);
@@ -127,6 +127,7 @@ export function presolveMatrix(matrix: Matrix): PresolvedMatrix {
   do {
     previousRowCount = rows.length;
     rows = rows.filter((row) => !reduceRow(row));
+    if (rows.some((row) => row.demand > 0 && row.producers.length === 0)) return null;
   } while (rows.length < previousRowCount);
   return { rows, substitutions };
 }

@@ -4,8 +4,9 @@ import { findEntry, hasOneOutput, removeColumn, type Entry, type Row } from "./m
 
 /** The rounding error of a subtraction must never narrow a bound. */
 const MARGIN = 1 + 1e-9;
+const TIE_TOLERANCE = 1e-12;
 
-/** The least by which the cost of the entry's column exceeds the value of its outputs, per unit of the entry. */
+/** The least by which a column's cost exceeds the value of its outputs if `entry` were free, per unit of `entry`. */
 function getMinUnitLoss(entry: Entry): number {
   const { cost, inputs, outputs } = entry.column;
   const minCost = inputs.reduce(
@@ -23,7 +24,10 @@ function getMaxUnitCost({ column, amount }: Entry): number {
   return column.inputs.reduce((sum, input) => sum + input.amount * input.row.maxPrice, column.cost) / amount;
 }
 
-/** True if `best` makes the item at no more cost than `rival` at all input prices. Shared inputs cancel. */
+/**
+ * True if `best` makes the item at less cost than `rival` at all input prices. Shared inputs cancel. A tie is not
+ * enough, as `best` may be a loop that only returns what `rival` makes.
+ */
 function isDominated(rival: Entry, best: Entry): boolean {
   const scale = rival.amount / best.amount;
   let extraCost = best.column.cost * scale - rival.column.cost;
@@ -34,7 +38,7 @@ function isDominated(rival: Entry, best: Entry): boolean {
   rival.column.inputs.forEach(({ row, amount }) => {
     if (!findEntry(best.column.inputs, row)) extraCost -= amount * row.minPrice;
   });
-  return extraCost <= 0;
+  return extraCost < -rival.amount * rival.row.maxPrice * TIE_TOLERANCE;
 }
 
 /** A by-product without a demand is worth no more than a consumer can pay for it. */
@@ -54,14 +58,14 @@ export function pruneProducers(row: Row): void {
   row.maxCredit = Math.min(row.maxCredit, getMaxCredit(row));
 
   let minPrice = row.maxCredit;
-  const losers = row.producers.filter((producer) => {
+  const removable = row.producers.filter((producer) => {
     const breakEvenPrice = getMinUnitLoss(producer);
     if (breakEvenPrice > row.maxCredit * MARGIN) return true;
     if (producer !== best && hasOneOutput(producer) && isDominated(producer, best)) return true;
     minPrice = Math.min(minPrice, breakEvenPrice);
     return false;
   });
-  losers.forEach(({ column }) => removeColumn(column));
+  removable.forEach(({ column }) => removeColumn(column));
   // A stock that is left over makes the item free.
   if (row.demand >= 0) row.minPrice = Math.max(row.minPrice, minPrice);
 }

@@ -34,7 +34,6 @@ function collectColumns(rows: readonly Row[]): { neededRows: Set<Row>; columns: 
 function runSimplex(rows: readonly Row[]): boolean {
   const demands = rows.map((row) => row.demand).filter((demand) => demand > 0);
   if (demands.length === 0) return true;
-  if (rows.some((row) => row.demand > 0 && row.producers.length === 0)) return false;
   const demandScale = SCALED_DEMAND / Math.sqrt(Math.min(...demands) * Math.max(...demands));
 
   const { neededRows, columns } = collectColumns(rows);
@@ -66,7 +65,7 @@ function runSimplex(rows: readonly Row[]): boolean {
 function solveJointly(program: LinearProgram): number[] | null {
   const matrix = createMatrix(program);
   const presolved = presolveMatrix(matrix);
-  if (!runSimplex(presolved.rows)) return null;
+  if (!presolved || !runSimplex(presolved.rows)) return null;
   restoreEliminatedColumns(presolved);
   return matrix.columns.map(({ value }) => value);
 }
