@@ -26,8 +26,10 @@ export interface GeneratorChoice {
 }
 
 const DEFAULT_GENERATOR_COUNT = 4;
+/** For each generator, the earliest that is unlocked is the default. */
 const PREFERRED_FUEL_IDS: readonly string[] = [
   "Desc_Biofuel_C",
+  "Desc_GenericBiomass_C",
   "Desc_Coal_C",
   "Desc_LiquidFuel_C",
   "Desc_NuclearFuelRod_C",
@@ -60,9 +62,10 @@ export function listFuelChoices(context: PlanContext, generatorId: string): Fuel
 /** The generator's usual fuel if it is unlocked, otherwise its first unlocked one. */
 function findDefaultFuel(context: PlanContext, generatorId: string): GeneratorFuel | undefined {
   const fuels = context.game.generatorFuels.filter((fuel) => fuel.generatorId === generatorId);
-  return [...fuels.filter(({ fuelItemId }) => PREFERRED_FUEL_IDS.includes(fuelItemId)), ...fuels].find(
-    (fuel) => !createFuelChoice(context, fuel).isLocked,
+  const preferredFuels = PREFERRED_FUEL_IDS.flatMap((itemId) =>
+    fuels.filter(({ fuelItemId }) => fuelItemId === itemId),
   );
+  return [...preferredFuels, ...fuels].find((fuel) => !createFuelChoice(context, fuel).isLocked);
 }
 
 /** A few of the strongest generators that the player can fuel. */

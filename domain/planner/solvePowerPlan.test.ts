@@ -102,6 +102,10 @@ describe("power choices", () => {
     expect(createDefaultPowerTarget(tier5)?.fuelItemId).toBe(getItemId("Fuel"));
   });
 
+  test("the default before Solid Biofuel is Biomass, not leaves by the hundred", () => {
+    expect(createDefaultPowerTarget(createTierContext(0))?.fuelItemId).toBe(getItemId("Biomass"));
+  });
+
   test("switching from a count to MW keeps the size of the plant", () => {
     const { power } = createPowerPlan("Coal", { amount: 4 });
     expect(convertPowerBasis(game, power!, "grossMW", null)).toMatchObject({ basis: "grossMW", amount: 300 });
