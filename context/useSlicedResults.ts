@@ -13,6 +13,8 @@ interface Progress<Input, Result> {
   results: readonly Result[];
 }
 
+/** A render can take longer than a time slice, so one after each slice would multiply the total time. */
+const PROGRESS_INTERVAL_MS = 150;
 const NO_RESULTS: readonly never[] = [];
 
 /** Maps `inputs` after rendering, without blocking touches. Memoize both arguments: a new one restarts the work. */
@@ -29,7 +31,13 @@ export function useSlicedResults<Input, Result>(
       for (const input of inputs) yield results.push(compute(input));
     }
     const publishResults = (): void => setProgress({ inputs, compute, results: [...results] });
-    runInTimeSlices(computeResults(), { signal: controller.signal, onSuspend: publishResults }).then(
+    let nextPublishTime = 0;
+    const publishProgress = (): void => {
+      if (performance.now() < nextPublishTime) return;
+      nextPublishTime = performance.now() + PROGRESS_INTERVAL_MS;
+      publishResults();
+    };
+    runInTimeSlices(computeResults(), { signal: controller.signal, onSuspend: publishProgress }).then(
       ({ status }) => {
         if (status === "completed") publishResults();
       },
