@@ -1,5 +1,6 @@
 import type { Availability } from "./availability";
 import { getMachine } from "./lookups";
+import { findMakeableItemIds } from "./makeableItems";
 import type { GameData, Item, Machine } from "./types";
 
 export interface ItemEntry {
@@ -9,46 +10,24 @@ export interface ItemEntry {
   isLocked: boolean;
 }
 
-interface Conversion {
-  inputIds: readonly string[];
-  outputIds: readonly string[];
-}
-
-function listUsableConversions(game: GameData, availability: Availability): Conversion[] {
-  const listIds = (amounts: readonly { itemId: string }[]): string[] => amounts.map(({ itemId }) => itemId);
-  return [
-    ...[...game.recipes.values()]
-      .filter(availability.isRecipeUsable)
-      .map(({ inputs, outputs }) => ({ inputIds: listIds(inputs), outputIds: listIds(outputs) })),
-    // The parts of equipment can be crafted by hand too, before their machines are unlocked.
-    ...game.workshopRecipes
-      .filter(availability.isUnlocked)
-      .map(({ output }) => ({ inputIds: [], outputIds: [output.itemId] })),
-    ...game.generatorFuels.flatMap(({ generatorId, fuelItemId, wasteItemId }) =>
-      wasteItemId && availability.isUnlocked(getMachine(game, generatorId))
-        ? { inputIds: [fuelItemId], outputIds: [wasteItemId] }
-        : [],
-    ),
-  ];
-}
-
 /** The items whose whole chain is unlocked, from extraction or gathering on. */
 export function findObtainableItemIds(game: GameData, availability: Availability): Set<string> {
-  const obtainableIds = new Set<string>();
-  for (const { id, isRaw, isHandGathered } of game.items.values()) {
-    if (isHandGathered || (isRaw && availability.isResourceAvailable(id))) obtainableIds.add(id);
-  }
-
-  let pending = listUsableConversions(game, availability);
-  for (;;) {
-    const blocked: Conversion[] = [];
-    for (const conversion of pending) {
-      if (!conversion.inputIds.every((id) => obtainableIds.has(id))) blocked.push(conversion);
-      else for (const id of conversion.outputIds) obtainableIds.add(id);
-    }
-    if (blocked.length === pending.length) return obtainableIds;
-    pending = blocked;
-  }
+  const sourceOutputs = [
+    ...[...game.items.values()]
+      .filter(({ id, isRaw, isHandGathered }) => isHandGathered || (isRaw && availability.isResourceAvailable(id)))
+      .map(({ id }) => ({ itemId: id })),
+    // The parts of equipment can be crafted by hand too, before their machines are unlocked.
+    ...game.workshopRecipes.filter(availability.isUnlocked).map(({ output }) => output),
+  ];
+  return findMakeableItemIds([
+    { inputs: [], outputs: sourceOutputs },
+    ...[...game.recipes.values()].filter(availability.isRecipeUsable),
+    ...game.generatorFuels.flatMap(({ generatorId, fuelItemId, wasteItemId }) =>
+      wasteItemId && availability.isUnlocked(getMachine(game, generatorId))
+        ? { inputs: [{ itemId: fuelItemId }], outputs: [{ itemId: wasteItemId }] }
+        : [],
+    ),
+  ]);
 }
 
 function indexUsualMachineIds(game: GameData): Map<string, string> {

@@ -16,7 +16,7 @@ import {
 /** The game's phases 6 and 7 are the launch and the finished game. */
 const ELEVATOR_PHASE_COUNT = 5;
 
-const PURITIES = new Map<string | undefined, Purity>([
+const PURITIES_BY_MEMBER_NAME = new Map<string | undefined, Purity>([
   ["RP_Inpure", "impure"], // The game's spelling.
   ["RP_Normal", "normal"],
   ["RP_Pure", "pure"],
@@ -73,7 +73,7 @@ export function readNodeOverride(list: PropertyList): Omit<NodeOverride, "pointI
   });
   return {
     resourceId: mResourceClassOverride ? getClassName(mResourceClassOverride) : null,
-    purity: PURITIES.get(mPurityOverride) ?? null,
+    purity: PURITIES_BY_MEMBER_NAME.get(mPurityOverride) ?? null,
   };
 }
 

@@ -85,7 +85,7 @@ interface LevelOptions {
   readDestroyedCopy(): Task;
 }
 
-/** Leaves the reader where it was. */
+/** Restores `reader.offset` afterwards. */
 function* readLevelObjects({ reader, visitor }: BodyContext, blobs: LevelBlobs, options: LevelOptions): Task {
   const { objectCount, headersStart, headersEnd, recordsStart, recordsEnd } = blobs;
   const { levelVersion, stopsAtComponents } = options;

@@ -1,4 +1,5 @@
 import type { CollectibleType, MapPoint } from "@/domain/game/types";
+import { DEFAULT_WORLD_SETTINGS } from "@/domain/game/worldSettings";
 import {
   readDropPodOpened,
   readElevatorProgress,
@@ -23,7 +24,7 @@ export class ContentsCollector implements BodyVisitor {
     players: [],
     extractors: [],
     nodeOverrides: [],
-    worldSettings: { recipeCostMultiplier: 1, powerConsumptionMultiplier: 1, elevatorCostMultiplier: 1 },
+    worldSettings: DEFAULT_WORLD_SETTINGS,
   };
   private readonly pointsByInstanceName = new Map<string, MapPoint>();
   private readonly collectedPoints = new Set<MapPoint>();

@@ -1,3 +1,5 @@
+import { findMakeableItemIds } from "@/domain/game/makeableItems";
+
 import { collectCandidates } from "./candidates";
 import type { Process } from "./processes";
 import type { PlanRequest } from "./request";
@@ -12,22 +14,9 @@ export interface Chain {
   makeableIds: ReadonlySet<string>;
 }
 
-function findMakeableItems(processes: readonly Process[]): Set<string> {
-  const itemIds = new Set<string>();
-  const processesFromOre = processes.toReversed();
-  let previousSize;
-  do {
-    previousSize = itemIds.size;
-    for (const { inputs, outputs } of processesFromOre) {
-      if (inputs.every(({ itemId }) => itemIds.has(itemId))) outputs.forEach(({ itemId }) => itemIds.add(itemId));
-    }
-  } while (itemIds.size > previousSize);
-  return itemIds;
-}
-
 export function createChain(request: PlanRequest): Chain {
   const candidates = collectCandidates(request, createWideScope(request));
-  return { request, candidates, makeableIds: findMakeableItems(candidates) };
+  return { request, candidates, makeableIds: findMakeableItemIds(candidates.toReversed()) };
 }
 
 /** True if the chain can make its demands, limits aside. */
