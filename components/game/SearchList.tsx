@@ -6,6 +6,8 @@ import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
 
 const ROWS_PER_BATCH = 4;
+// Each keystroke re-renders every mounted row, so few are kept beyond the viewport.
+const DRAW_DISTANCE = 200;
 // The default keeps the first visible row in position, which would scroll the list when the results change.
 const MAINTAIN_POSITION = { disabled: true };
 
@@ -40,6 +42,7 @@ export function SearchList<Item>(props: SearchListProps<Item>): ReactElement {
       <FlashList
         ref={listRef}
         data={shownItems}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={keyExtractor}
         renderItem={({ item }) => renderItem(item)}
         ListHeaderComponent={header}

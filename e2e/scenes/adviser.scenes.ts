@@ -12,10 +12,7 @@ defineScene("comparing and unlocking", { world: "mid", tab: "progress" }, async 
   await page.getByText("Best pick").waitFor();
   await capture("adviser-results");
   await holdToasts(page);
-  await page
-    .getByRole("button", { name: /^Unlock / })
-    .last()
-    .tap();
+  await tapControl(page, "Unlock Adhered Iron Plate");
   await capture("adviser-unlocked");
 });
 

@@ -16,6 +16,15 @@ async function scrollTo(page: Page, text: string) {
   await page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 }
 
+/** Aborts the read at its first two-digit percentage, which leaves the screen as it is. */
+async function holdReadingProgress(page: Page) {
+  await page.evaluate(() => {
+    Object.defineProperty(AbortSignal.prototype, "aborted", {
+      get: () => Number(document.querySelector("[aria-label='Reading your save']")?.ariaValueNow) >= 10,
+    });
+  });
+}
+
 defineScene("import: choosing a file", { tab: "progress" }, async (page, capture) => {
   await tapControl(page, "Import save");
   await capture("import-instructions");
@@ -31,13 +40,7 @@ defineScene("import: choosing a file", { tab: "progress" }, async (page, capture
   await pickFile(page, "Choose another file", "SaveGames.zip", "Archive");
   await capture("import-wrong-extension");
 
-  // Delaying the timers between time slices makes reading outlast the capture.
-  await page.evaluate(() => {
-    const scheduleTimeout = window.setTimeout.bind(window);
-    Object.assign(window, {
-      setTimeout: (callback: () => void, delayMs = 0) => scheduleTimeout(callback, Math.max(delayMs, 500)),
-    });
-  });
+  await holdReadingProgress(page);
   await pickFile(page, "Choose another file", "Coal Lake_autosave_0.sav", buildLargeSave(8000, [], { md5: "stale" }));
   await page.getByText(/^[1-9]\d%$/).waitFor();
   await capture("import-reading");
