@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
-import { createSampleWorlds } from "@/dev/sampleWorlds";
+import { createSampleWorlds, createUnlockRows } from "@/dev/sampleWorlds";
+import { createPowerPlan } from "@/test/planFixtures";
 import { enterText, pressControl, renderApp } from "@/test/renderApp";
 import {
   PLATE_RATE,
@@ -195,6 +196,19 @@ describe("Power mode", () => {
     expect(screen.getByLabelText("Plastic per minute")).toHaveDisplayValue("20");
     expect(getStep("Polymer Resin")).toHaveTextContent(/60\/min Polymer Resin/);
     expect(getTotals()).not.toHaveAccessibleName(/Crude Oil/);
+  });
+
+  test("nuclear waste opens a plan that turns all of it into the next fuel", async () => {
+    await openDraft(
+      createPowerPlan("Uranium Fuel Rod", { amount: 5 }),
+      createUnlockRows(({ kind }) => kind !== "alternate"),
+    );
+    await pressControl("Use the spare Uranium Waste");
+
+    await pressControl("Plutonium Fuel Rod");
+
+    expect(screen.getByText("Limited by Uranium Waste")).toBeOnTheScreen();
+    expect(getStep("Plutonium Fuel Rod")).toHaveTextContent(/0\.25\/min Plutonium Fuel Rod/);
   });
 
   test("a locked generator links to its milestone", async () => {

@@ -1,7 +1,7 @@
 import moreIcon from "@iconify-icons/material-symbols/more-horiz";
 import redoIcon from "@iconify-icons/material-symbols/redo-rounded";
 import undoIcon from "@iconify-icons/material-symbols/undo-rounded";
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/screenProps";
 import { EditorBody } from "@/components/editor/EditorBody";
@@ -18,12 +18,10 @@ export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactEle
   const { t } = useTranslation(["editor", "common"]);
   const navigation = useAppNavigation();
   const hasTwoPanes = useEditorLayout() !== "singlePane";
-  const editor = usePlanEditor(route.params.planId);
   const [openSheets, sheets] = useSheetStack();
+  const editor = usePlanEditor(route.params.planId, { isImmediate: openSheets.some(({ kind }) => kind === "step") });
   const { mode, targets } = editor.definition;
-  const hasNoTarget = mode !== "power" && targets.length === 0;
-  // The search stays until the first result has rendered, in an interruptible pass.
-  const needsTarget = useDeferredValue(hasNoTarget) || hasNoTarget;
+  const needsTarget = mode !== "power" && targets.length === 0;
 
   return (
     <Screen

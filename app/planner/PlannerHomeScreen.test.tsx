@@ -144,6 +144,20 @@ describe("Build view", () => {
     expect(await screen.findByText("2 of 3 built")).toBeOnTheScreen();
   });
 
+  test("a resumed build starts at the last built step, and can show the earlier ones", async () => {
+    await renderPlatePlan();
+    await chooseAction("Plates", "Build view");
+    await pressControl("Built: Iron Ore");
+    await pressControl("Built: Iron Ingot");
+    await pressControl("Back");
+
+    await chooseAction("Plates", "Build view");
+    expect(screen.queryByRole("checkbox", { name: /^Iron Ore/ })).toBeNull();
+    await pressControl("Show 1 earlier step");
+
+    expect(screen.getByRole("checkbox", { name: /^Iron Ore/ })).toBeChecked();
+  });
+
   test("a tick that cannot be stored is not shown", async () => {
     const device = await renderPlatePlan();
     await chooseAction("Plates", "Build view");

@@ -1,7 +1,8 @@
 import checkIcon from "@iconify-icons/material-symbols/check-rounded";
+import earlierIcon from "@iconify-icons/material-symbols/expand-less-rounded";
 import costIcon from "@iconify-icons/material-symbols/receipt-long-outline-rounded";
 import clearIcon from "@iconify-icons/material-symbols/restart-alt-rounded";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -14,6 +15,7 @@ import { getSetBuiltWrites, isStepBuilt } from "@/domain/build/builtSteps";
 import type { SolvedPlan } from "@/domain/planner/planResult";
 import { Button } from "@/ui/Button";
 import { playHaptic } from "@/ui/haptics";
+import { IncrementalFlashList } from "@/ui/IncrementalList/IncrementalFlashList";
 import { Notice } from "@/ui/Notice";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Sheet } from "@/ui/Sheet";
@@ -24,8 +26,6 @@ import { BuildNotices } from "./BuildNotices";
 import { BuildStepCard } from "./BuildStepCard";
 
 const SIDE_PANE_WIDTH = 340;
-/** About one card on each side of the viewport. */
-const DRAW_DISTANCE = 200;
 
 export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedPlan }): ReactElement {
   const { t } = useTranslation("build");
@@ -46,7 +46,8 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
   const [nextEntry, followingEntry] = remainingEntries;
   const builtCount = entries.length - remainingEntries.length;
   // Opens on the last built step, so that the next one is in view with its context.
-  const [initialIndex] = useState(nextEntry ? entries.indexOf(nextEntry) - 1 : 0);
+  const [hiddenCount, setHiddenCount] = useState(nextEntry ? Math.max(0, entries.indexOf(nextEntry) - 1) : 0);
+  const listedEntries = useMemo(() => entries.slice(hiddenCount), [entries, hiddenCount]);
 
   const setBuilt = useCallback(
     (stepId: string, isBuilt: boolean) => void commit(() => getSetBuiltWrites(planId, [stepId], isBuilt)),
@@ -57,10 +58,11 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
     playHaptic("completion");
     const result = await commit(() => getSetBuiltWrites(planId, [step.id], true));
     if (result.status !== "committed" || !followingEntry) return;
-    await list.current?.scrollToIndex({ index: entries.indexOf(followingEntry) - 1, animated: !isMotionReduced });
+    await list.current?.scrollToIndex({ index: listedEntries.indexOf(followingEntry) - 1, animated: !isMotionReduced });
   }
 
   function clearTicks(): void {
+    setHiddenCount(0);
     void commitWithUndo(t("cleared"), () => getSetBuiltWrites(planId, [...titlesByStepId.keys()], false));
   }
 
@@ -96,15 +98,26 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
     <View style={styles.panes}>
       <View style={styles.fill}>
         {!isWide && progress}
-        <FlashList
+        <IncrementalFlashList
           ref={list}
-          data={entries}
+          data={listedEntries}
+          restartKey={String(hiddenCount)}
           extraData={builtSteps}
-          drawDistance={DRAW_DISTANCE}
           keyExtractor={({ step }) => step.id}
-          initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
           contentContainerStyle={styles.content}
-          ListHeaderComponent={<BuildNotices planId={planId} plan={plan} />}
+          ListHeaderComponent={
+            <>
+              <BuildNotices planId={planId} plan={plan} />
+              {hiddenCount > 0 && (
+                <Button
+                  label={t("showEarlier", { count: hiddenCount })}
+                  icon={earlierIcon}
+                  variant="text"
+                  onPress={() => setHiddenCount(0)}
+                />
+              )}
+            </>
+          }
           ListFooterComponent={
             builtCount > 0 ? <Button label={t("clear")} icon={clearIcon} variant="text" onPress={clearTicks} /> : null
           }

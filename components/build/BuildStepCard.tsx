@@ -2,7 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { StepNotes } from "@/components/editor/results/StepNotes";
-import { getStepGlyphItemId, getStepMachineName, getStepTitle } from "@/components/editor/stepWording";
+import { getMachineLine, getStepGlyphItemId, getStepTitle } from "@/components/editor/stepWording";
 import { formatItemAmount } from "@/components/game/gameWording";
 import { ItemGlyph } from "@/components/game/Glyph";
 import { useGame } from "@/context/world";
@@ -16,10 +16,9 @@ import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { BuildFlows, type BuildFlow } from "./BuildFlows";
 import {
+  describeClock,
   describeMachines,
   describeTransport,
-  formatClock,
-  formatMachineTotal,
   listBuildWarnings,
   listSetupDetails,
 } from "./buildWording";
@@ -101,11 +100,11 @@ export const BuildStepCard = memo(function BuildStepCard({
         <>
           <View style={styles.machines}>
             <Text variant="title" style={styles.machineText}>
-              {setup ? formatMachineTotal(game, setup.machines) : getStepMachineName(game, step)}
+              {getMachineLine(game, step)}
             </Text>
             {setup && (
               <Text variant="title" color="accent">
-                {formatClock(setup.clockPct)}
+                {describeClock(setup.clockPct)}
               </Text>
             )}
           </View>

@@ -1,26 +1,17 @@
 import { listStepNotes, type StepNote } from "@/components/editor/results/stepFacts";
-import { getStepMachineName } from "@/components/editor/stepWording";
+import { formatClock } from "@/components/editor/formatFigures";
+import { formatMachineTotal, getStepMachineName } from "@/components/editor/stepWording";
 import { formatLines } from "@/components/network/flowWording";
 import type { BuildEntry } from "@/domain/build/buildSheet";
-import { getMachine } from "@/domain/game/lookups";
 import type { GameData } from "@/domain/game/types";
 import { formatNumber } from "@/domain/numbers/formatNumber";
-import { isMachineStep, type EdgeTransport, type MachineTotal, type PlanStep } from "@/domain/planner/planResult";
+import { isMachineStep, type EdgeTransport, type PlanStep } from "@/domain/planner/planResult";
 import { formatDuration } from "@/locales/formatTime";
 import { i18n } from "@/locales/i18n";
 
-/** The game accepts clock speeds with four decimals. */
-const CLOCK_FRACTION_DIGITS = 4;
-
-export function formatMachineTotal(game: GameData, { machineId, wholeMachineCount }: MachineTotal): string {
-  return i18n.t("build:machines", {
-    amount: formatNumber(wholeMachineCount),
-    machine: getMachine(game, machineId).name,
-  });
-}
-
-export function formatClock(clockPct: number): string {
-  return i18n.t("build:clock", { amount: formatNumber(clockPct, CLOCK_FRACTION_DIGITS) });
+/** "at 88.8889%". */
+export function describeClock(clockPct: number): string {
+  return i18n.t("build:clock", { amount: formatClock(clockPct) });
 }
 
 function formatBoosterCount(kind: "shards" | "somersloops", count: number): string {
@@ -30,7 +21,7 @@ function formatBoosterCount(kind: "shards" | "somersloops", count: number): stri
 /** "3× Constructor at 88.8889%", or where the items of a step without machines come from. */
 export function describeMachines(game: GameData, { step, setup }: BuildEntry): string {
   return setup
-    ? `${formatMachineTotal(game, setup.machines)} ${formatClock(setup.clockPct)}`
+    ? `${formatMachineTotal(game, setup.machines)} ${describeClock(setup.clockPct)}`
     : getStepMachineName(game, step);
 }
 

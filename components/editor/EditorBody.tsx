@@ -121,13 +121,14 @@ const EditorPanes = memo(function EditorPanes({ openSheets, ...props }: EditorBo
   );
 });
 
-export function EditorBody({ editor, ...props }: EditorBodyProps): ReactElement {
+export function EditorBody({ editor, sheets, openSheets }: EditorBodyProps): ReactElement {
   // The list and the network lie under the Step sheet, so they wait for a pause in a slider drag.
   const [debouncedEditor] = useDebounce(editor, SLIDER_PAUSE_MS);
-  const isStepOpen = props.openSheets.some(({ kind }) => kind === "step");
-  // An edit is painted in its field or sheet first, and the panes follow in an interruptible pass.
+  const isStepOpen = openSheets.some(({ kind }) => kind === "step");
+  // A sheet opens or shows its edit first, and the panes follow in an interruptible pass.
   const deferredEditor = useDeferredValue(isStepOpen ? debouncedEditor : editor);
-  return <EditorPanes editor={deferredEditor} {...props} />;
+  const deferredSheets = useDeferredValue(openSheets);
+  return <EditorPanes editor={deferredEditor} sheets={sheets} openSheets={deferredSheets} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -5,19 +5,11 @@ import type { GameData, UnlockRequirements } from "@/domain/game/types";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import type { Blocker, PlanFailure, SolvedPlan } from "@/domain/planner/planResult";
 import { i18n } from "@/locales/i18n";
+import { joinItemNames } from "./joinNames";
 
 export interface FailureWording {
   title: string;
   message: string;
-}
-
-export function joinNames(names: readonly string[]): string {
-  const last = names.at(-1) ?? "";
-  return names.length > 1 ? i18n.t("editor:nameList", { others: names.slice(0, -1).join(", "), last }) : last;
-}
-
-export function joinItemNames(game: GameData, itemIds: readonly string[]): string {
-  return joinNames(itemIds.map((itemId) => getItem(game, itemId).name));
 }
 
 function getUnlockMessage(game: GameData, missingUnlocks: UnlockRequirements, count = 1): string {

@@ -3,8 +3,8 @@ import type { GameData } from "@/domain/game/types";
 import { formatCompactNumber, formatNumber } from "@/domain/numbers/formatNumber";
 import type { PlanTotals, SolvedPlan } from "@/domain/planner/planResult";
 import { i18n } from "@/locales/i18n";
-import { joinNames } from "./failureWording";
-import { formatPower } from "./results/stepFacts";
+import { joinNames } from "./joinNames";
+import { formatPower } from "./formatFigures";
 
 /** "10 generators, 2,250 MW net" or "80/min Iron Plate". */
 export function getMaximumOutputText(game: GameData, { power, targets }: SolvedPlan): string {

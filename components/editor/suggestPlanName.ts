@@ -2,7 +2,7 @@ import { getItem } from "@/domain/game/lookups";
 import type { GameData } from "@/domain/game/types";
 import { MAX_PLAN_NAME_LENGTH, type PlanDefinition } from "@/domain/planner/planDefinition";
 import { i18n } from "@/locales/i18n";
-import { joinItemNames } from "./failureWording";
+import { joinItemNames } from "./joinNames";
 
 export function suggestPlanName(game: GameData, { mode, power, targets }: PlanDefinition): string {
   if (mode === "power") {

@@ -54,12 +54,7 @@ function useGivenName(planId: string, context: EditContext): string | null {
   return givenName;
 }
 
-function useEditorActions(
-  store: EditorStore,
-  planId: string,
-  context: EditContext,
-  onTyped: (definition: PlanDefinition) => void,
-): EditorActions {
+function useEditorActions(store: EditorStore, planId: string, context: EditContext): EditorActions {
   const worldStore = useWorldStore();
   const scheduleCloseGroup = useDebouncedCallback(store.getState().closeGroup, UNDO_GROUP_TIMEOUT_MS);
   return useMemo(() => {
@@ -73,7 +68,6 @@ function useEditorActions(
       },
       applyFieldEdit: (edit, groupKey) => {
         applyEdit(edit, groupKey);
-        onTyped(store.getState().definition);
         scheduleCloseGroup();
       },
       discardChanges: () =>
@@ -90,26 +84,28 @@ function useEditorActions(
         return true;
       },
     };
-  }, [context, onTyped, planId, scheduleCloseGroup, store, worldStore]);
+  }, [context, planId, scheduleCloseGroup, store, worldStore]);
 }
 
-export function usePlanEditor(planId: string): PlanEditor {
+/**
+ * An edit is solved in an interruptible pass, after its tap or keystroke is painted. With `isImmediate` it is solved at
+ * once, as the stream of touches on a slider would keep interrupting that pass.
+ */
+export function usePlanEditor(planId: string, { isImmediate }: { isImmediate: boolean }): PlanEditor {
   const plans = useWorldData((data) => data.plans);
   const overrides = useWorldData((data) => data.overrides);
   const store = useEditorStore(planId);
-  const definition = useStore(store, (state) => state.definition);
+  const storedDefinition = useStore(store, (state) => state.definition);
+  const deferredDefinition = useDeferredValue(storedDefinition);
+  const definition = isImmediate ? storedDefinition : deferredDefinition;
   const canUndo = useStore(store, (state) => state.undoStack.length > 0);
   const canRedo = useStore(store, (state) => state.redoStack.length > 0);
 
   const isSaved = plans.has(planId);
   const planContext = usePlanContext(definition.maximization?.source === "claims");
   const context = useMemo(() => ({ ...planContext, isSaved }), [planContext, isSaved]);
-  // A typed number is painted before the plan is solved. Other edits change the structure, so they solve at once.
-  const [typedDefinition, setTypedDefinition] = useState<PlanDefinition | null>(null);
-  const deferredDefinition = useDeferredValue(definition);
-  const solvedDefinition = definition === typedDefinition ? deferredDefinition : definition;
-  const result = useMemo(() => solvePlan(context, solvedDefinition), [context, solvedDefinition]);
-  const actions = useEditorActions(store, planId, context, setTypedDefinition);
+  const result = useMemo(() => solvePlan(context, definition), [context, definition]);
+  const actions = useEditorActions(store, planId, context);
 
   const givenName = useGivenName(planId, context);
   const name = plans.get(planId)?.name ?? givenName ?? suggestPlanName(context.game, definition);

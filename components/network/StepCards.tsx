@@ -1,11 +1,10 @@
 import { Fragment, type ReactElement } from "react";
 import type { PathProps } from "react-native-svg";
-import { getStepGlyphItemId, getStepMachineName, getStepTitle } from "@/components/editor/stepWording";
+import { getMachineLine, getStepGlyphItemId, getStepTitle } from "@/components/editor/stepWording";
 import { getItemGlyph } from "@/components/game/glyphs/glyphLookups";
 import type { GameData } from "@/domain/game/types";
 import type { Point2D } from "@/domain/map/mapBounds";
-import { formatNumber } from "@/domain/numbers/formatNumber";
-import { isMachineStep, type PlanStep } from "@/domain/planner/planResult";
+import { isMachineStep } from "@/domain/planner/planResult";
 import { radii, useTheme, type Hue, type Theme } from "@/ui/theme";
 import { MergedShapes, traceRoundedRectangle, type Shape } from "./MergedShapes";
 import { CARD_END_PADDING, CARD_PADDING, CARD_TEXT_OFFSET, CARD_TILE_SIZE, type SceneStep } from "./networkScene";
@@ -18,12 +17,6 @@ export interface StepLayerProps {
   game: GameData;
   steps: readonly SceneStep[];
   highlightedStepId: string | null;
-}
-
-/** "3× Constructor". */
-export function getMachineLine(game: GameData, step: PlanStep): string {
-  const machineName = getStepMachineName(game, step);
-  return isMachineStep(step) ? `${formatNumber(step.wholeMachineCount)}× ${machineName}` : machineName;
 }
 
 export function listCardShapes(

@@ -1,9 +1,8 @@
-import { getStepTitle } from "@/components/editor/stepWording";
+import { getMachineLine, getStepTitle } from "@/components/editor/stepWording";
 import type { PlanStep } from "@/domain/planner/planResult";
 import { i18n } from "@/locales/i18n";
 import { getFlowWording } from "./flowWording";
 import { isFlowOfStep, type NetworkScene } from "./networkScene";
-import { getMachineLine } from "./StepCards";
 
 /** What a screen reader says for a step: its card, then the label of each of its belts and pipes. */
 export function describeStep({ game, flows, isBatch }: NetworkScene, step: PlanStep): string {

@@ -1,4 +1,4 @@
-import { joinItemNames } from "@/components/editor/failureWording";
+import { joinItemNames } from "@/components/editor/joinNames";
 import { formatItemAmount } from "@/components/game/gameWording";
 import { getItem, getMachine } from "@/domain/game/lookups";
 import type { GameData } from "@/domain/game/types";

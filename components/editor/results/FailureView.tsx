@@ -62,12 +62,19 @@ function useFailureActions({ editor, sheets }: EditorProps, failure: PlanFailure
   const changeFuel = { label: t("power.changeFuel"), onPress: () => sheets.open({ kind: "generator" }) };
   const editInputs = { label: t("maximize.edit"), onPress: () => sheets.open({ kind: "maximize" }) };
 
-  function releaseLoop(current: PlanDefinition, recipeIds: readonly string[]): PlanDefinition {
+  function unpinRecipes(current: PlanDefinition, recipeIds: readonly string[]): PlanDefinition {
     const pins = current.overrides.filter(({ isPinned, recipeId }) => isPinned && recipeIds.includes(recipeId));
     return selectAfresh(
       context,
       pins.reduce((edited, { itemId }) => unpinRecipe(context, edited, itemId), current),
     );
+  }
+
+  function createReselectAction(recipeIds: readonly string[]): FailureAction {
+    return {
+      label: t("failure.reselect"),
+      onPress: () => editor.applyEdit((current) => unpinRecipes(current, recipeIds)),
+    };
   }
 
   switch (failure.status) {
@@ -77,17 +84,17 @@ function useFailureActions({ editor, sheets }: EditorProps, failure: PlanFailure
         label: t("supply.fromStep"),
         onPress: () => editor.applyEdit((current) => setSuppliedInput(current, failure.itemId, null)),
       };
-      return failure.itemId === failure.targetItemId ? [openProgress] : [openProgress, supplyItem];
+      const pinnedIds = definition.overrides.filter(({ isPinned }) => isPinned).map(({ recipeId }) => recipeId);
+      return [
+        openProgress,
+        ...(failure.itemId === failure.targetItemId ? [] : [supplyItem]),
+        ...(pinnedIds.length > 0 ? [createReselectAction(pinnedIds)] : []),
+      ];
     }
     case "lockedGenerator":
       return [{ label: t("failure.openProgress"), onPress: () => openUnlock(failure.missingUnlocks) }, changeFuel];
     case "unbalancedLoop":
-      return [
-        {
-          label: t("failure.reselect"),
-          onPress: () => editor.applyEdit((current) => releaseLoop(current, failure.recipeIds)),
-        },
-      ];
+      return [createReselectAction(failure.recipeIds)];
     case "insufficientSupply":
       return [{ label: t("supply.edit"), onPress: () => sheets.open({ kind: "supply" }) }];
     case "unlimited":

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { joinNames } from "@/components/editor/failureWording";
+import { joinNames } from "@/components/editor/joinNames";
 import type { PlanEditor } from "@/components/editor/usePlanEditor";
 import { getRecipe } from "@/domain/game/lookups";
 import { formatNumber } from "@/domain/numbers/formatNumber";

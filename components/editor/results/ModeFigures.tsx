@@ -16,7 +16,7 @@ import { Notice } from "@/ui/Notice";
 import { StatTile, StatTileGroup } from "@/ui/StatTile";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
-import { formatPower } from "./stepFacts";
+import { formatPower } from "@/components/editor/formatFigures";
 
 function PowerFigures({ power, sheets }: { power: PowerDetails; sheets: SheetControls }): ReactElement {
   const { t } = useTranslation("editor");

@@ -15,7 +15,8 @@ import { Badge } from "@/ui/Badge";
 import { PressableCard } from "@/ui/Card";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
-import { formatMachineCount, formatMinutes, getCraftCountText, getStepDetail, listStepNotes } from "./stepFacts";
+import { getCraftCountText, getStepDetail, listStepNotes } from "./stepFacts";
+import { formatMachineCount, formatMinutes } from "@/components/editor/formatFigures";
 import { StepNotes } from "./StepNotes";
 
 // Beyond these, the figures would squeeze the machine line, so it moves under the heading.

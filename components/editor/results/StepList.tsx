@@ -1,9 +1,9 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import type { ListRenderItem } from "@shopify/flash-list";
 import { memo, useCallback, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
 import type { PlanStep, SolvedPlan } from "@/domain/planner/planResult";
-import { useIncrementalItems } from "@/ui/IncrementalList";
+import { IncrementalFlashList } from "@/ui/IncrementalList/IncrementalFlashList";
 import { sizes, spacing } from "@/ui/theme";
 import { StepCard } from "./StepCard";
 
@@ -14,19 +14,19 @@ interface StepListProps {
   onSelectStep: (stepId: string) => void;
 }
 
-const ROWS_PER_BATCH = 1;
-/** About one card on each side of the viewport. Every mounted card renders again after each edit. */
-const DRAW_DISTANCE = 200;
-const FIXED_SCROLL_OFFSET = { disabled: true };
-
 const getStepKey = ({ id }: PlanStep): string => id;
+
+/** Changes when the plan makes something else, which replaces most of its cards. */
+function getProductKey(plan: SolvedPlan | null): string {
+  const fuelItemIds = plan?.steps.flatMap((step) => (step.kind === "generator" ? step.fuelItemId : []));
+  return JSON.stringify([plan?.targets.map(({ itemId }) => itemId), fuelItemIds]);
+}
 
 /** Lists the steps from product to ore. */
 export const StepList = memo(function StepList({ plan, header, selectedStepId, onSelectStep }: StepListProps) {
   // The cards render in a task of their own. `plan` can change in a transition, which FlashList's data must not.
   const [listedPlan] = useDebounce(plan, 0);
   const steps = useMemo(() => listedPlan?.steps.toReversed() ?? [], [listedPlan]);
-  const shownSteps = useIncrementalItems(steps, ROWS_PER_BATCH);
   const isRate = listedPlan?.mode !== "batch";
   const renderStep = useCallback<ListRenderItem<PlanStep>>(
     ({ item: step }) => (
@@ -37,14 +37,13 @@ export const StepList = memo(function StepList({ plan, header, selectedStepId, o
     [isRate, selectedStepId, onSelectStep],
   );
   return (
-    <FlashList
+    <IncrementalFlashList
       testID="step-list"
-      data={shownSteps}
+      data={steps}
+      restartKey={getProductKey(listedPlan)}
       keyExtractor={getStepKey}
-      drawDistance={DRAW_DISTANCE}
       renderItem={renderStep}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -1,28 +1,16 @@
-import { getItem, getMachine } from "@/domain/game/lookups";
+import { getItem } from "@/domain/game/lookups";
 import type { GameData } from "@/domain/game/types";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import { isMachineStep, type MachineStep, type PlanStep } from "@/domain/planner/planResult";
-import { joinItemNames } from "@/components/editor/failureWording";
-import { getStepMachineName } from "@/components/editor/stepWording";
+import { joinItemNames } from "@/components/editor/joinNames";
+import { formatPower } from "@/components/editor/formatFigures";
+import { formatMachineTotal, getStepMachineName } from "@/components/editor/stepWording";
 import { formatItemAmount, formatQuantity } from "@/components/game/gameWording";
 import { i18n } from "@/locales/i18n";
 
 export interface StepNote {
   kind: "stall" | "surplus" | "recycled" | "priming";
   text: string;
-}
-
-export function formatPower(powerMW: number): string {
-  return formatNumber(powerMW, Math.abs(powerMW) < 1000 ? 2 : 0);
-}
-
-export function formatMinutes(durationMin: number): string {
-  return formatNumber(durationMin, durationMin < 1000 ? 2 : 0);
-}
-
-/** Keeps two decimals, so that the counts of a list line up, and more where those would read as zero. */
-export function formatMachineCount(machineCount: number): string {
-  return machineCount >= 0.1 && machineCount < 1000 ? machineCount.toFixed(2) : formatNumber(machineCount, 2);
 }
 
 export function getCraftCountText(step: MachineStep, count: number): string {
@@ -35,18 +23,13 @@ export function getStepDetail(game: GameData, step: PlanStep): string {
   const machine = getStepMachineName(game, step);
   if (!isMachineStep(step)) return machine;
   const parts = [
-    step.batch ? i18n.t("editor:step.machines", { amount: formatNumber(step.wholeMachineCount), machine }) : machine,
+    step.batch ? formatMachineTotal(game, step) : machine,
     step.kind === "extraction" && step.purity && step.purity !== "normal" && i18n.t(`editor:purity.${step.purity}`),
     i18n.t("editor:unit.percentValue", { amount: formatNumber(step.clockPct) }),
     step.generatedMW > 0
       ? i18n.t("editor:unit.generatedValue", { amount: formatPower(step.generatedMW) })
       : i18n.t("editor:unit.megawattValue", { amount: formatPower(step.powerMW) }),
-    step.kind === "extraction" &&
-      step.pressurizer &&
-      i18n.t("editor:step.machines", {
-        amount: formatNumber(step.pressurizer.wholeMachineCount),
-        machine: getMachine(game, step.pressurizer.machineId).name,
-      }),
+    step.kind === "extraction" && step.pressurizer && formatMachineTotal(game, step.pressurizer),
   ];
   return parts.filter(Boolean).join(" · ");
 }

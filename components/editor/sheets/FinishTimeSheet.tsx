@@ -2,7 +2,7 @@ import rateIcon from "@iconify-icons/material-symbols/autorenew-rounded";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
-import { formatPower } from "@/components/editor/results/stepFacts";
+import { formatPower } from "@/components/editor/formatFigures";
 import { NumberField } from "@/components/fields/NumberField";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import { convertBatchToRate, finishInHours } from "@/domain/planner/edits/batchEdits";

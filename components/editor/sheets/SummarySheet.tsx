@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
-import { formatPower } from "@/components/editor/results/stepFacts";
+import { formatPower } from "@/components/editor/formatFigures";
 import { formatQuantity } from "@/components/game/gameWording";
 import { ItemGlyph, MachineGlyph } from "@/components/game/Glyph";
 import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";

@@ -3,7 +3,7 @@ import noUseIcon from "@iconify-icons/material-symbols/inventory-2-outline-round
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
-import { joinItemNames } from "@/components/editor/failureWording";
+import { joinItemNames } from "@/components/editor/joinNames";
 import { suggestPlanName } from "@/components/editor/suggestPlanName";
 import { formatItemAmount, formatQuantity } from "@/components/game/gameWording";
 import { ItemGlyph } from "@/components/game/Glyph";

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
+import { formatClock } from "@/components/editor/formatFigures";
 import type { PlanEditor } from "@/components/editor/usePlanEditor";
 import { ClockControl } from "@/components/fields/ClockControl";
 import { formatNumber } from "@/domain/numbers/formatNumber";
@@ -14,7 +15,6 @@ import { ResearchNote } from "./ResearchNote";
 
 const SOLVE_DEBOUNCE_MS = 40;
 const SOLVE_MAX_WAIT_MS = 100;
-const GAME_CLOCK_FRACTION_DIGITS = 4;
 
 export function StepClock({ editor, step }: { editor: PlanEditor; step: MachineStep }): ReactElement {
   const { t } = useTranslation("editor");
@@ -58,7 +58,7 @@ export function StepClock({ editor, step }: { editor: PlanEditor; step: MachineS
                 ? t("clock.even")
                 : t("clock.evenOut", {
                     ...evenMachines,
-                    clock: formatNumber(step.evenClockPct, GAME_CLOCK_FRACTION_DIGITS),
+                    clock: formatClock(step.evenClockPct),
                   })
             }
           />

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { formatMachineCount, formatMinutes, formatPower } from "@/components/editor/results/stepFacts";
+import { formatMachineCount, formatMinutes, formatPower } from "@/components/editor/formatFigures";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import type { MachineStep } from "@/domain/planner/planResult";
 import { StatTile, StatTileGroup } from "@/ui/StatTile";
