@@ -27,7 +27,7 @@ defineScene("editor: new plan", { world: "tier1" }, async (page, capture) => {
   await pickItem(page, "Computer");
   await capture("editor-locked");
   await tapControl(page, "Save");
-  await page.keyboard.press("Enter");
+  await getField(page, "Plan name").press("Enter");
   await page.getByText("Plan saved").waitFor();
   await tapControl(page, "Back");
   await capture("plans-needs-fix");

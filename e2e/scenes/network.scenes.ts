@@ -5,7 +5,7 @@ import { openNetwork, tapNetworkText } from "@/e2e/support/network";
 defineScene("small networks", { world: "mid" }, async (page, capture) => {
   await openNetwork(page, "Plate works");
   await capture("network-rate");
-  await tapNetworkText(page, /× Smelter/);
+  await tapNetworkText(page, /× Assembler/);
   await tapControl(page, "Close");
   await capture("network-highlight");
   for (const [planName, sceneName] of [

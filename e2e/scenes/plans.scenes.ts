@@ -62,6 +62,10 @@ defineScene("Build view", { world: "mid" }, async (page, capture) => {
   }
   await tapControl(page, "Back");
   await capture("plans-built");
+  await tapControl(page, "Options for Plate works");
+  await tapControl(page, "Build view");
+  await capture("build-resumed");
+  await tapControl(page, "Back");
   await tapControl(page, "Options for Coal lake");
   await tapControl(page, "Build view");
   await tickSteps(page, 3);
