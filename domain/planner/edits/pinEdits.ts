@@ -1,6 +1,8 @@
 import type { GameData } from "@/domain/game/types";
 import type { EditContext, PlanContext } from "@/domain/planner/planContext";
 import type { PlanDefinition, StepOverride } from "@/domain/planner/planDefinition";
+import { createChain, isFeasible } from "@/domain/planner/solver/chain";
+import { createRequest } from "@/domain/planner/solver/request";
 import { solveSelection } from "@/domain/planner/solvePlan";
 
 import { updateOverride } from "./overrides";
@@ -24,6 +26,10 @@ function releaseItem(game: GameData, definition: PlanDefinition, itemId: string)
   return updateOverride(released, { id: pin.recipeId, itemId }, changes);
 }
 
+function canMakeItem(context: PlanContext, definition: PlanDefinition, itemId: string): boolean {
+  return isFeasible(createChain(createRequest(context, definition, [{ itemId, amount: 1 }])));
+}
+
 /**
  * Makes `recipeId` the only recipe for `itemId`. The other items keep their recipes, except those that would form a
  * loop with it that cannot be balanced and that other recipes avoid.
@@ -38,6 +44,7 @@ export function pinRecipe(
   const pinned = updateOverride(released, { id: recipeId, itemId }, { isPinned: true, itemId });
   const result = solveSelection(context, pinned);
   if (result.status !== "unbalancedLoop") return keepRecipes(pinned, result);
+  if (!canMakeItem(context, clearSelection(pinned), itemId)) return pinned;
   const withoutLoop = releaseRecipes(pinned, (keptId) => result.recipeIds.includes(keptId));
   const reselected = solveSelection(context, withoutLoop);
   const isUsed = reselected.status === "solved" && reselected.selectedRecipeIds.includes(recipeId);
