@@ -14,10 +14,11 @@ import { useAppNavigation } from "@/context/useAppNavigation";
 import { useClaimTotals } from "@/context/useClaims";
 import type { MapPoint } from "@/domain/game/types";
 import { formatNumber } from "@/domain/numbers/formatNumber";
+import { EDGE_FADE_HEIGHT, EdgeFade } from "@/ui/EdgeFade";
 import { Screen } from "@/ui/Screen";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { ChipTabs } from "@/ui/Tabs/ChipTabs";
-import { sizes, spacing, useIsShort, useIsWide } from "@/ui/theme";
+import { sizes, spacing, useIsShort, useIsWide, useTheme } from "@/ui/theme";
 
 /** An edit of a claim gives new options with the same content. */
 const FilterTabs = memo(ChipTabs<string>, dequal);
@@ -27,6 +28,7 @@ export function ClaimedNodesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const isShort = useIsShort();
+  const { colors } = useTheme();
   const safeArea = useSafeAreaInsets();
   const totals = useClaimTotals();
   const balancesState = useClaimBalances(totals);
@@ -62,6 +64,7 @@ export function ClaimedNodesScreen(): ReactElement {
           </ScrollView>
           {!isShort && claimCount > 0 && (
             <View style={[styles.map, contentStyle]}>
+              <EdgeFade color={colors.background} />
               <ClaimMap claims={shownClaims} onPointPress={openSheet} />
             </View>
           )}
@@ -92,7 +95,7 @@ const styles = StyleSheet.create({
   pane: { flex: 1 },
   totals: { marginBottom: spacing.sm },
   totalsScroller: { flexGrow: 0, flexShrink: 1 },
-  aboveMap: { paddingHorizontal: sizes.gutter },
-  map: { flex: 1, minHeight: "40%", marginTop: spacing.md },
+  aboveMap: { paddingHorizontal: sizes.gutter, paddingBottom: EDGE_FADE_HEIGHT },
+  map: { flex: 1, minHeight: "40%" },
   filter: { marginTop: spacing.xs, marginHorizontal: -sizes.gutter },
 });

@@ -42,7 +42,9 @@ export function BalanceRow({
               {name}
             </Text>
           </View>
-          <Text variant="heading">{formatAmount(total)}</Text>
+          <Text variant="heading" style={styles.total}>
+            {formatAmount(total)}
+          </Text>
         </View>
         {supply < total && (
           <Text variant="detailStrong" color="warning">
@@ -79,4 +81,5 @@ const styles = StyleSheet.create({
   },
   title: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: spacing.sm },
   name: { flexShrink: 1 },
+  total: { marginLeft: "auto" },
 });

@@ -61,7 +61,7 @@ export function SidePanel({ onClose, children }: PanelProps): ReactElement {
   const { t } = useTranslation("map");
   const styles = useStyles();
   // The card keeps clear of toasts, which are at the top of a short window and at the bottom of any other.
-  const flexDirection = useIsShort() ? "column-reverse" : "column";
+  const flexDirection = useIsShort() ? "column-reverse" : "row";
   return (
     <View style={[styles.sidePanel, { flexDirection }]} onAccessibilityEscape={onClose}>
       <ScrollView style={[styles.card, styles.sideCard]} contentContainerStyle={[styles.content, styles.sideContent]}>
@@ -75,7 +75,7 @@ export function SidePanel({ onClose, children }: PanelProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { borderRadius: radii.sheet + spacing.xs, backgroundColor: colors.surface, ...floatingShadow },
   sidePanel: { alignItems: "flex-start", gap: spacing.sm, pointerEvents: "box-none" },
-  sideCard: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
+  sideCard: { flexGrow: 0, width: SIDE_PANEL_WIDTH, maxHeight: "100%" },
   handle: { alignSelf: "center", justifyContent: "center", height: HANDLE_HEIGHT, paddingHorizontal: spacing.lg },
   grabber: { width: 50, height: 5, borderRadius: radii.pill, backgroundColor: colors.track },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },

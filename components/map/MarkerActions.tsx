@@ -14,8 +14,8 @@ import { getClaimablePoint } from "@/domain/map/claims";
 import type { PointFilter } from "@/domain/map/nearestSearch";
 import { Button, type ButtonProps } from "@/ui/Button";
 import { spacing } from "@/ui/theme";
+import { useIsCardNarrow } from "./cardBreakpoints";
 import { useCollectAndMove } from "./useCollectAndMove";
-import { useIsCardNarrow } from "./useIsCardNarrow";
 import { useSetPlayerMarker } from "./useSetPlayerMarker";
 import { useToggleCollected } from "./useToggleCollected";
 

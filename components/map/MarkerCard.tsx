@@ -25,9 +25,9 @@ import { Icon } from "@/ui/Icon";
 import { Pressable } from "@/ui/Pressable";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
+import { useIsCardNarrow } from "./cardBreakpoints";
 import { ExtractionBadges } from "./ExtractionBadges";
 import { MarkerActions, type MarkerActionsProps } from "./MarkerActions";
-import { useIsCardNarrow } from "./useIsCardNarrow";
 import { usePointMarks } from "./usePointMarks";
 
 /** A longer name, such as that of a slug, needs the smaller type to stay on one line. */

@@ -10,6 +10,7 @@ import type { RunProgress } from "@/domain/run/collectingRun";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { StatTile, StatTileGroup } from "@/ui/StatTile";
+import { spacing } from "@/ui/theme";
 import { NextStopCard } from "./NextStopCard";
 import { RouteChips } from "./RouteChips";
 import { StopList } from "./StopList";
@@ -45,7 +46,7 @@ export function ActiveRun({ stops, pendingPoints, collectedCount, skippedCount }
     const actions = (
       <>
         {skippedCount > 0 && (
-          <Button size="large" label={t("finished.retry")} onPress={retrySkipped} style={styles.secondaryAction} />
+          <Button size="large" label={t("finished.retry")} onPress={retrySkipped} style={styles.action} />
         )}
         <Button size="large" variant="primary" label={t("finished.newRun")} onPress={endRun} style={styles.action} />
       </>
@@ -82,4 +83,4 @@ export function ActiveRun({ stops, pendingPoints, collectedCount, skippedCount }
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1, minWidth: "40%" }, secondaryAction: { flexShrink: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm } });

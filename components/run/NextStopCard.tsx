@@ -4,6 +4,7 @@ import bearingIcon from "@iconify-icons/material-symbols/navigation-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useIsTextLarge } from "@/components/map/cardBreakpoints";
 import {
   formatDistance,
   formatHeightDifference,
@@ -49,6 +50,7 @@ function OffsetFigures({ offset }: { offset: Offset }): ReactElement {
   const { t } = useTranslation("run");
   const styles = useStyles();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { distanceM, bearingDeg, direction, heightDifferenceM } = offset;
   const height = formatHeightDifference(heightDifferenceM);
   return (
@@ -62,8 +64,9 @@ function OffsetFigures({ offset }: { offset: Offset }): ReactElement {
           <Text variant="chip" color="muted">
             {t("active.bearing", { direction: getDirectionLabel(direction), degrees: Math.round(bearingDeg) % 360 })}
           </Text>
+          {isTextLarge && <Text variant="detailStrong">{height}</Text>}
         </View>
-        <HeightFigure heightDifferenceM={heightDifferenceM} />
+        {!isTextLarge && <HeightFigure heightDifferenceM={heightDifferenceM} />}
       </View>
     </View>
   );

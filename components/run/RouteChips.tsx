@@ -22,23 +22,25 @@ export function RouteChips({ stops }: { stops: readonly RunStop[] }): ReactEleme
   const isPlanning = stops.length === 0;
   const closeSheet = (): void => setOpenSheet(null);
   return (
-    <ChipGroup>
-      <Chip
-        icon={listIcon}
-        label={isPlanning ? t("setup.planning") : t("summary", { count: points.length, distance })}
-        disabled={isPlanning}
-        onPress={() => setOpenSheet("stops")}
-      />
-      <Chip
-        icon={backpackIcon}
-        label={t("packing.title")}
-        disabled={isPlanning}
-        onPress={() => setOpenSheet("packing")}
-      />
+    <>
+      <ChipGroup scroll>
+        <Chip
+          icon={listIcon}
+          label={isPlanning ? t("setup.planning") : t("summary", { count: points.length, distance })}
+          disabled={isPlanning}
+          onPress={() => setOpenSheet("stops")}
+        />
+        <Chip
+          icon={backpackIcon}
+          label={t("packing.title")}
+          disabled={isPlanning}
+          onPress={() => setOpenSheet("packing")}
+        />
+      </ChipGroup>
       <Sheet title={t("stops.title")} isOpen={openSheet === "stops"} onClose={closeSheet}>
         <StopList stops={stops} />
       </Sheet>
       <PackingListSheet points={points} isOpen={openSheet === "packing"} onClose={closeSheet} />
-    </ChipGroup>
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useIsTextLarge } from "@/components/map/cardBreakpoints";
 import { formatDistance, formatOffset, getDirectionLabel } from "@/components/points/offsetWording";
 import { useWorldData } from "@/context/world";
 import { getPlayerMarker } from "@/domain/map/playerMarker";
@@ -17,13 +18,11 @@ interface SiteCardProps {
   onPress: () => void;
 }
 
-/** With larger text, a column for the distance would wrap the other lines. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
-
 export function SiteCard({ site, isSelected, onPress }: SiteCardProps): ReactElement {
   const player = useWorldData(getPlayerMarker);
   const offset = player && getSiteOffset(player, site);
-  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  // With large text, a column for the distance would wrap the other lines.
+  const hasTwoColumns = !useIsTextLarge();
   const region = getRegionAt(site.centre).name;
   const size = getSiteSizeLabel(site);
   const distance = offset && formatDistance(offset.distanceM);

@@ -1,4 +1,4 @@
-import { openPlan, startPlan } from "@/e2e/support/editor";
+import { openPlan, pickItem, startPlan } from "@/e2e/support/editor";
 import { openFindSite } from "@/e2e/support/planActions";
 import { waitForMap } from "@/e2e/support/map";
 import { openTab, tapControl } from "@/e2e/support/preview";
@@ -52,7 +52,9 @@ defineScene("find a site for a plan that loses its recipe", { tab: "progress" },
   await tapControl(page, "I'm at tier…");
   await tapControl(page, "I'm at tier 2", "radio");
   await openTab(page, "planner");
-  await startPlan(page, "Rotor");
+  // The toast can cover the button.
+  await page.getByRole("button", { name: "New Plan" }).press("Enter");
+  await pickItem(page, "Rotor");
   await tapControl(page, "More actions");
   await tapControl(page, "Find a site");
   await waitForMap(page);

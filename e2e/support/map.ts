@@ -4,6 +4,8 @@ import type { SampleName } from "@/dev/sampleWorlds";
 import type { Point2D } from "@/domain/map/mapBounds";
 import { expect, openPreview, tapControl } from "./preview";
 
+const TILE_FADE_MS = 200;
+
 /** Reads the camera that the app remembers; null until the map has been laid out. */
 export function readMapView(page: Page) {
   return page.evaluate(
@@ -25,15 +27,22 @@ export async function openMap(page: Page, world: SampleName, view: MapView) {
   await waitForMap(page);
 }
 
-export async function waitForMap(page: Page) {
-  await expect(page.getByRole("img", { name: /^World map, centred on/ })).toBeVisible();
+/** Returns at once on a screen without a map. */
+export async function waitForMapTiles(page: Page) {
+  if ((await page.getByRole("img", { name: /^World map/, includeHidden: true }).count()) === 0) return;
   await page.waitForFunction(() => {
     // A lazy image never loads while its screen is covered or its tile is clipped.
     for (const image of document.images) image.loading = "eager";
     return [...document.images].every((image) => image.complete);
   });
+  await page.waitForTimeout(TILE_FADE_MS);
+}
+
+export async function waitForMap(page: Page) {
+  await expect(page.getByRole("img", { name: /^World map, centred on/ })).toBeVisible();
+  await waitForMapTiles(page);
   // Markers and names follow the tiles in a background render.
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 3000 })));
 }
 
 export async function getScreenPoint(page: Page, { x, y }: Point2D) {

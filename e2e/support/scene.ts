@@ -2,6 +2,7 @@ import { join } from "node:path";
 import type { Page } from "@playwright/test";
 import type { TabName } from "@/context/navigation";
 import type { SampleName } from "@/dev/sampleWorlds";
+import { waitForMapTiles } from "./map";
 import { openPreview, test } from "./preview";
 
 const OUTPUT_DIRECTORY = join(__dirname, "../../screenshots");
@@ -37,6 +38,7 @@ export function defineScene(
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await waitForIdle(page);
+        await waitForMapTiles(page);
         const directoryName = `${project.name.replace("scenes-", "")}-${colorScheme}`;
         await page.screenshot({ path: join(OUTPUT_DIRECTORY, directoryName, `${name}.png`) });
       }
