@@ -3,7 +3,7 @@ import type { PlanContext } from "@/domain/planner/planContext";
 import type { PlanResult } from "@/domain/planner/planResult";
 import { solvePlan, solveSelection } from "@/domain/planner/solvePlan";
 import type { Alternate } from "./alternates";
-import { findChainItemIds } from "./chainItems";
+import { findDependentItemIds, listRootItemIds } from "./dependentItems";
 import { comparePlans, type PlanEffect } from "./planEffect";
 import type { Subject } from "./subjects";
 
@@ -49,10 +49,10 @@ export function createTrialRunner(context: PlanContext, unlockedIds: ReadonlySet
     const newRecipes = recipes.filter(
       (recipe) => availability.isRecipeUsable(recipe) && !context.availability.isRecipeUsable(recipe),
     );
+    const dependentIds = findDependentItemIds(trialContext, newRecipes);
 
     return memoizeByIdentity((subject: Subject) => {
-      const chainItemIds = findChainItemIds(trialContext, subject.definition);
-      if (!newRecipes.some(({ outputs }) => outputs.some(({ itemId }) => chainItemIds.has(itemId)))) return null;
+      if (!listRootItemIds(game, subject.definition).some((itemId) => dependentIds.has(itemId))) return null;
       const selection = solveSelection(trialContext, subject.definition);
       if (selection.status !== "solved" || !newRecipes.some(({ id }) => selection.selectedRecipeIds.includes(id)))
         return null;
