@@ -19,6 +19,8 @@ import { sizes, spacing } from "@/ui/theme";
 // The default keeps the first visible row in position, which would scroll the list when a filter changes.
 const MAINTAIN_POSITION = { disabled: true };
 const ROWS_PER_BATCH = 2;
+// A filter or keystroke re-renders every mounted row, so few are kept beyond the viewport.
+const DRAW_DISTANCE = 200;
 
 /** In display order, so that what the player does next comes first. */
 const SECTIONS = ["open", "skipped", "done"] as const;
@@ -126,6 +128,7 @@ export function Checklist<Item>({
             {renderItem(item)}
           </>
         )}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState

@@ -49,7 +49,7 @@ defineTiming("item look-up", async (page, { timeAction, timeTap }) => {
   await timeTap("list its uses", page.getByRole("tab", { name: /Used for/ }));
 });
 
-defineTiming("settings pages", async (page, { timeTap }) => {
+defineTiming("settings pages", async (page, { timeAction, timeTap }) => {
   // A new theme re-renders every visited tab.
   for (const tab of ["map", "progress", "settings"] as const) await openTab(page, tab);
   for (const name of ["World settings", "Worlds", "About"]) {
