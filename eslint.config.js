@@ -34,13 +34,6 @@ function createLayerConfig([layer, allowedLayers]) {
   return { files: [`${layer}/**`], ignores: TEST_FILES, rules: { "no-restricted-imports": ["error", { patterns }] } };
 }
 
-const missingInHermes = [
-  { property: "toSorted" },
-  { object: "Object", property: "groupBy" },
-  { object: "Map", property: "groupBy" },
-  { object: "Array", property: "fromAsync" },
-].map((restriction) => ({ ...restriction, message: "Hermes does not implement this method." }));
-
 module.exports = defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "android/", "ios/", "dev/public/"]),
   expoConfig,
@@ -54,7 +47,7 @@ module.exports = defineConfig(
       "@typescript-eslint/no-confusing-void-expression": ["error", { ignoreArrowShorthand: true }],
       "@typescript-eslint/restrict-template-expressions": ["error", { allowNumber: true }],
       "@typescript-eslint/switch-exhaustiveness-check": ["error", { considerDefaultExhaustiveForUnions: true }],
-      "no-restricted-properties": ["error", ...missingInHermes],
+      "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes does not implement toSorted." }],
       // The compiler already checks module resolution and exports; these rules would parse every dependency again.
       "import/namespace": "off",
       "import/no-named-as-default": "off",
