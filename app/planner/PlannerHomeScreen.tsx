@@ -13,11 +13,13 @@ import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
+import { useIsShort } from "@/ui/theme";
 
 export function PlannerHomeScreen(): ReactElement {
   const { t } = useTranslation("plans");
   const navigation = useAppNavigation();
   const openNewPlan = useOpenNewPlan();
+  const isShort = useIsShort();
   const isEmpty = useWorldData(({ plans, drafts }) => plans.size + drafts.size === 0);
   const newPlanButton = (
     <Button label={t("newPlan")} icon={addIcon} variant="primary" size="large" onPress={() => void openNewPlan()} />
@@ -32,11 +34,12 @@ export function PlannerHomeScreen(): ReactElement {
     >
       {isEmpty ? (
         <>
-          <UpNextCard />
+          {!isShort && <UpNextCard />}
           <EmptyState icon={plansIcon} title={t("empty.title")} message={t("empty.message")}>
             {newPlanButton}
             <TierPicker size="large" />
           </EmptyState>
+          {isShort && <UpNextCard />}
         </>
       ) : (
         <PlanList />

@@ -38,15 +38,13 @@ export function describeBlockers(
   return [...requirements.values()].map((missingUnlocks) => {
     const group = blockers.filter((blocker) => dequal(blocker.missingUnlocks, missingUnlocks));
     const itemIds = [...new Set(group.map(({ itemId }) => itemId))];
+    const targetItemIds = group.map(({ targetItemId }) => targetItemId);
     return {
       missingUnlocks,
       title: i18n.t("editor:failure.noUnlockedRecipe", { item: joinItemNames(game, itemIds) }),
-      message: i18n.t("editor:failure.leftOut", {
+      message: i18n.t(dequal(itemIds, targetItemIds) ? "editor:failure.restPlanned" : "editor:failure.leftOut", {
         unlockMessage: getUnlockMessage(game, missingUnlocks, itemIds.length),
-        targets: joinItemNames(
-          game,
-          group.map(({ targetItemId }) => targetItemId),
-        ),
+        targets: joinItemNames(game, targetItemIds),
       }),
     };
   });

@@ -18,7 +18,7 @@ import { playHaptic } from "@/ui/haptics";
 import { PanZoom, type PanZoomHandle, type PanZoomTouch } from "@/ui/PanZoom";
 import { getRectCentre, getVisibleRect } from "@/ui/PanZoom/camera";
 import { Spinner } from "@/ui/Spinner";
-import { spacing } from "@/ui/theme";
+import { spacing, useIsShort } from "@/ui/theme";
 import { getOpeningCamera, MAX_FIT_SCALE, MAX_SCALE, READING_SCALE } from "./networkCamera";
 import { MIN_DETAIL_SCALE, NetworkCanvas } from "./NetworkCanvas";
 import { CONTROLS_HEIGHT, NetworkControls } from "./NetworkControls";
@@ -37,6 +37,8 @@ interface NetworkProps {
 function NetworkViewer({ scene, selectedStepId, onSelectStep }: NetworkProps & { scene: NetworkScene }): ReactElement {
   const { t } = useTranslation("network");
   const { layout, steps, flows } = scene;
+  // A short window is wide enough for the product to sit between the controls.
+  const bottomInset = useIsShort() ? spacing.xl : CONTROLS_HEIGHT;
   const panZoom = useRef<PanZoomHandle>(null);
   const [highlightedStepId, setHighlightedStepId] = useState(selectedStepId);
   if (selectedStepId !== null && selectedStepId !== highlightedStepId) setHighlightedStepId(selectedStepId);
@@ -118,7 +120,7 @@ function NetworkViewer({ scene, selectedStepId, onSelectStep }: NetworkProps & {
           ref={panZoom}
           testID="network"
           contentSize={layout}
-          insets={{ top: spacing.md, left: spacing.xs, right: spacing.xs, bottom: CONTROLS_HEIGHT }}
+          insets={{ top: spacing.md, left: spacing.xs, right: spacing.xs, bottom: bottomInset }}
           maxScale={MAX_SCALE}
           getInitialCamera={(bounds) => getOpeningCamera(scene, bounds)}
           onCameraSettled={({ camera, viewport }) => {

@@ -1,12 +1,13 @@
+import noMatchIcon from "@iconify-icons/material-symbols/search-off-rounded";
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { UpNextCard } from "@/components/progress/UpNextCard";
 import { useIsWorldLoaded, useWorldData } from "@/context/world";
 import { getPlanId, sortByLastEdit, type ListedPlan } from "@/domain/world/planList";
+import { EmptyState } from "@/ui/EmptyState";
 import { FLOATING_ACTION_CLEARANCE } from "@/ui/Screen";
 import { SectionLabel } from "@/ui/SectionLabel";
-import { Text } from "@/ui/Text";
 import { SearchField } from "@/ui/TextField/SearchField";
 import { sizes, spacing } from "@/ui/theme";
 import { PlanCard } from "./PlanCard";
@@ -89,9 +90,11 @@ export function PlanList(): ReactElement {
           </View>
         }
         ListEmptyComponent={
-          <Text color="muted" align="center" style={styles.noMatch}>
-            {t("filter.noMatch", { query: query.trim() })}
-          </Text>
+          <EmptyState
+            icon={noMatchIcon}
+            title={t("filter.noMatchTitle")}
+            message={t("filter.noMatch", { query: query.trim() })}
+          />
         }
       />
       {menu && <PlanMenu {...menu} actions={actions} onClose={() => setMenu({ ...menu, isOpen: false })} />}
@@ -103,5 +106,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.gutter, paddingBottom: FLOATING_ACTION_CLEARANCE },
   header: { gap: spacing.sm, paddingTop: spacing.xs },
   item: { paddingTop: spacing.sm },
-  noMatch: { paddingVertical: spacing.xl },
 });

@@ -3,6 +3,7 @@ import { closeSheet, getField, openPlan, openStep, pickItem, startPlan } from "@
 import { showNetwork } from "@/e2e/support/network";
 import { openTab, tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
+import { holdLoadingStates } from "@/e2e/support/transientStates";
 
 /** Starts on Progress and ends on Planner home. */
 async function toggleAlternate(page: Page, name: string) {
@@ -96,6 +97,14 @@ defineScene("editor: loop", { world: "mid" }, async (page, capture) => {
   await capture("editor-loop");
 });
 
+defineScene("editor: Recipe compare while it solves", { world: "mid" }, async (page, capture) => {
+  await openPlan(page, "Plate works");
+  await openStep(page, "Stitched Iron Plate");
+  await holdLoadingStates(page);
+  await tapControl(page, "Change recipe");
+  await capture("editor-compare-loading");
+});
+
 defineScene("editor: improvement", { world: "mid", tab: "progress" }, async (page, capture) => {
   await toggleAlternate(page, "Iron Alloy Ingot");
   await openPlan(page, "Plate works");
@@ -153,7 +162,7 @@ defineScene("editor: fuel gathered by hand", { world: "fresh" }, async (page, ca
 defineScene("editor: batch with locked parts", { world: "mid", tab: "progress" }, async (page, capture) => {
   await tapControl(page, "Space Elevator", "tab");
   await tapControl(page, "Plan this: Main Body");
-  await page.getByText(/The plan leaves out/).scrollIntoViewIfNeeded();
+  await page.getByText(/^No unlocked recipe for/).scrollIntoViewIfNeeded();
   await capture("editor-batch-locked");
 });
 

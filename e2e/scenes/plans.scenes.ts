@@ -23,10 +23,10 @@ defineScene("Planner home without a saved plan", { world: "fresh" }, async (page
 defineScene("Planner home", { world: "mid" }, async (page, capture) => {
   await page.getByText(/MW net/).waitFor();
   await capture("plans");
-  const { x, y, width } = (await page.getByRole("button", { name: /^Coal lake/ }).boundingBox())!;
+  const { x, y, width } = (await page.getByRole("button", { name: /^Plate works/ }).boundingBox())!;
   await dragTouch(page, { x: x + width - 60, y: y + 60 }, { x: x + width - 280, y: y + 60 });
   await capture("plans-swipe");
-  await tapControl(page, "Options for Plate works");
+  await tapControl(page, "Options for Coal lake");
   await capture("plans-menu");
   await tapControl(page, "Rename");
   await capture("plans-rename");

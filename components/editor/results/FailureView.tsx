@@ -21,7 +21,7 @@ import { PressableCard } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
-import { spacing } from "@/ui/theme";
+import { spacing, useIsShort } from "@/ui/theme";
 
 type FailureAction = Pick<ButtonProps, "label" | "onPress">;
 
@@ -110,6 +110,7 @@ function useFailureActions({ editor, sheets }: EditorProps, failure: PlanFailure
 
 export function FailureView({ failure, ...editorProps }: EditorProps & { failure: PlanFailure }): ReactElement {
   const wording = getFailureWording(editorProps.editor.context.game, failure);
+  const isShort = useIsShort();
   const actions = useFailureActions(editorProps, failure);
 
   if (failure.status === "unbalancedLoop") {
@@ -121,7 +122,7 @@ export function FailureView({ failure, ...editorProps }: EditorProps & { failure
     );
   }
   return (
-    <View style={styles.message}>
+    <View style={!isShort && styles.message}>
       <EmptyState icon={"missingUnlocks" in failure ? lockIcon : errorIcon} tone="warning" {...wording}>
         {actions.map((action, index) => (
           <Button key={action.label} variant={index === 0 ? "primary" : "tonal"} size="large" {...action} />

@@ -140,7 +140,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.control,
   },
-  card: { marginHorizontal: sizes.gutter, paddingRight: spacing.md, borderRadius: radii.sheet },
+  card: { marginTop: 8, marginHorizontal: sizes.gutter, paddingRight: spacing.md, borderRadius: radii.sheet },
   totals: { flex: 1, gap: spacing.xxs },
   placeholder: { flex: 1 },
   figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 12 },

@@ -12,6 +12,7 @@ import { isMachineStep } from "@/domain/planner/planResult";
 import { IconButton } from "@/ui/IconButton";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
+import { useIsShort } from "@/ui/theme";
 import { MachineControls } from "./MachineControls";
 import { StepActions } from "./StepActions";
 import { StepFigures } from "./StepFigures";
@@ -20,6 +21,7 @@ import { StepFlows } from "./StepFlows";
 export function StepSheet({ editor, sheets, stepId, onClose }: EditorSheetProps & { stepId: string }): ReactNode {
   const { t } = useTranslation("editor");
   const openItemLookup = useOpenItemLookup();
+  const isShort = useIsShort();
   const { game } = editor.context;
   const { plan } = editor;
   const step = plan?.steps.find(({ id }) => id === stepId);
@@ -31,6 +33,7 @@ export function StepSheet({ editor, sheets, stepId, onClose }: EditorSheetProps 
   const itemId = getStepGlyphItemId(step);
   const productId = step.kind === "fuelBurning" ? (step.outputs[0]?.itemId ?? step.itemId) : step.itemId;
   const surplusOutputs = step.outputs.filter(({ surplusAmount }) => surplusAmount > 0);
+  const actions = <StepActions stepKind={step.kind} itemId={productId} applyEdit={editor.applyEdit} sheets={sheets} />;
 
   return (
     <Sheet
@@ -45,7 +48,7 @@ export function StepSheet({ editor, sheets, stepId, onClose }: EditorSheetProps 
           onPress={() => openItemLookup(itemId)}
         />
       }
-      footer={<StepActions stepKind={step.kind} itemId={productId} applyEdit={editor.applyEdit} sheets={sheets} />}
+      footer={isShort ? undefined : actions}
       onClose={onClose}
     >
       {isMachineStep(step) ? (
@@ -64,6 +67,8 @@ export function StepSheet({ editor, sheets, stepId, onClose }: EditorSheetProps 
         isRate={plan.mode !== "batch"}
         sheets={sheets}
       />
+      {/* In a short window a fixed footer would cover the slider. */}
+      {isShort && actions}
     </Sheet>
   );
 }
