@@ -21,7 +21,7 @@ interface BuildFlowsProps {
 }
 
 const GLYPH_INDENT = 27;
-// At font scale 1. When the item would get less than this, the badge wraps to its own line.
+// At font scale 1. When the item would get less than this, the badge wraps to its own line, under the name.
 const MIN_ITEM_WIDTH = 170;
 
 export function BuildFlows({ side, flows, perMinute }: BuildFlowsProps): ReactNode {
@@ -50,7 +50,7 @@ export function BuildFlows({ side, flows, perMinute }: BuildFlowsProps): ReactNo
 
 const styles = StyleSheet.create({
   flows: { gap: spacing.xs },
-  flow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end", gap: spacing.xs },
-  item: { flexGrow: 1, flexShrink: 1 },
+  flow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs, paddingLeft: GLYPH_INDENT },
+  item: { flexGrow: 1, flexShrink: 1, marginLeft: -GLYPH_INDENT },
   route: { paddingLeft: GLYPH_INDENT },
 });

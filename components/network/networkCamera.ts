@@ -17,7 +17,8 @@ export const READING_SCALE = 0.75;
 const MIN_READABLE_SCALE = 0.6;
 /** The overview has room for nearly every name at this scale. */
 const NAMED_OVERVIEW_SCALE = 0.22;
-const MIN_OPENING_STEP_COUNT = 6;
+/** With fewer of the steps in view, the overview says more than their cards. */
+const MIN_OPENING_STEP_FRACTION = 0.25;
 
 /** The centre of the last step, which makes the product. */
 function getProductPoint({ steps }: NetworkScene): Point {
@@ -35,7 +36,7 @@ export function getOpeningCamera(scene: NetworkScene, bounds: CameraBounds): Cam
   const fitted = fitCamera({ x: 0, y: 0, ...bounds.content }, bounds.insets, bounds, MAX_FIT_SCALE);
   if (fitted.scale >= MIN_READABLE_SCALE) return fitted;
   const centreOnProduct = (scale: number): Camera => centreCamera(getProductPoint(scene), scale, bounds.insets, bounds);
-  const minStepCount = Math.min(MIN_OPENING_STEP_COUNT, scene.steps.length / 3);
+  const minStepCount = MIN_OPENING_STEP_FRACTION * scene.steps.length;
   const readable = [READING_SCALE, MIN_READABLE_SCALE]
     .map(centreOnProduct)
     .find((camera) => countVisibleSteps(scene, camera, bounds) >= minStepCount);
