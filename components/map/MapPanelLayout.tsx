@@ -22,9 +22,9 @@ interface MapPanelLayoutProps {
 export function MapPanelLayout(props: MapPanelLayoutProps): ReactElement {
   const { map, panelPosition = "below", actions, extraContent, children } = props;
   const { width, height } = useWindowDimensions();
-  const isSideBySide = width > height;
   const isShort = useIsShort();
   const isWide = useIsWide();
+  const isSideBySide = isShort || (isWide && width > height);
   const { colors } = useTheme();
   const panel = (
     <ScrollView style={isSideBySide ? styles.fill : styles.panel} contentContainerStyle={styles.panelContent}>
