@@ -3,7 +3,7 @@ import successIcon from "@iconify-icons/material-symbols/check-circle-outline-ro
 import infoIcon from "@iconify-icons/material-symbols/info-outline-rounded";
 import { memo, useEffect, useSyncExternalStore, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Keyboard, View } from "react-native";
+import { AccessibilityInfo, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { toast, Toaster } from "sonner-native";
 import { create } from "zustand";
@@ -18,6 +18,8 @@ const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 6000;
 /** The height above the safe area that a toast leaves to a footer or a floating action button. */
 export const FOOTER_CLEARANCE = 80;
+
+const MAX_CARD_WIDTH = 400;
 
 const ICON_BY_TONE = { success: successIcon, error: errorIcon, neutral: infoIcon };
 
@@ -92,8 +94,12 @@ export const ToastHost = memo(function ToastHost({ hasOpenOverlay }: { hasOpenOv
   const insets = useSafeAreaInsets();
   const { panels } = useClearanceStore();
   const bottomOffset = Math.max(insets.bottom + FOOTER_CLEARANCE, ...panels.map(({ top }) => top)) + spacing.sm;
+  // The library's swipe area fills the positioner, and would block the controls beside the card.
+  const windowWidth = useWindowDimensions().width;
+  const width = Math.min(windowWidth, MAX_CARD_WIDTH + 2 * sizes.gutter);
   return (
     <Toaster
+      positionerStyle={{ width, left: (windowWidth - width) / 2 }}
       position={`${position}-center`}
       offset={position === "top" ? insets.top + spacing.sm : bottomOffset}
       swipeToDismissDirection="left"
@@ -112,7 +118,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.sm,
     width: "100%",
-    maxWidth: 400,
     minHeight: 58,
     paddingVertical: spacing.xs,
     paddingLeft: spacing.md,
