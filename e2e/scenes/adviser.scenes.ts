@@ -7,6 +7,8 @@ defineScene("comparing and unlocking", { world: "mid", tab: "progress" }, async 
   await openAdviser(page);
   await capture("adviser-start");
   await tickRecipes(page, ["Copper Rotor", "Adhered Iron Plate", "Heavy Oil Residue"]);
+  // The browser takes quick taps at one position for a triple click, which selects text.
+  await page.evaluate(() => getSelection()?.empty());
   await capture("adviser-picker");
   await tapControl(page, "Compare 3 recipes");
   await page.getByText("Best pick").waitFor();
