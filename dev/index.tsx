@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { AccessibilityInfo } from "react-native";
 import { App } from "@/app/App";
 import { preferences } from "@/services/expo/preferences";
 import { gameFiles } from "@/services/gameFiles";
@@ -12,6 +13,8 @@ import { browserHashing } from "./standIns/browserHashing";
 import { keepHiddenScreensLaidOut } from "./standIns/browserHiddenScreens";
 
 keepHiddenScreensLaidOut();
+// React Native Web cannot detect a screen reader and always reports one.
+AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
 
 const previewUrl = new URL(location.href);
 

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import type { FakeDevice } from "@/test/fakeServices";
 import { advanceTime, enterText, pressControl, renderApp, restartApp } from "@/test/renderApp";
 import { openTestStore } from "@/test/testDatabase";
@@ -42,6 +43,17 @@ test("undoing a restore returns the data that it replaced", async () => {
   await pressControl("Undo");
 
   expect(device.database.dumpTables()).toEqual(expectedTables);
+});
+
+test("Undo stays on screen longer for a screen reader", async () => {
+  await backUp(await renderApp({ tab: "settings" }));
+  await pressControl("Restore");
+  jest.mocked(AccessibilityInfo).isScreenReaderEnabled.mockResolvedValueOnce(true);
+  await pressControl("Replace my data");
+
+  await advanceTime(10_000);
+
+  expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
 });
 
 test("a file that is not a backup gets a message", async () => {

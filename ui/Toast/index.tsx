@@ -16,6 +16,8 @@ import { createThemedStyles, floatingShadow, radii, sizes, spacing, useIsShort }
 const TOAST_ID = "toast";
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 6000;
+/** A screen reader steps through the screen before it reaches the button. */
+const SCREEN_READER_DURATION_MS = 30_000;
 /** The height above the safe area that a toast leaves to a footer or a floating action button. */
 export const FOOTER_CLEARANCE = 80;
 
@@ -55,10 +57,19 @@ function ToastCard({ message, tone = "success", onUndo, action }: ToastOptions &
   );
 }
 
+async function getDurationMs({ onUndo, action }: ToastOptions): Promise<number> {
+  if (!onUndo && !action) return DURATION_MS;
+  const isScreenReaderEnabled = await AccessibilityInfo.isScreenReaderEnabled().catch(() => false);
+  return isScreenReaderEnabled ? SCREEN_READER_DURATION_MS : DURATION_WITH_ACTION_MS;
+}
+
+async function mountToast(message: string, options: ToastOptions): Promise<void> {
+  toast.custom(<ToastCard message={message} {...options} />, { id: TOAST_ID, duration: await getDurationMs(options) });
+}
+
 export function showToast(message: string, options: ToastOptions = {}): void {
-  const duration = (options.onUndo ?? options.action) ? DURATION_WITH_ACTION_MS : DURATION_MS;
   // In a task of its own, so that the change which the toast confirms is drawn first.
-  setTimeout(() => toast.custom(<ToastCard message={message} {...options} />, { id: TOAST_ID, duration }), 0);
+  setTimeout(() => void mountToast(message, options), 0);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
