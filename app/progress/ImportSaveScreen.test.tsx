@@ -24,23 +24,33 @@ async function renderAfterImport() {
   return device;
 }
 
-it("changes the Progress counts on Apply and returns them on Undo after a restart", async () => {
-  const device = await renderAfterImport();
-  expect(screen.getByRole("button", { name: /^Tier 1, 3\/3/ })).toBeOnTheScreen();
+it("changes the Progress counts on Apply", async () => {
+  await renderAfterImport();
 
-  await restartApp(device);
+  expect(screen.getByRole("button", { name: /^Tier 1, 3\/3/ })).toBeOnTheScreen();
+});
+
+it("returns the Progress counts on Undo after a restart", async () => {
+  await restartApp(await renderAfterImport());
+
   await pressControl("Undo import");
 
   expect(screen.getByRole("button", { name: /^Tier 1, 0\/3/ })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Undo import" })).toBeNull();
 });
 
-it("summarises the session and expands a count to names", async () => {
+it("summarises the session", async () => {
   await renderSummary();
-  await pressControl("Milestones, +3");
 
   expect(screen.getByRole("heading", { name: "Coal Lake" })).toBeOnTheScreen();
   expect(screen.getByText("12 h 35 min played")).toBeOnTheScreen();
+});
+
+it("expands a count to names", async () => {
+  await renderSummary();
+
+  await pressControl("Milestones, +3");
+
   expect(screen.getByText("Field Research")).toBeOnTheScreen();
 });
 
