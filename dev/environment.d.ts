@@ -2,6 +2,7 @@ declare namespace NodeJS {
   interface ProcessEnv {
     CHROMIUM_PATH?: string;
     PREVIEW_PORT?: string;
+    HERMES_PATH?: string;
     PREVIEW_URL?: string;
   }
 }
