@@ -12,20 +12,20 @@ export function useIncrementalItems<Item>(
   batchSize: number,
   restartKey?: string,
 ): readonly Item[] {
-  const [batchCount, setBatchCount] = useState(1);
-  const [previousKey, setPreviousKey] = useState(restartKey);
+  const [progress, setProgress] = useState({ restartKey, batchCount: 1 });
+  const batchCount = progress.restartKey === restartKey ? progress.batchCount : 1;
   const isComplete = (batchCount - 1) * batchSize >= MAX_INCREMENTAL_ITEM_COUNT;
-  if (restartKey !== previousKey) {
-    setPreviousKey(restartKey);
-    setBatchCount(1);
-  } else if (!isComplete && items.length > 0 && batchCount * batchSize >= items.length) setBatchCount(Infinity);
+  const isNextBatchLast = items.length > 0 && (batchCount + 1) * batchSize >= items.length;
 
   // Not a transition: FlashList mutates its layout while rendering, so an interrupted change of its data crashes it.
   useEffect(() => {
     if (isComplete) return;
-    const timer = setTimeout(() => setBatchCount(batchCount + 1), 0);
+    const timer = setTimeout(
+      () => setProgress({ restartKey, batchCount: isNextBatchLast ? Infinity : batchCount + 1 }),
+      0,
+    );
     return () => clearTimeout(timer);
-  }, [batchCount, isComplete]);
+  }, [batchCount, isComplete, isNextBatchLast, restartKey]);
 
   return isComplete ? items : items.slice(0, batchCount * batchSize);
 }
