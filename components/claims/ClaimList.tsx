@@ -3,7 +3,7 @@ import { useCallback, type ReactElement } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import type { MapPoint } from "@/domain/game/types";
 import type { ClaimedPoint } from "@/domain/map/claimTotals";
-import { useIncrementalItems } from "@/ui/IncrementalList";
+import { ListCell, useIncrementalItems } from "@/ui/IncrementalList";
 import { ClaimCard } from "./ClaimCard";
 import { NoClaims } from "./NoClaims";
 
@@ -27,6 +27,7 @@ export function ClaimList({ claims, header, contentStyle, onPointPress }: ClaimL
   return (
     <FlashList
       data={useIncrementalItems(claims, BATCH_SIZE)}
+      CellRendererComponent={ListCell}
       keyExtractor={({ point }) => point.id}
       renderItem={renderClaim}
       drawDistance={DRAW_DISTANCE}

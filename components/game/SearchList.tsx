@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useIncrementalItems } from "@/ui/IncrementalList";
+import { ListCell, useIncrementalItems } from "@/ui/IncrementalList";
 import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
 
@@ -42,6 +42,7 @@ export function SearchList<Item>(props: SearchListProps<Item>): ReactElement {
       <FlashList
         ref={listRef}
         data={shownItems}
+        CellRendererComponent={ListCell}
         drawDistance={DRAW_DISTANCE}
         keyExtractor={keyExtractor}
         renderItem={({ item }) => renderItem(item)}

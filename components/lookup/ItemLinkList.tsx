@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";
 import type { ItemLink } from "@/domain/lookup/itemLinks";
-import { useIncrementalItems } from "@/ui/IncrementalList";
+import { ListCell, useIncrementalItems } from "@/ui/IncrementalList";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { sizes, spacing } from "@/ui/theme";
 import { BuildCostRow, UnlockCostRow } from "./CostRows";
@@ -59,6 +59,7 @@ export function ItemLinkList({ itemId, links, header, emptyState, bottomInset }:
   return (
     <FlashList
       data={shownLinks}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}

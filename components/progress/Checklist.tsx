@@ -11,7 +11,7 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
-import { useIncrementalItems } from "@/ui/IncrementalList";
+import { ListCell, useIncrementalItems } from "@/ui/IncrementalList";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
@@ -122,6 +122,7 @@ export function Checklist<Item>({
       )}
       <FlashList
         data={shownItems}
+        CellRendererComponent={ListCell}
         renderItem={({ item, index }) => (
           <>
             {renderHeading(item, orderedItems[index - 1])}

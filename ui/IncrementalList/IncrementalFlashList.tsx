@@ -1,21 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
-import { View, type ViewProps } from "react-native";
+import type { ReactElement, Ref } from "react";
+import { ListCell } from "./ListCell";
 import { useIncrementalItems } from "./useIncrementalItems";
 
 /** About one card on each side of the viewport. */
 const DRAW_DISTANCE = 200;
 // Anchoring would scroll cards that are added at the top out of view.
 const NO_SCROLL_ANCHORING = { disabled: true };
-
-/** A late layout event would reach the handler of the cell's former index, which throws once the list is shorter. */
-function Cell({ onLayout, ...viewProps }: ViewProps): ReactElement {
-  const latestOnLayout = useRef(onLayout);
-  useLayoutEffect(() => {
-    latestOnLayout.current = onLayout;
-  });
-  return <View {...viewProps} onLayout={(event) => latestOnLayout.current?.(event)} />;
-}
 
 interface IncrementalFlashListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -33,7 +24,7 @@ export function IncrementalFlashList<Item>({
   return (
     <FlashList
       data={useIncrementalItems(data, 1, restartKey)}
-      CellRendererComponent={Cell}
+      CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       {...listProps}

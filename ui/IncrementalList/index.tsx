@@ -1,5 +1,6 @@
 import { Children, startTransition, useEffect, useState, type ReactNode } from "react";
 
+export { ListCell } from "./ListCell";
 export { useIncrementalItems } from "./useIncrementalItems";
 
 interface IncrementalListProps {
