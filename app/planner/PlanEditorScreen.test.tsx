@@ -119,6 +119,19 @@ describe("Recipe compare", () => {
     expect(screen.getByText("Recipe loop cannot be balanced")).toBeOnTheScreen();
     expect(screen.getByLabelText("Change Unpackage Fuel, part of the loop")).toBeOnTheScreen();
   });
+
+  test("releasing a pinned recipe whose input is locked solves the plan again", async () => {
+    const leachedCopper = createUnlockRows(({ name }) => name.includes("Leached Copper Ingot"));
+    await openRateDraft("Desc_CopperIngot_C", 30, [...STANDARD_TIER_5, ...leachedCopper]);
+    await pressControl(/Copper Ingot step/);
+    await pressControl("Change recipe");
+    await pressControl("Use Leached Copper Ingot");
+    expect(screen.getByText("No unlocked recipe for Sulfuric Acid")).toBeOnTheScreen();
+
+    await pressControl("Choose recipes for me");
+
+    expect(getStep("Copper Ingot")).toHaveTextContent(/Smelter/);
+  });
 });
 
 describe("Batch mode", () => {
