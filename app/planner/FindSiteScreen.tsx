@@ -70,7 +70,12 @@ export function FindSiteScreen({ route }: ScreenProps<"FindSite">): ReactElement
     );
   }
   return (
-    <Screen scroll {...header} footer={<Button size="large" label={t("backToPlan")} onPress={navigation.goBack} />}>
+    <Screen
+      scroll
+      canInlineFooter
+      {...header}
+      footer={<Button size="large" label={t("backToPlan")} onPress={navigation.goBack} />}
+    >
       <NoSites result={result} />
     </Screen>
   );

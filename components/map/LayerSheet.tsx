@@ -18,7 +18,7 @@ import { RowGroup } from "@/ui/Row";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/Switch";
-import { radii, spacing, useTheme } from "@/ui/theme";
+import { radii, spacing, useIsShort, useTheme } from "@/ui/theme";
 import { LayerRow, OnlyButton } from "./LayerRow";
 import { PlayerSymbol } from "./MapPins";
 import { MAP_LAYERS_PREFERENCE } from "./mapPreferences";
@@ -132,6 +132,10 @@ export function LayerSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () =
   const { points } = useMapData();
   const layers = useMemo(() => listPointLayers(points), [points]);
   const actions = useLayerActions(layers);
+  const isShort = useIsShort();
+  const doneButton = (
+    <Button size={isShort ? undefined : "large"} variant="primary" label={t("common:done")} onPress={onClose} />
+  );
   return (
     <Sheet
       isOpen={isOpen}
@@ -141,9 +145,10 @@ export function LayerSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () =
         <>
           <Button label={t("layers.all")} accessibilityLabel={t("layers.allLabel")} onPress={actions.showAllLayers} />
           <Button label={t("layers.none")} accessibilityLabel={t("layers.noneLabel")} onPress={actions.hideAllLayers} />
+          {isShort && doneButton}
         </>
       }
-      footer={<Button size="large" variant="primary" label={t("common:done")} onPress={onClose} />}
+      footer={isShort ? undefined : doneButton}
     >
       <LayerList layers={layers} actions={actions} />
     </Sheet>

@@ -11,7 +11,7 @@ interface MapPanelLayoutProps {
   map: ReactNode;
   /** Where the panel is in portrait. In landscape it is beside the map. */
   panelPosition?: "above" | "below";
-  /** Buttons that stay at the bottom, side by side. */
+  /** Buttons that stay at the bottom, side by side: under the map in a short window, else under the panel. */
   actions: ReactNode;
   /** Follows `children` where the panel has the height of a tablet. */
   extraContent?: ReactNode;
@@ -32,9 +32,10 @@ export function MapPanelLayout(props: MapPanelLayoutProps): ReactElement {
       {isSideBySide && !isShort && extraContent}
     </ScrollView>
   );
+  const edgeFade = <EdgeFade color={colors.background} />;
   const actionRow = (
-    <View style={styles.actions}>
-      {(isSideBySide || panelPosition === "below") && <EdgeFade color={colors.background} />}
+    <View style={[styles.buttons, styles.footer]}>
+      {(isSideBySide || panelPosition === "below") && edgeFade}
       {actions}
     </View>
   );
@@ -44,9 +45,12 @@ export function MapPanelLayout(props: MapPanelLayoutProps): ReactElement {
       <View style={styles.row}>
         <View style={styles.sidePane}>
           {panel}
-          {actionRow}
+          {isShort ? <View>{edgeFade}</View> : actionRow}
         </View>
-        <View style={styles.sideMap}>{map}</View>
+        <View style={styles.mapPane}>
+          <View style={styles.fill}>{map}</View>
+          {isShort && <View style={styles.buttons}>{actions}</View>}
+        </View>
       </View>
     );
   }
@@ -66,8 +70,9 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row" },
   sidePane: { width: "55%", maxWidth: MAX_SIDE_PANE_WIDTH },
   map: { flex: 1, marginHorizontal: sizes.gutter, marginBottom: spacing.sm },
-  sideMap: { flex: 1, marginRight: sizes.gutter, marginBottom: spacing.sm },
+  mapPane: { flex: 1, gap: spacing.sm, marginRight: sizes.gutter, marginBottom: spacing.sm },
   panel: { flexGrow: 0, flexShrink: 1 },
   panelContent: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: EDGE_FADE_HEIGHT },
-  actions: { flexDirection: "row", gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  buttons: { flexDirection: "row", gap: spacing.sm },
+  footer: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
 });

@@ -24,6 +24,7 @@ import { ChipGroup } from "@/ui/Chip";
 import { RowGroup } from "@/ui/Row";
 import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/Switch";
+import { useIsShort } from "@/ui/theme";
 import { FilterChips, OptionChip } from "./FilterChips";
 import { MAP_SEARCH_PREFERENCE } from "./mapPreferences";
 import { usePointMarks } from "./usePointMarks";
@@ -32,6 +33,7 @@ function SearchForm(): ReactElement {
   const { t } = useTranslation("map");
   const game = useGame();
   const mapData = useMapData();
+  const isShort = useIsShort();
   const [query, setQuery] = usePreference(MAP_SEARCH_PREFERENCE);
   const updateQuery = (fields: Partial<SearchQuery>): void => setQuery({ ...query, ...fields });
   const matchCount = filterPoints(mapData, usePointMarks(), createPointFilter(query)).length;
@@ -40,7 +42,7 @@ function SearchForm(): ReactElement {
 
   return (
     <>
-      <ChipGroup>
+      <ChipGroup scroll={isShort}>
         {SEARCH_TYPES.map((type) => (
           <OptionChip
             key={type}
