@@ -10,7 +10,7 @@ import type { RunProgress } from "@/domain/run/collectingRun";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { StatTile, StatTileGroup } from "@/ui/StatTile";
-import { spacing } from "@/ui/theme";
+import { spacing, useIsShort } from "@/ui/theme";
 import { NextStopCard } from "./NextStopCard";
 import { RouteChips } from "./RouteChips";
 import { StopList } from "./StopList";
@@ -24,20 +24,21 @@ export function ActiveRun({ stops, pendingPoints, collectedCount, skippedCount }
   const { t } = useTranslation("run");
   const { collectStop, skipStop, retrySkipped, endRun } = useRunActions();
   const player = useWorldData(getPlayerMarker);
+  const isShort = useIsShort();
   const [nextPoint] = pendingPoints;
   const points = useMemo(() => stops.map(({ point }) => point), [stops]);
-  const route = useMemo(() => (player ? [player, ...pendingPoints] : pendingPoints), [pendingPoints, player]);
+  const remainingRoute = useMemo(() => (player ? [player, ...pendingPoints] : pendingPoints), [pendingPoints, player]);
   const fitPositions = useMemo(
-    () => (nextPoint ? route.slice(0, FITTED_POSITION_COUNT) : points),
-    [nextPoint, points, route],
+    () => (nextPoint ? remainingRoute.slice(0, FITTED_POSITION_COUNT) : points),
+    [nextPoint, points, remainingRoute],
   );
   const map = (
     <FittedMap
       testID="run-map"
       points={points}
-      highlightedPoints={pendingPoints}
+      highlightedPoints={nextPoint ? pendingPoints : points}
       selectedPoint={nextPoint}
-      route={route}
+      route={nextPoint ? remainingRoute : points}
       fitPositions={fitPositions}
     />
   );
@@ -58,6 +59,7 @@ export function ActiveRun({ stops, pendingPoints, collectedCount, skippedCount }
           <StatTile value={String(collectedCount)} label={t("finished.collected")} />
           <StatTile value={String(skippedCount)} label={t("finished.skipped")} />
         </StatTileGroup>
+        {isShort && <StopList stops={stops} />}
       </MapPanelLayout>
     );
   }
