@@ -6,6 +6,8 @@ import { ProgressBar } from "@/ui/ProgressBar";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 
+export const BALANCE_GLYPH_SIZE = 24;
+
 interface BalanceRowProps {
   glyph: ReactNode;
   name: string;
@@ -47,7 +49,7 @@ export function BalanceRow({
           </Text>
         </View>
         {supply < total && (
-          <Text variant="detailStrong" color="warning">
+          <Text variant="detailStrong" color="warning" style={styles.warning}>
             {t("screen.tooFast", { rate: formatAmount(supply) })}
           </Text>
         )}
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
   },
   title: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: spacing.sm },
   name: { flexShrink: 1 },
+  warning: { marginLeft: BALANCE_GLYPH_SIZE + spacing.sm },
   total: { marginLeft: "auto" },
 });

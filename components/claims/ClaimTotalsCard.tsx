@@ -18,10 +18,8 @@ import { SectionLabel } from "@/ui/SectionLabel";
 import { Spinner } from "@/ui/Spinner";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
-import { BalanceRow } from "./BalanceRow";
+import { BALANCE_GLYPH_SIZE, BalanceRow } from "./BalanceRow";
 import type { ClaimBalancesState } from "./useClaimBalances";
-
-const GLYPH_SIZE = 24;
 
 const ResourceBalanceRow = memo(function ResourceBalanceRow(balance: ResourceBalance) {
   const { t } = useTranslation("claims");
@@ -31,7 +29,7 @@ const ResourceBalanceRow = memo(function ResourceBalanceRow(balance: ResourceBal
   const { name } = getItem(game, resourceId);
   return (
     <BalanceRow
-      glyph={<ItemGlyph itemId={resourceId} variant="bare" size={GLYPH_SIZE} />}
+      glyph={<ItemGlyph itemId={resourceId} variant="bare" size={BALANCE_GLYPH_SIZE} />}
       name={name}
       balance={balance}
       total={balance.extractedPerMin}
@@ -60,7 +58,16 @@ export const ClaimTotalsCard = memo(function ClaimTotalsCard({
   const hasPower = power.supply > 0 || power.demand > 0;
   return (
     <View style={styles.section}>
-      <SectionLabel label={t("balance.title")} trailing={!isComplete && <Spinner label={t("balance.loading")} />} />
+      <SectionLabel
+        label={t("balance.title")}
+        trailing={
+          !isComplete && (
+            <View style={styles.spinner}>
+              <Spinner label={t("balance.loading")} />
+            </View>
+          )
+        }
+      />
       {(resources.length > 0 || hasPower) && (
         <Card variant="filled" style={styles.card}>
           {resources.map((balance) => (
@@ -68,7 +75,7 @@ export const ClaimTotalsCard = memo(function ClaimTotalsCard({
           ))}
           {hasPower && (
             <BalanceRow
-              glyph={<Icon icon={boltIcon} size={GLYPH_SIZE} color="accent" />}
+              glyph={<Icon icon={boltIcon} size={BALANCE_GLYPH_SIZE} color="accent" />}
               name={t("balance.power")}
               balance={power}
               demandLabel="drawn"
@@ -87,4 +94,9 @@ export const ClaimTotalsCard = memo(function ClaimTotalsCard({
   );
 });
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm }, card: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  card: { gap: spacing.md },
+  // The spinner is taller than the label; without the margin the list would shift when it unmounts.
+  spinner: { marginVertical: -spacing.xxs },
+});

@@ -100,13 +100,15 @@ export const MapTopBar = memo(function MapTopBar({ onBack, onOpenSheet, onFindNe
 const CONTROL_HEIGHT = 50;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: "row", gap: spacing.sm, maxWidth: sizes.maxSheetWidth, pointerEvents: "box-none" },
+  row: { flexDirection: "row", gap: spacing.sm, pointerEvents: "box-none" },
   search: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
+    maxWidth: sizes.maxSheetWidth,
     height: CONTROL_HEIGHT,
+    marginRight: "auto",
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.control,

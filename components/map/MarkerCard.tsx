@@ -130,5 +130,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   location: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, paddingHorizontal: spacing.xxs },
   offset: { alignItems: "flex-end" },
-  direction: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+  direction: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

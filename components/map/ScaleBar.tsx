@@ -10,8 +10,7 @@ export function ScaleBar({ scale, left, bottom }: { scale: number; left: number;
   const { ink, halo } = useMapPalette();
   const { distanceM, width } = getScaleBar(scale);
   return (
-    <View style={[styles.scaleBar, { left: left + spacing.lg, bottom: bottom + spacing.sm }]}>
-      <View style={[styles.backdrop, { backgroundColor: halo }]} />
+    <View style={[styles.scaleBar, { left: left + spacing.lg, bottom: bottom + spacing.sm, backgroundColor: halo }]}>
       <View style={[styles.bar, { width, borderColor: ink }]} />
       <Text variant="captionStrong" maxFontSizeMultiplier={1.3} style={{ color: ink }}>
         {formatDistance(distanceM)}
@@ -28,8 +27,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 7,
     paddingVertical: spacing.xxs,
+    borderRadius: radii.small,
     pointerEvents: "none",
   },
-  backdrop: { position: "absolute", inset: 0, borderRadius: radii.small, opacity: 0.82 },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },
 });

@@ -43,7 +43,7 @@ export function SupplyRow({ resourceId, nodes, supplyPerMin, demandPerMin }: Res
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
   lines: { flex: 1 },
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
   figure: { marginLeft: "auto" },
