@@ -43,6 +43,6 @@ export async function writeBackup(
   const entries = Object.entries({ ...content, sha256: await computeChecksum(content, computeSha256) });
   return {
     fileName: `oreline-backup-${now.format("YYYY-MM-DD-HHmm")}.json`,
-    json: await completeInTimeSlices(serializeEntries(entries, stringifyAsAscii)),
+    json: await serializeEntries(entries, stringifyAsAscii),
   };
 }
