@@ -8,7 +8,7 @@ interface TraceEvent {
   tts: number;
 }
 
-const RUN_COUNT = 5;
+const RUN_COUNT = 9;
 const SELECTORS_BY_MILESTONE = { "tab bar": "[role=tablist]", "plan cards": "[aria-label^='Options for']" };
 
 function markMilestones(selectorsByMilestone: Record<string, string>) {
@@ -24,6 +24,7 @@ function markMilestones(selectorsByMilestone: Record<string, string>) {
   }
 }
 
+/** A reload keeps the compiled bytecode, as Hermes loads it. A new page would also time the compiler. */
 async function traceReload(page: Page) {
   const browser = page.context().browser()!;
   await browser.startTracing(page, { categories: ["blink.user_timing"] });

@@ -92,6 +92,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   const { entries } = useStore(store);
   const topId = entries.findLast(({ isClosing }) => !isClosing)?.id;
   const hasOpenOverlay = topId !== undefined;
+  // Keeps the toast library out of the first render.
+  const isToastHostMounted = useDeferredValue(true, false);
 
   return (
     <OverlayStoreContext value={store}>
@@ -101,7 +103,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
       {entries.map((entry) => (
         <OverlayLayer key={entry.id} entry={entry} isTop={entry.id === topId} store={store} />
       ))}
-      <ToastHost hasOpenOverlay={hasOpenOverlay} />
+      {isToastHostMounted && <ToastHost hasOpenOverlay={hasOpenOverlay} />}
     </OverlayStoreContext>
   );
 }
