@@ -2,7 +2,7 @@ import closeIcon from "@iconify-icons/material-symbols/close-rounded";
 import lockIcon from "@iconify-icons/material-symbols/lock-outline";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { getRequirementsLabel } from "@/components/game/gameWording";
 import { RecipeRates } from "@/components/game/RecipeRates";
 import { useGame } from "@/context/world";
@@ -68,14 +68,15 @@ interface AdviceCardProps {
   isWinner: boolean;
   onUnlock: () => void;
   onRemove: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function AdviceCard({ advice, isWinner, onUnlock, onRemove }: AdviceCardProps): ReactElement {
+export function AdviceCard({ advice, isWinner, onUnlock, onRemove, style }: AdviceCardProps): ReactElement {
   const { t } = useTranslation("adviser");
   const { alternate, effects } = advice;
   const { id, name } = alternate.unlockable;
   return (
-    <Card highlight={isWinner ? "accent" : undefined} testID={`advice-${id}`}>
+    <Card highlight={isWinner ? "accent" : undefined} testID={`advice-${id}`} style={style}>
       <View style={styles.header}>
         <AlternateGlyph alternate={alternate} />
         <View style={styles.titles}>
@@ -95,7 +96,14 @@ export function AdviceCard({ advice, isWinner, onUnlock, onRemove }: AdviceCardP
         </View>
       ))}
       {isComplete(advice) && effects.length > 0 && <EffectList effects={effects} />}
-      {!isWinner && <Button label={t("unlockThis")} accessibilityLabel={t("unlock", { name })} onPress={onUnlock} />}
+      {!isWinner && (
+        <Button
+          label={t("unlockThis")}
+          accessibilityLabel={t("unlock", { name })}
+          onPress={onUnlock}
+          style={styles.unlockButton}
+        />
+      )}
     </Card>
   );
 }
@@ -106,5 +114,7 @@ const styles = StyleSheet.create({
   progress: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, paddingHorizontal: spacing.xs },
   figure: { flexGrow: 1 },
+  // Aligns the buttons of cards in one row.
+  unlockButton: { marginTop: "auto" },
   flow: { paddingHorizontal: spacing.xs },
 });

@@ -53,14 +53,14 @@ export function AdviceComparison(props: AdviceComparisonProps): ReactElement {
       </Text>
       <View style={[styles.cards, isWide && styles.wideCards]}>
         {(ranked ?? adviceList).map((advice) => (
-          <View key={advice.alternate.unlockable.id} style={isWide && styles.wideCard}>
-            <AdviceCard
-              advice={advice}
-              isWinner={advice === winner}
-              onUnlock={() => onUnlock(advice)}
-              onRemove={() => onRemove(advice.alternate.unlockable.id)}
-            />
-          </View>
+          <AdviceCard
+            key={advice.alternate.unlockable.id}
+            advice={advice}
+            isWinner={advice === winner}
+            onUnlock={() => onUnlock(advice)}
+            onRemove={() => onRemove(advice.alternate.unlockable.id)}
+            style={isWide && styles.wideCard}
+          />
         ))}
       </View>
       {winner && <Button {...addButton} style={styles.action} />}

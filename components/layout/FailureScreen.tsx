@@ -24,7 +24,13 @@ function FailureMessage({ kind, onRetry }: FailureScreenProps): ReactElement {
         title={t(`failure.${kind}.title`)}
         message={t(`failure.${kind}.message`, { version: GAME_DATA_VERSION })}
       >
-        <Button label={t("failure.retry")} variant="primary" size="large" onPress={onRetry} />
+        <Button
+          label={t("failure.retry")}
+          variant="primary"
+          size="large"
+          onPress={onRetry}
+          style={styles.retryButton}
+        />
       </EmptyState>
     </ScrollView>
   );
@@ -42,4 +48,5 @@ export function FailureScreen(props: FailureScreenProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background },
   content: { flexGrow: 1 },
+  retryButton: { minWidth: 200 },
 }));

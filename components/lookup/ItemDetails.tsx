@@ -19,7 +19,7 @@ import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { Tabs } from "@/ui/Tabs";
 import { Text } from "@/ui/Text";
-import { sizes, spacing, useIsWide } from "@/ui/theme";
+import { sizes, spacing, useIsShort, useIsWide } from "@/ui/theme";
 import { ItemLinkList } from "./ItemLinkList";
 import { ItemSummary } from "./ItemSummary";
 
@@ -64,9 +64,11 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const [selectedPane, setSelectedPane] = useState<Pane>(item.isHandGathered ? "uses" : "sources");
   const shownPane = useDeferredValue(selectedPane);
   const hasActions = !item.isHandGathered && !item.isHandCrafted;
+  const hasBottomFooter = hasActions && !isShort;
   const linksByPane = useMemo(
     () => ({ sources: listItemSources(game, availability, item.id), uses: listItemUses(game, availability, item.id) }),
     [game, availability, item.id],
@@ -82,7 +84,7 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
         itemId={item.id}
         links={linksByPane[pane]}
         header={header}
-        bottomInset={hasActions ? 0 : insets.bottom}
+        bottomInset={hasBottomFooter ? 0 : insets.bottom}
         emptyState={
           <EmptyState icon={EMPTY_ICONS[pane]} title={t(`${pane}.emptyTitle`)} message={t(`${pane}.emptyMessage`)} />
         }
@@ -113,7 +115,7 @@ export function ItemDetails({ item }: { item: Item }): ReactElement {
       onBack={navigation.goBack}
       fullWidth={isWide}
       actions={<IconButton icon={searchIcon} label={t("search")} onPress={() => navigation.push("ItemLookup", {})} />}
-      extendsToBottom={!hasActions}
+      extendsToBottom={!hasBottomFooter}
       canInlineFooter
       footer={hasActions && <ItemActions item={item} />}
     >

@@ -83,5 +83,5 @@ export function ItemLinkList({ itemId, links, header, emptyState, bottomInset }:
 const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.gutter },
   header: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  sectionLabel: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  sectionLabel: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
 });

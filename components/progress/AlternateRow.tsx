@@ -1,4 +1,5 @@
 import lockedIcon from "@iconify-icons/material-symbols/lock-outline";
+import unlockedIcon from "@iconify-icons/material-symbols/lock-open-right-outline-rounded";
 import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { RecipeRates } from "@/components/game/RecipeRates";
@@ -49,7 +50,7 @@ export const AlternateRow = memo(function AlternateRow({ alternate, offersUndo }
         )}
         {requirementsLabel !== null && (
           <View style={styles.requirements}>
-            {isBlocked && <Icon icon={lockedIcon} size={15} color="warning" />}
+            <Icon icon={isBlocked ? lockedIcon : unlockedIcon} size={15} color={isBlocked ? "warning" : "muted"} />
             <Text variant="caption" color={isBlocked ? "warning" : "muted"} style={styles.requirementsText}>
               {requirementsLabel}
             </Text>
@@ -61,6 +62,6 @@ export const AlternateRow = memo(function AlternateRow({ alternate, offersUndo }
 });
 
 const styles = StyleSheet.create({
-  requirements: { flexDirection: "row", gap: 4 },
+  requirements: { flexDirection: "row", alignItems: "center", gap: 4 },
   requirementsText: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
 import { ListCell, useIncrementalItems } from "@/ui/IncrementalList";
+import { Notice } from "@/ui/Notice";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
@@ -100,6 +101,17 @@ export function Checklist<Item>({
     </View>
   );
 
+  const showAllAction = { label: t("empty.showAll"), onPress: showEverything };
+  // Under the summary and the filters, a small window has no room for a full empty state.
+  const emptyState =
+    query === "" ? (
+      <Notice icon={noMatchIcon} title={t("empty.title")} message={t("empty.filtered")} action={showAllAction} />
+    ) : (
+      <EmptyState icon={noMatchIcon} title={t("empty.title")} message={t("empty.message")}>
+        <Button {...showAllAction} />
+      </EmptyState>
+    );
+
   return (
     <View style={styles.fill}>
       {isSearching && (
@@ -131,15 +143,7 @@ export function Checklist<Item>({
         )}
         drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            icon={noMatchIcon}
-            title={t("empty.title")}
-            message={t(query === "" ? "empty.filtered" : "empty.message")}
-          >
-            <Button label={t("empty.showAll")} onPress={showEverything} />
-          </EmptyState>
-        }
+        ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={MAINTAIN_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

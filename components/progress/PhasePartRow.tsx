@@ -1,7 +1,7 @@
 import editIcon from "@iconify-icons/material-symbols/edit-outline-rounded";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { ItemGlyph } from "@/components/game/Glyph";
 import { useGame, useWorldData } from "@/context/world";
 import { getItem } from "@/domain/game/lookups";
@@ -14,6 +14,9 @@ import { ProgressBar } from "@/ui/ProgressBar";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, spacing } from "@/ui/theme";
 
+/** Above this, every amount goes under its name, so that the rows of a phase stay alike. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+
 export interface PhasePart {
   phase: Unlockable;
   cost: ItemAmount;
@@ -22,6 +25,7 @@ export interface PhasePart {
 export function PhasePartRow({ phase, cost, onEdit }: PhasePart & { onEdit: (part: PhasePart) => void }): ReactElement {
   const { t } = useTranslation("progress");
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { name } = getItem(useGame(), cost.itemId);
   const deliveredAmount = useWorldData((data) => getDeliveredAmount(data, phase.id, cost));
   const delivered = formatNumber(deliveredAmount);
@@ -37,7 +41,7 @@ export function PhasePartRow({ phase, cost, onEdit }: PhasePart & { onEdit: (par
     >
       <ItemGlyph itemId={cost.itemId} size={38} />
       <View style={styles.lines}>
-        <View style={styles.titleLine}>
+        <View style={fontScale <= MAX_INLINE_FONT_SCALE && styles.titleLine}>
           <Text variant="chip">{name}</Text>
           <Text variant="detail" color="muted">
             <Text variant="detailStrong">{delivered}</Text>

@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useRuntime } from "@/context/runtime";
 import type { ImportDestinations } from "@/context/saveImport";
 import { useAppNavigation } from "@/context/useAppNavigation";
@@ -10,7 +10,7 @@ import type { LoadedSave } from "@/domain/save-file/readSaveFile";
 import { summarizeImport } from "@/domain/save-import/importSummary";
 import { getDefaultOptions, listNodeOverrides } from "@/domain/save-import/importWrites";
 import { Screen } from "@/ui/Screen";
-import { spacing, useIsWide } from "@/ui/theme";
+import { sizes, spacing, useIsWide } from "@/ui/theme";
 import { NewMarks, RemainingChanges } from "./ChangeList";
 import { DestinationPicker } from "./DestinationPicker";
 import { ImportActions } from "./ImportActions";
@@ -61,17 +61,24 @@ export const ImportReview = memo(function ImportReview({ loadedSave, destination
   const footer = <ImportActions destination={destination} input={{ ...loadedSave, options, game, mapData }} />;
 
   return (
-    <Screen title={t("title")} onBack={navigation.goBack} scroll fullWidth={isWide} canInlineFooter footer={footer}>
+    <Screen
+      title={t("title")}
+      onBack={navigation.goBack}
+      scroll={!isWide}
+      fullWidth={isWide}
+      canInlineFooter
+      footer={footer}
+    >
       {isWide ? (
         <View style={styles.columns}>
-          <View style={styles.column}>
+          <ScrollView style={styles.column} contentContainerStyle={styles.columnContent}>
             {overview}
             {optionRows}
-          </View>
-          <View style={styles.column}>
+          </ScrollView>
+          <ScrollView style={styles.column} contentContainerStyle={styles.columnContent}>
             {newMarks}
             {remainingChanges}
-          </View>
+          </ScrollView>
         </View>
       ) : (
         <>
@@ -86,6 +93,7 @@ export const ImportReview = memo(function ImportReview({ loadedSave, destination
 });
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: "row", gap: spacing.lg },
-  column: { flex: 1, gap: spacing.md },
+  columns: { flex: 1, flexDirection: "row", gap: spacing.lg, paddingHorizontal: sizes.gutter },
+  column: { flex: 1 },
+  columnContent: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
 });

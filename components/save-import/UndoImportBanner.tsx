@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSaveImportActions } from "@/context/saveImport";
 import { useWorldData } from "@/context/world";
 import { getUndoableImport } from "@/domain/save-import/snapshot";
@@ -11,11 +11,14 @@ import { Text } from "@/ui/Text";
 import { showToast } from "@/ui/Toast";
 import { getSessionTitle } from "./sessionTitle";
 
+const MIN_TEXT_WIDTH = 130;
+
 /** Renders nothing unless the active world's last import can be undone. */
 export function UndoImportBanner(): ReactNode {
   const { t } = useTranslation("saveImport", { keyPrefix: "banner" });
   const snapshot = useWorldData(getUndoableImport);
   const { undoImport } = useSaveImportActions();
+  const { fontScale } = useWindowDimensions();
   const [isUndoing, setIsUndoing] = useState(false);
   if (!snapshot) return null;
 
@@ -26,10 +29,10 @@ export function UndoImportBanner(): ReactNode {
     if ("redo" in result) showToast(t(result.status), { action: { label: t("redo"), onPress: result.redo } });
   }
 
-  // The banner stays until the next import, so it is kept to one row.
+  // The banner stays until the next import, so it is one row unless large text needs the whole width.
   return (
     <Card variant="filled" style={styles.banner}>
-      <View accessible style={styles.lines}>
+      <View accessible style={[styles.lines, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="detailStrong" numberOfLines={1}>
           {getSessionTitle(snapshot.sessionName)}
         </Text>
@@ -43,6 +46,13 @@ export function UndoImportBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingVertical: 8, paddingRight: 8 },
-  lines: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  banner: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingVertical: 8,
+    paddingRight: 8,
+  },
+  lines: { flexGrow: 1, flexShrink: 1 },
 });

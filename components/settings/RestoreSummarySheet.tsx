@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useWorldState } from "@/context/world";
 import { countContents } from "@/domain/backup/countContents";
 import type { Backup } from "@/domain/backup/readBackup";
@@ -7,6 +8,7 @@ import { formatDateTime } from "@/locales/formatTime";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Sheet } from "@/ui/Sheet";
+import { spacing, useIsShort } from "@/ui/theme";
 import { showToast } from "@/ui/Toast";
 import { ContentCountTiles } from "./ContentCountTiles";
 
@@ -14,6 +16,7 @@ export function RestoreSummarySheet({ backup, onClose }: { backup: Backup; onClo
   const { t } = useTranslation(["settings", "common"]);
   const readAllWorlds = useWorldState((state) => state.readAllWorlds);
   const replaceWorlds = useWorldState((state) => state.replaceWorlds);
+  const isShort = useIsShort();
   const [isRestoring, setIsRestoring] = useState(false);
 
   async function restoreBackup(): Promise<void> {
@@ -39,14 +42,29 @@ export function RestoreSummarySheet({ backup, onClose }: { backup: Backup; onClo
         <Notice message={t("restore.skipped", { count: backup.skippedIdCount, version: backup.gameDataVersion })} />
       )}
       <Notice tone="warning" message={t("restore.warning")} />
-      <Button
-        label={t("restore.confirm")}
-        variant="destructive"
-        size="large"
-        busy={isRestoring}
-        onPress={() => void restoreBackup()}
-      />
-      <Button label={t("common:cancel")} size="large" disabled={isRestoring} onPress={onClose} />
+      <View style={[styles.buttons, isShort && styles.buttonRow]}>
+        <Button
+          label={t("restore.confirm")}
+          variant="destructive"
+          size="large"
+          busy={isRestoring}
+          onPress={() => void restoreBackup()}
+          style={isShort && styles.rowButton}
+        />
+        <Button
+          label={t("common:cancel")}
+          size="large"
+          disabled={isRestoring}
+          onPress={onClose}
+          style={isShort && styles.rowButton}
+        />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm },
+  buttonRow: { flexDirection: "row-reverse", flexWrap: "wrap" },
+  rowButton: { flexGrow: 1 },
+});

@@ -7,6 +7,7 @@ import { Row, RowGroup, type RowProps } from "@/ui/Row";
 import { Sheet } from "@/ui/Sheet";
 
 const ITEMS_PER_BATCH = 12;
+const MIN_FULL_HEIGHT_ITEM_COUNT = 10;
 
 export interface MenuItem extends Pick<RowProps, "detail" | "icon" | "leading" | "disabled"> {
   label: string;
@@ -25,7 +26,7 @@ interface MenuProps extends OverlayControlProps {
 /** A sheet of actions or options, which closes when one is chosen. */
 export function Menu({ items, ...sheetProps }: MenuProps): ReactElement {
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} hasCloseButton={items.length >= MIN_FULL_HEIGHT_ITEM_COUNT}>
       <RowGroup>
         <IncrementalList batchSize={ITEMS_PER_BATCH}>
           {items.map(({ label, onPress, selected, destructive, ...rowProps }, index) => (

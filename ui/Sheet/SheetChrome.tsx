@@ -79,7 +79,7 @@ export function SheetHeader(): ReactElement {
               {eyebrow}
             </Text>
           )}
-          <Text role="heading" variant="figure" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="figure" numberOfLines={5} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
         </View>

@@ -9,6 +9,8 @@ import { SheetFrame, useMaxSheetHeight } from "./SheetFrame";
 const CONTENT_PADDING = { paddingHorizontal: sizes.gutter, paddingTop: spacing.xs };
 
 interface SheetContentProps extends SheetChromeProps {
+  /** For content that fills the window and leaves no backdrop to tap. */
+  hasCloseButton?: boolean;
   children: ReactNode;
 }
 

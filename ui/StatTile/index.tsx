@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Text } from "@/ui/Text";
 import { createThemedStyles, radii, spacing, type Foreground } from "@/ui/theme";
 
@@ -9,12 +9,13 @@ interface StatTileProps {
   /** Smaller text after the value, such as a unit or an exact figure. */
   note?: string;
   color?: Foreground;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function StatTile({ value, label, note, color }: StatTileProps): ReactElement {
+export function StatTile({ value, label, note, color, style }: StatTileProps): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible aria-label={[value, note, label].filter(Boolean).join(" ")} style={styles.tile}>
+    <View accessible aria-label={[value, note, label].filter(Boolean).join(" ")} style={[styles.tile, style]}>
       <View style={styles.figures}>
         <Text variant="figure" color={color}>
           {value}
