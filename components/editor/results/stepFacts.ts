@@ -1,6 +1,7 @@
 import { getItem } from "@/domain/game/lookups";
 import type { GameData } from "@/domain/game/types";
 import { formatNumber } from "@/domain/numbers/formatNumber";
+import { RELATIVE_TOLERANCE } from "@/domain/planner/amounts";
 import { isMachineStep, type MachineStep, type PlanStep } from "@/domain/planner/planResult";
 import { joinItemNames } from "@/components/editor/joinNames";
 import { formatPower } from "@/components/editor/formatFigures";
@@ -46,7 +47,7 @@ export function listStepNotes(game: GameData, step: PlanStep): StepNote[] {
     notes.push({ kind: isStall ? "stall" : "surplus", text });
   }
   for (const { itemId, amount, recycledAmount } of step.inputs) {
-    if (recycledAmount === 0 || formatNumber(amount - recycledAmount) === "0") continue;
+    if (recycledAmount === 0 || amount - recycledAmount <= amount * RELATIVE_TOLERANCE) continue;
     const text = i18n.t("editor:note.recycled", {
       item: getItem(game, itemId).name,
       fresh: formatQuantity(game, { itemId, amount: amount - recycledAmount }, isRate),
