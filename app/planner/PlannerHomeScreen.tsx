@@ -21,16 +21,28 @@ export function PlannerHomeScreen(): ReactElement {
   const openNewPlan = useOpenNewPlan();
   const isShort = useIsShort();
   const isEmpty = useWorldData(({ plans, drafts }) => plans.size + drafts.size === 0);
+  const isActionInHeader = isShort && !isEmpty;
   const newPlanButton = (
-    <Button label={t("newPlan")} icon={addIcon} variant="primary" size="large" onPress={() => void openNewPlan()} />
+    <Button
+      label={t("newPlan")}
+      icon={addIcon}
+      variant="primary"
+      size={isActionInHeader ? "regular" : "large"}
+      onPress={() => void openNewPlan()}
+    />
   );
 
   return (
     <Screen
       title={t("title")}
-      actions={<IconButton icon={searchIcon} label={t("lookUp")} onPress={() => navigation.push("ItemLookup", {})} />}
+      actions={
+        <>
+          <IconButton icon={searchIcon} label={t("lookUp")} onPress={() => navigation.push("ItemLookup", {})} />
+          {isActionInHeader && newPlanButton}
+        </>
+      }
       scroll={isEmpty}
-      floatingAction={!isEmpty && newPlanButton}
+      floatingAction={!isEmpty && !isActionInHeader && newPlanButton}
     >
       {isEmpty ? (
         <>
