@@ -89,6 +89,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.chip,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     pointerEvents: "none",
   },

@@ -26,6 +26,14 @@ function getProductPoint({ steps }: NetworkScene): Point {
   return lastStep ? getRectCentre(lastStep.card) : { x: 0, y: 0 };
 }
 
+/** Centres the product. A network that is shorter than the viewport is centred vertically as a whole. */
+function getProductCamera(scene: NetworkScene, scale: number, bounds: CameraBounds): Camera {
+  const { content, insets, viewport } = bounds;
+  const { x, y } = getProductPoint(scene);
+  const fitsVertically = content.height * scale <= viewport.height - insets.top - insets.bottom;
+  return centreCamera({ x, y: fitsVertically ? content.height / 2 : y }, scale, insets, bounds);
+}
+
 function countVisibleSteps({ steps }: NetworkScene, camera: Camera, { viewport }: CameraBounds): number {
   const visibleRect = getVisibleRect(camera, viewport);
   return steps.filter(({ card }) => doRectanglesIntersect(card, visibleRect)).length;
@@ -35,11 +43,10 @@ function countVisibleSteps({ steps }: NetworkScene, camera: Camera, { viewport }
 export function getOpeningCamera(scene: NetworkScene, bounds: CameraBounds): Camera {
   const fitted = fitCamera({ x: 0, y: 0, ...bounds.content }, bounds.insets, bounds, MAX_FIT_SCALE);
   if (fitted.scale >= MIN_READABLE_SCALE) return fitted;
-  const centreOnProduct = (scale: number): Camera => centreCamera(getProductPoint(scene), scale, bounds.insets, bounds);
   const minStepCount = MIN_OPENING_STEP_FRACTION * scene.steps.length;
   const readable = [READING_SCALE, MIN_READABLE_SCALE]
-    .map(centreOnProduct)
+    .map((scale) => getProductCamera(scene, scale, bounds))
     .find((camera) => countVisibleSteps(scene, camera, bounds) >= minStepCount);
   if (readable) return readable;
-  return fitted.scale >= NAMED_OVERVIEW_SCALE ? fitted : centreOnProduct(NAMED_OVERVIEW_SCALE);
+  return fitted.scale >= NAMED_OVERVIEW_SCALE ? fitted : getProductCamera(scene, NAMED_OVERVIEW_SCALE, bounds);
 }
