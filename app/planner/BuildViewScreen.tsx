@@ -38,7 +38,7 @@ function SavedPlanBuildView({ plan }: { plan: PlanRow }): ReactElement {
       eyebrow={t("title")}
       onBack={navigation.goBack}
       scroll={isFailure}
-      fullWidth={isWide && !isFailure}
+      fullWidth={isWide}
       actions={
         !isFailure && (
           <IconButton icon={shareIcon} label={t("plans:action.share")} onPress={() => sharePlan(plan.name)} />

@@ -19,7 +19,7 @@ interface BuildCostListProps {
   remainingEntries: readonly BuildEntry[];
 }
 
-/** The parts of the whole plan. While it is partly built, each row leads with the amount that is still needed. */
+/** The parts of the whole plan. While it is partly built, the parts that are still needed come first. */
 export function BuildCostList({ entries, remainingEntries }: BuildCostListProps): ReactElement {
   const { t } = useTranslation("build");
   const game = useGame();
@@ -27,9 +27,15 @@ export function BuildCostList({ entries, remainingEntries }: BuildCostListProps)
   const isInProgress = remainingEntries.length > 0 && remainingEntries.length < entries.length;
   const remainingAmounts = isInProgress ? listBuildCost(game, remainingEntries) : totals;
 
-  const rows = totals.map(({ itemId, amount }) => {
+  const parts = totals
+    .map((total) => ({
+      ...total,
+      remainingAmount: remainingAmounts.find(({ itemId }) => itemId === total.itemId)?.amount ?? 0,
+    }))
+    .sort((first, second) => Number(first.remainingAmount === 0) - Number(second.remainingAmount === 0));
+
+  const rows = parts.map(({ itemId, amount, remainingAmount }) => {
     const { name } = getItem(game, itemId);
-    const remainingAmount = remainingAmounts.find((remaining) => remaining.itemId === itemId)?.amount ?? 0;
     const amountText = formatNumber(remainingAmount);
     const totalText = isInProgress ? ` ${t("cost.ofTotal", { amount: formatNumber(amount) })}` : "";
     const color = remainingAmount === 0 ? "muted" : "default";
