@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { closeSheet, getField, openPlan, openStep, pickItem, startPlan } from "@/e2e/support/editor";
+import { closeSheet, getField, getStep, openPlan, openStep, pickItem, startPlan } from "@/e2e/support/editor";
 import { showNetwork } from "@/e2e/support/network";
 import { openTab, tapControl } from "@/e2e/support/preview";
 import { defineScene } from "@/e2e/support/scene";
@@ -155,6 +155,8 @@ defineScene("editor: fuel gathered by hand", { world: "fresh" }, async (page, ca
   await tapControl(page, /^Change Biomass/);
   await capture("editor-generators-locked");
   await tapControl(page, "Wood", "radio");
+  // The Biomass plan also has a Wood step, whose cell the list is about to recycle.
+  await getStep(page, "Power from Wood").waitFor();
   await openStep(page, "Wood");
   await capture("editor-step-hand-gathered");
 });
