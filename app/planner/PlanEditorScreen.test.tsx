@@ -123,7 +123,7 @@ describe("Recipe compare", () => {
   test("releasing a pinned recipe whose input is locked solves the plan again", async () => {
     const leachedCopper = createUnlockRows(({ name }) => name.includes("Leached Copper Ingot"));
     await openRateDraft("Desc_CopperIngot_C", 30, [...STANDARD_TIER_5, ...leachedCopper]);
-    await pressControl(/Copper Ingot step/);
+    await pressControl("Copper Ingot step");
     await pressControl("Change recipe");
     await pressControl("Use Leached Copper Ingot");
     expect(screen.getByText("No unlocked recipe for Sulfuric Acid")).toBeOnTheScreen();

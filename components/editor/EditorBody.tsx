@@ -114,7 +114,9 @@ const EditorPanes = memo(function EditorPanes({ openSheets, ...props }: EditorBo
       </View>
       {layout === "listBesideNetwork" && (
         <View style={[styles.networkPane, { marginBottom: bottom + spacing.sm }]}>
-          {network ?? <EmptyState icon={networkIcon} title={t("view.noNetwork")} />}
+          {network ?? (
+            <EmptyState icon={networkIcon} title={t("view.noNetwork")} message={t("view.noNetworkMessage")} />
+          )}
         </View>
       )}
     </View>

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  lines: { flex: 1 },
+  lines: { flex: 1, paddingVertical: spacing.xxs },
 });
