@@ -6,6 +6,7 @@ import type { MapCanvasHandle } from "@/components/map/MapCanvas";
 import { MapLayout } from "@/components/map/MapLayout";
 import { MapTopBar, type MapSheet } from "@/components/map/MapTopBar";
 import { SearchSheet } from "@/components/map/SearchSheet";
+import { SelectionActions } from "@/components/map/SelectionActions";
 import { SelectionCanvas } from "@/components/map/SelectionCanvas";
 import { SelectionDetails } from "@/components/map/SelectionDetails";
 import { useMapSelection } from "@/components/map/useMapSelection";
@@ -63,14 +64,13 @@ export function MapScreen({ route }: Partial<ScreenProps<"Map">>): ReactElement 
           onZoomOut: () => canvasRef.current?.zoomOut(),
           onShowPlayer: player ? () => canvasRef.current?.centreOn(player) : undefined,
         }}
-        panelContent={
-          selection.status !== "none" ? (
-            <SelectionDetails
-              state={selectionState}
-              onUseMapCentre={movePlayerToCentre}
-              onOpenSearch={() => setOpenSheet("search")}
-            />
-          ) : null
+        panelContent={selection.status !== "none" ? <SelectionDetails state={selectionState} /> : null}
+        panelActions={
+          <SelectionActions
+            state={selectionState}
+            onUseMapCentre={movePlayerToCentre}
+            onOpenSearch={() => setOpenSheet("search")}
+          />
         }
         isTab={!route}
         onClosePanel={closePanel}

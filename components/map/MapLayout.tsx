@@ -18,6 +18,7 @@ interface MapLayoutProps {
   buttonActions: MapButtonActions;
   /** Null closes the panel. */
   panelContent: ReactNode;
+  panelActions: ReactNode;
   /** Must keep its identity. */
   onClosePanel: () => void;
   /** False when the map is pushed above another screen. */
@@ -32,7 +33,7 @@ const MAX_PANEL_HEIGHT_FRACTION = 0.6;
 
 /** Floats the controls over the map, and the panel over its bottom edge or, given the width, at its side. */
 export function MapLayout(props: MapLayoutProps): ReactElement {
-  const { renderCanvas, topBar, cornerAction, buttonActions, panelContent, onClosePanel, isTab } = props;
+  const { renderCanvas, topBar, cornerAction, buttonActions, panelContent, panelActions, onClosePanel, isTab } = props;
   const safeArea = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const { backgroundColor } = TILE_SETS[useTheme().colorScheme];
@@ -43,7 +44,11 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
   const isPanelOpen = panelContent !== null;
   const hasSidePanel = isPanelOpen && (isShort || width >= MIN_SIDE_PANEL_CONTAINER_WIDTH);
   const hasBottomPanel = isPanelOpen && !hasSidePanel;
-  const sidePanel = hasSidePanel && <SidePanel onClose={onClosePanel}>{panelContent}</SidePanel>;
+  const sidePanel = hasSidePanel && (
+    <SidePanel actions={panelActions} onClose={onClosePanel}>
+      {panelContent}
+    </SidePanel>
+  );
   const controlsBottom = safeArea.bottom + (hasBottomPanel ? panelHeight + PANEL_MARGIN : 0);
   const tabBarHeight = Math.max(0, windowSize.height - height);
   // Over a card, a toast covers the zoom buttons; any higher, it would cover the selected marker.
@@ -93,6 +98,7 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
           containerWidth={width}
           maxHeight={height * MAX_PANEL_HEIGHT_FRACTION}
           bottomInset={safeArea.bottom}
+          actions={panelActions}
           onHeightChange={setPanelHeight}
           onClose={onClosePanel}
         >

@@ -1,6 +1,6 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { BottomSheetFooter, BottomSheetScrollView, type BottomSheetFooterProps } from "@gorhom/bottom-sheet";
 import closeIcon from "@iconify-icons/material-symbols/close-rounded";
-import type { ReactElement, ReactNode } from "react";
+import { createContext, use, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import { IconButton } from "@/ui/IconButton";
@@ -11,8 +11,12 @@ export const SIDE_PANEL_WIDTH = 370;
 export const PANEL_MARGIN = spacing.sm;
 
 const HANDLE_HEIGHT = 18;
+const CARD_RADIUS = radii.sheet + spacing.xs;
+const ESTIMATED_FOOTER_HEIGHT = 79;
 
 interface PanelProps {
+  /** Stays at the bottom while `children` scroll or change in height. */
+  actions: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -24,60 +28,88 @@ interface BottomPanelProps extends PanelProps {
   onHeightChange: (height: number) => void;
 }
 
+// The library takes the footer as a component type, which must stay the same between renders.
+const FooterContentContext = createContext<ReactNode>(null);
+
+function PanelFooter(footerProps: BottomSheetFooterProps): ReactElement {
+  return <BottomSheetFooter {...footerProps}>{use(FooterContentContext)}</BottomSheetFooter>;
+}
+
 /** A floating sheet that leaves the map usable. Dragging it down closes it. */
 export function BottomPanel(props: BottomPanelProps): ReactElement {
-  const { containerWidth, maxHeight, bottomInset, onHeightChange, onClose, children } = props;
+  const { containerWidth, maxHeight, bottomInset, actions, onHeightChange, onClose, children } = props;
   const { t } = useTranslation("map");
   const styles = useStyles();
-  return (
-    <BaseSheet
-      detached
-      bottomInset={bottomInset + PANEL_MARGIN}
-      maxDynamicContentSize={maxHeight}
-      handleComponent={null}
-      backgroundComponent={null}
-      style={[styles.card, { marginHorizontal: Math.max(PANEL_MARGIN, (containerWidth - sizes.maxSheetWidth) / 2) }]}
-      onClose={onClose}
+  const [footerHeight, setFooterHeight] = useState(ESTIMATED_FOOTER_HEIGHT);
+  const footerContent = (
+    <View
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      onAccessibilityEscape={onClose}
     >
-      <BottomSheetScrollView onContentSizeChange={(_, height) => onHeightChange(Math.min(height, maxHeight))}>
-        <Pressable
-          role="button"
-          aria-label={t("card.close")}
-          hitSlop={spacing.md}
-          onPress={onClose}
-          style={styles.handle}
-        >
-          <View style={styles.grabber} />
-        </Pressable>
-        <View style={styles.content} onAccessibilityEscape={onClose}>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BaseSheet>
+      {actions}
+    </View>
+  );
+  return (
+    <FooterContentContext value={footerContent}>
+      <BaseSheet
+        detached
+        bottomInset={bottomInset + PANEL_MARGIN}
+        maxDynamicContentSize={maxHeight}
+        handleComponent={null}
+        backgroundComponent={null}
+        footerComponent={PanelFooter}
+        style={[styles.card, { marginHorizontal: Math.max(PANEL_MARGIN, (containerWidth - sizes.maxSheetWidth) / 2) }]}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView onContentSizeChange={(_, height) => onHeightChange(Math.min(height, maxHeight))}>
+          <Pressable
+            role="button"
+            aria-label={t("card.close")}
+            hitSlop={spacing.md}
+            onPress={onClose}
+            style={styles.handle}
+          >
+            <View style={styles.grabber} />
+          </Pressable>
+          <View style={[styles.content, { paddingBottom: footerHeight }]} onAccessibilityEscape={onClose}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BaseSheet>
+    </FooterContentContext>
   );
 }
 
-export function SidePanel({ onClose, children }: PanelProps): ReactElement {
+export function SidePanel({ actions, onClose, children }: PanelProps): ReactElement {
   const { t } = useTranslation("map");
   const styles = useStyles();
   // The card keeps clear of toasts, which are at the top of a short window and at the bottom of any other.
   const flexDirection = useIsShort() ? "column-reverse" : "row";
   return (
     <View style={[styles.sidePanel, { flexDirection }]} onAccessibilityEscape={onClose}>
-      <ScrollView style={[styles.card, styles.sideCard]} contentContainerStyle={[styles.content, styles.sideContent]}>
-        {children}
-      </ScrollView>
+      <View style={[styles.card, styles.sideCard]}>
+        <ScrollView contentContainerStyle={[styles.content, styles.sideContent]}>{children}</ScrollView>
+        <View style={styles.footer}>{actions}</View>
+      </View>
       <IconButton icon={closeIcon} label={t("card.close")} onPress={onClose} style={floatingShadow} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { borderRadius: radii.sheet + spacing.xs, backgroundColor: colors.surface, ...floatingShadow },
+  card: { borderRadius: CARD_RADIUS, backgroundColor: colors.surface, ...floatingShadow },
   sidePanel: { alignItems: "flex-start", gap: spacing.sm, pointerEvents: "box-none" },
-  sideCard: { flexGrow: 0, width: SIDE_PANEL_WIDTH, maxHeight: "100%" },
+  sideCard: { flexShrink: 1, width: SIDE_PANEL_WIDTH, maxHeight: "100%" },
   handle: { alignSelf: "center", justifyContent: "center", height: HANDLE_HEIGHT, paddingHorizontal: spacing.lg },
   grabber: { width: 50, height: 5, borderRadius: radii.pill, backgroundColor: colors.track },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  footer: {
+    padding: spacing.md,
+    paddingTop: spacing.sm,
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
+    backgroundColor: colors.surface,
+  },
   sideContent: { paddingTop: spacing.md },
 }));

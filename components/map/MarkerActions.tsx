@@ -19,7 +19,7 @@ import { useCollectAndMove } from "./useCollectAndMove";
 import { useSetPlayerMarker } from "./useSetPlayerMarker";
 import { useToggleCollected } from "./useToggleCollected";
 
-export interface MarkerActionsProps {
+interface MarkerActionsProps {
   point: MapPoint;
   /** The search that found `point`. */
   search?: { filter: PointFilter; onSkip: () => void };

@@ -27,7 +27,6 @@ import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { useIsCardNarrow } from "./cardBreakpoints";
 import { ExtractionBadges } from "./ExtractionBadges";
-import { MarkerActions, type MarkerActionsProps } from "./MarkerActions";
 import { usePointMarks } from "./usePointMarks";
 
 /** A longer name, such as that of a slug, needs the smaller type to stay on one line. */
@@ -68,8 +67,7 @@ function EditNodeBadge({ point }: { point: MapPoint }): ReactElement {
   );
 }
 
-export function MarkerCard(props: MarkerActionsProps): ReactElement {
-  const { point } = props;
+export function MarkerCard({ point }: { point: MapPoint }): ReactElement {
   const { t } = useTranslation("map");
   const name = getPointName(useGame(), point);
   const claimablePoint = getClaimablePoint(useMapData(), point);
@@ -120,7 +118,6 @@ export function MarkerCard(props: MarkerActionsProps): ReactElement {
           {point.resourceId && <EditNodeBadge point={point} />}
         </PointBadges>
       )}
-      <MarkerActions {...props} />
     </>
   );
 }

@@ -3,77 +3,41 @@ import pressIcon from "@iconify-icons/material-symbols/touch-app-outline-rounded
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { Button, type ButtonProps } from "@/ui/Button";
 import { Icon, type IconSource } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { MarkerCard } from "./MarkerCard";
 import type { MapSelectionState } from "./useMapSelection";
 
-interface SearchMessageProps {
-  icon: IconSource;
-  title: string;
-  message: string;
-  action: Pick<ButtonProps, "label" | "onPress">;
-}
-
-function SearchMessage({ icon, title, message, action }: SearchMessageProps): ReactElement {
+function SearchMessage({ icon, title, message }: { icon: IconSource; title: string; message: string }): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
-    <>
-      <View style={styles.row}>
-        <Icon icon={icon} size={40} color="accent" />
-        <View style={styles.lines}>
-          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
-            {title}
-          </Text>
-          <Text variant="detail" color="muted">
-            {message}
-          </Text>
-        </View>
+    <View style={styles.row}>
+      <Icon icon={icon} size={40} color="accent" />
+      <View style={styles.lines}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        <Text variant="detail" color="muted">
+          {message}
+        </Text>
       </View>
-      <Button {...action} />
-    </>
+    </View>
   );
 }
 
-interface SelectionDetailsProps {
-  state: MapSelectionState;
-  onUseMapCentre: () => void;
-  onOpenSearch: () => void;
-}
-
-export function SelectionDetails({ state, onUseMapCentre, onOpenSearch }: SelectionDetailsProps): ReactNode {
+export function SelectionDetails({ state }: { state: MapSelectionState }): ReactNode {
   const { t } = useTranslation("map");
-  const { selection, selectedPoint, findNearest } = state;
+  const { selection, selectedPoint } = state;
 
   if (selection.status === "needsPosition") {
-    return (
-      <SearchMessage
-        icon={pressIcon}
-        title={t("needsPosition.title")}
-        message={t("needsPosition.message")}
-        action={{ label: t("needsPosition.action"), onPress: onUseMapCentre }}
-      />
-    );
+    return <SearchMessage icon={pressIcon} title={t("needsPosition.title")} message={t("needsPosition.message")} />;
   }
   if (selection.status === "noMatch") {
     const key = selection.search.skippedIds.length > 0 ? "noFurtherMatch" : "noMatch";
-    return (
-      <SearchMessage
-        icon={noMatchIcon}
-        title={t(`${key}.title`)}
-        message={t(`${key}.message`)}
-        action={{ label: t("noMatch.action"), onPress: onOpenSearch }}
-      />
-    );
+    return <SearchMessage icon={noMatchIcon} title={t(`${key}.title`)} message={t(`${key}.message`)} />;
   }
-
-  if (!selectedPoint) return null;
-  if (selection.status !== "found") return <MarkerCard point={selectedPoint} />;
-  const { filter, skippedIds } = selection.search;
-  const skipResult = (): void => findNearest(filter, [...skippedIds, selectedPoint.id]);
-  return <MarkerCard point={selectedPoint} search={{ filter, onSkip: skipResult }} />;
+  return selectedPoint && <MarkerCard point={selectedPoint} />;
 }
 
 const styles = StyleSheet.create({
