@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { getField, getStep, openStep, pickItem, startPlan } from "./support/editor";
-import { expect, openPreview, tapControl, test } from "./support/preview";
+import { expect, openPreview, tapControl, test, waitUntilStable } from "./support/preview";
 import { dragTouch } from "./support/touch";
 
 async function startPlatePlan(page: Page) {
@@ -23,10 +23,7 @@ test("plans 60 Iron Plate a minute as a list and as a network", async ({ page })
 test("dragging the clock slider to 250% re-solves the step", async ({ page }) => {
   await startPlatePlan(page);
   await openStep(page, "Iron Plate");
-  const slider = page.getByRole("slider");
-  // A trial tap waits until the sheet has stopped moving.
-  await slider.tap({ trial: true });
-  const { x, y, width, height } = (await slider.boundingBox())!;
+  const { x, y, width, height } = await waitUntilStable(page.getByRole("slider"));
 
   await dragTouch(page, { x: x + 0.4 * width, y: y + height / 2 }, { x: x + width + 10, y: y + height / 2 });
 

@@ -1,6 +1,7 @@
 import { ISOLATED_SLUG, PLAYER_POSITION, PURE_IRON_NODE } from "@/test/mapPoints";
+import { trackTopRange } from "./support/layoutShift";
 import { findNearestPureIron, getScreenPoint, openMap, readMapView } from "./support/map";
-import { expect, tapControl, test } from "./support/preview";
+import { expect, tapControl, test, waitUntilStable } from "./support/preview";
 import { doubleTap, dragTouch, longPress, pinchTouch } from "./support/touch";
 
 test("a double-tap collects a slug, and a second one unmarks it", async ({ page }) => {
@@ -36,6 +37,20 @@ test("the Extraction chip sums a tapped node and a found node", async ({ page })
   await tapControl(page, "Claim");
 
   await expect(page.getByRole("button", { name: "Extraction 240/min" })).toBeVisible();
+});
+
+test("the buttons of a card keep their position when a claim makes the card taller", async ({ page }) => {
+  await openMap(page, "fresh", { centre: PURE_IRON_NODE, scale: 0.8 });
+  const { x, y } = await getScreenPoint(page, PURE_IRON_NODE);
+  await page.touchscreen.tap(x, y);
+  const button = page.getByRole("button", { name: "I'm here" });
+  await waitUntilStable(button);
+
+  const readTopRange = await trackTopRange(button);
+  await tapControl(page, "Claim");
+  await page.getByRole("alert").waitFor();
+
+  expect(await readTopRange()).toBeLessThan(5);
 });
 
 test("a pinch zooms about the point between the fingers", async ({ page }) => {

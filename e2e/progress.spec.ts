@@ -1,4 +1,4 @@
-import { expect, openPreview, tapControl, test } from "./support/preview";
+import { expect, openPreview, tapControl, test, waitUntilStable } from "./support/preview";
 import { dragTouch } from "./support/touch";
 
 test("ticks a whole tier and undoes it from the toast", async ({ page }) => {
@@ -17,8 +17,7 @@ test("closes the tier sheet with a downward drag", async ({ page }) => {
   await openPreview(page, "fresh", "progress");
   await tapControl(page, "I'm at tier…");
   const title = page.getByRole("heading", { name: "I'm at tier…" });
-  await title.tap();
-  const { x, y } = (await title.boundingBox())!;
+  const { x, y } = await waitUntilStable(title);
 
   await dragTouch(page, { x: x + 20, y }, { x: x + 20, y: y + 220 });
 

@@ -1,13 +1,10 @@
-import { expect, openPreview, tapControl, test } from "./support/preview";
+import { expect, openPreview, tapControl, test, waitUntilStable } from "./support/preview";
 import { longPress } from "./support/touch";
 
 test("a run starts from a long-pressed position and continues after a reload", async ({ page }) => {
   await openPreview(page, "fresh", "map");
   await tapControl(page, "Collecting run");
-  const map = page.getByTestId("run-map");
-  // A trial tap waits until the screen has stopped moving.
-  await map.tap({ trial: true });
-  const { x, y, width, height } = (await map.boundingBox())!;
+  const { x, y, width, height } = await waitUntilStable(page.getByTestId("run-map"));
   await longPress(page, { x: x + width / 2, y: y + height / 2 });
   await expect(page.getByRole("button", { name: /^10 stops/ })).toBeVisible();
 

@@ -46,5 +46,5 @@ export async function openStep(page: Page, title: string) {
 }
 
 export async function closeSheet(page: Page) {
-  await page.getByRole("button", { name: "Close", exact: true }).tap();
+  await tapControl(page, "Close");
 }

@@ -1,8 +1,10 @@
-import { test as baseTest, expect, type Page } from "@playwright/test";
+import { test as baseTest, expect, type Locator, type Page } from "@playwright/test";
 import type { TabName } from "@/context/navigation";
 import type { SampleName } from "@/dev/sampleWorlds";
 
 export { expect };
+
+const POLL_INTERVAL_MS = 50;
 
 export interface PreviewOptions {
   fontScale?: number;
@@ -38,8 +40,34 @@ const TAB_LABELS: Record<TabName, string> = {
   settings: "Settings",
 };
 
+/** Runs in the page. A control inside a scroll view counts as on screen when the outermost scroll view is. */
+function isOnScreen(control: Element) {
+  let container = control;
+  for (let ancestor = control.parentElement; ancestor; ancestor = ancestor.parentElement) {
+    if (getComputedStyle(ancestor).overflowY === "auto") container = ancestor;
+  }
+  return container.getBoundingClientRect().top < innerHeight;
+}
+
+/**
+ * A new sheet rests below the window for a few frames. Playwright would take it for stable, scroll its
+ * clipped parent to reach it, and tap while it slides in.
+ */
+async function waitUntilOnScreen(control: Locator) {
+  await expect.poll(() => control.evaluate(isOnScreen), { intervals: [POLL_INTERVAL_MS] }).toBe(true);
+}
+
+/** Returns the bounding box of `control` once it has stopped moving. */
+export async function waitUntilStable(control: Locator) {
+  await waitUntilOnScreen(control);
+  await control.tap({ trial: true });
+  return (await control.boundingBox())!;
+}
+
 export async function tapControl(page: Page, name: string | RegExp, role: Parameters<Page["getByRole"]>[0] = "button") {
-  await page.getByRole(role, { name, exact: true }).tap();
+  const control = page.getByRole(role, { name, exact: true });
+  await waitUntilOnScreen(control);
+  await control.tap();
 }
 
 export async function openTab(page: Page, tab: TabName) {

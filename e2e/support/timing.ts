@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 import { printResult } from "@/benchmarks/measure";
 import type { SampleName } from "@/dev/sampleWorlds";
-import { openPreview, test } from "./preview";
+import { openPreview, test, waitUntilStable } from "./preview";
 
 const TASK_BUDGET_MS = 100;
 const SETTLE_MS = 1000;
@@ -65,8 +65,7 @@ function createTimer(page: Page, world: SampleName): Timer {
   };
 
   const timeTap: Timer["timeTap"] = async (label, target, settleMs) => {
-    await target.tap({ trial: true });
-    const { x, y, width, height } = (await target.boundingBox())!;
+    const { x, y, width, height } = await waitUntilStable(target);
     await timeAction(label, () => page.touchscreen.tap(x + width / 2, y + height / 2), settleMs);
   };
 
