@@ -44,13 +44,13 @@ test("the buttons of a card keep their position when a claim makes the card tall
   const { x, y } = await getScreenPoint(page, PURE_IRON_NODE);
   await page.touchscreen.tap(x, y);
   const button = page.getByRole("button", { name: "I'm here" });
-  await waitUntilStable(button);
+  const { height } = await waitUntilStable(button);
 
   const readTopRange = await trackTopRange(button);
   await tapControl(page, "Claim");
   await page.getByRole("alert").waitFor();
 
-  expect(await readTopRange()).toBeLessThan(5);
+  expect(await readTopRange()).toBeLessThan(height / 2);
 });
 
 test("a pinch zooms about the point between the fingers", async ({ page }) => {

@@ -1,6 +1,6 @@
-import { BottomSheetFooter, BottomSheetScrollView, type BottomSheetFooterProps } from "@gorhom/bottom-sheet";
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import closeIcon from "@iconify-icons/material-symbols/close-rounded";
-import { createContext, use, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import { IconButton } from "@/ui/IconButton";
@@ -28,56 +28,46 @@ interface BottomPanelProps extends PanelProps {
   onHeightChange: (height: number) => void;
 }
 
-// The library takes the footer as a component type, which must stay the same between renders.
-const FooterContentContext = createContext<ReactNode>(null);
-
-function PanelFooter(footerProps: BottomSheetFooterProps): ReactElement {
-  return <BottomSheetFooter {...footerProps}>{use(FooterContentContext)}</BottomSheetFooter>;
-}
-
 /** A floating sheet that leaves the map usable. Dragging it down closes it. */
 export function BottomPanel(props: BottomPanelProps): ReactElement {
   const { containerWidth, maxHeight, bottomInset, actions, onHeightChange, onClose, children } = props;
   const { t } = useTranslation("map");
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(ESTIMATED_FOOTER_HEIGHT);
-  const footerContent = (
-    <View
-      style={styles.footer}
-      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-      onAccessibilityEscape={onClose}
-    >
-      {actions}
-    </View>
-  );
   return (
-    <FooterContentContext value={footerContent}>
-      <BaseSheet
-        detached
-        bottomInset={bottomInset + PANEL_MARGIN}
-        maxDynamicContentSize={maxHeight}
-        handleComponent={null}
-        backgroundComponent={null}
-        footerComponent={PanelFooter}
-        style={[styles.card, { marginHorizontal: Math.max(PANEL_MARGIN, (containerWidth - sizes.maxSheetWidth) / 2) }]}
-        onClose={onClose}
+    <BaseSheet
+      detached
+      bottomInset={bottomInset + PANEL_MARGIN}
+      maxDynamicContentSize={maxHeight}
+      handleComponent={null}
+      backgroundComponent={null}
+      // The library animates the height with its default curve. The same curve for the position keeps the bottom edge still.
+      animationConfigs={undefined}
+      style={[styles.card, { marginHorizontal: Math.max(PANEL_MARGIN, (containerWidth - sizes.maxSheetWidth) / 2) }]}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView onContentSizeChange={(_, height) => onHeightChange(Math.min(height, maxHeight))}>
+        <Pressable
+          role="button"
+          aria-label={t("card.close")}
+          hitSlop={spacing.md}
+          onPress={onClose}
+          style={styles.handle}
+        >
+          <View style={styles.grabber} />
+        </Pressable>
+        <View style={[styles.content, { paddingBottom: footerHeight }]} onAccessibilityEscape={onClose}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      <View
+        style={[styles.footer, styles.pinned]}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        onAccessibilityEscape={onClose}
       >
-        <BottomSheetScrollView onContentSizeChange={(_, height) => onHeightChange(Math.min(height, maxHeight))}>
-          <Pressable
-            role="button"
-            aria-label={t("card.close")}
-            hitSlop={spacing.md}
-            onPress={onClose}
-            style={styles.handle}
-          >
-            <View style={styles.grabber} />
-          </Pressable>
-          <View style={[styles.content, { paddingBottom: footerHeight }]} onAccessibilityEscape={onClose}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BaseSheet>
-    </FooterContentContext>
+        {actions}
+      </View>
+    </BaseSheet>
   );
 }
 
@@ -104,6 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   handle: { alignSelf: "center", justifyContent: "center", height: HANDLE_HEIGHT, paddingHorizontal: spacing.lg },
   grabber: { width: 50, height: 5, borderRadius: radii.pill, backgroundColor: colors.track },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  pinned: { position: "absolute", right: 0, bottom: 0, left: 0 },
   footer: {
     padding: spacing.md,
     paddingTop: spacing.sm,
