@@ -1,6 +1,7 @@
 import type { LoadedSave } from "@/domain/save-file/readSaveFile";
 import type { ParsedSave } from "@/domain/save-file/types";
 import type { SaveLinkRow } from "@/domain/world/rows";
+import { truncateName } from "@/domain/world/truncateName";
 import { MAX_WORLD_NAME_LENGTH } from "@/domain/world/worlds";
 
 export type ImportWarning = "sameFile" | "olderSave" | "otherWorld";
@@ -14,10 +15,9 @@ export function createSaveLink({ save, fileHash }: LoadedSave): SaveLinkRow {
   return { saveIdentifier: getSaveIdentifier(save), playDurationSec, savedAt, fileHash };
 }
 
-/** Returns null for a blank session name. Truncation never splits a surrogate pair. */
+/** Returns null for a blank session name. */
 export function toWorldName(sessionName: string): string | null {
-  const name = sessionName.trim().slice(0, MAX_WORLD_NAME_LENGTH);
-  return name.replace(/[\ud800-\udbff]$/, "").trim() || null;
+  return truncateName(sessionName.trim(), MAX_WORLD_NAME_LENGTH) || null;
 }
 
 /** Returns the ids of the worlds that the save can go into, the recommended one first. Null stands for a new world. */

@@ -2,6 +2,7 @@ import { MAX_PLAN_NAME_LENGTH } from "@/domain/planner/planDefinition";
 import { getSavePlanWrites, readSavedDefinition } from "./plans";
 import { putRow, type RowWrite } from "./rowChanges";
 import type { DraftRow, PlanRow } from "./rows";
+import { truncateName } from "./truncateName";
 import type { WorldData } from "./worldData";
 
 /** A saved plan, or the draft of a plan that was never saved. */
@@ -24,13 +25,7 @@ export function sortByLastEdit<Row extends ListedPlan>(rows: Iterable<Row>): Row
 /** Shortens `name` as far as needed for `formatCopyName(name)` to be a valid plan name. */
 export function createCopyName(name: string, formatCopyName: (name: string) => string): string {
   const maxLength = MAX_PLAN_NAME_LENGTH - formatCopyName("").length;
-  // A cut through an emoji leaves half of a surrogate pair.
-  return formatCopyName(
-    name
-      .slice(0, maxLength)
-      .replace(/[\uD800-\uDBFF]$/, "")
-      .trimEnd(),
-  );
+  return formatCopyName(truncateName(name, maxLength));
 }
 
 /** The copy has the saved recipes and step settings, and neither the ticks nor the draft of the original. */
