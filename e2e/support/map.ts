@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import type { MapView } from "@/components/map/mapCamera";
 import type { SampleName } from "@/dev/sampleWorlds";
 import type { Point2D } from "@/domain/map/mapBounds";
-import { expect, openPreview, tapControl } from "./preview";
+import { expect, openPreview, tapAndWaitForExit, tapControl } from "./preview";
 
 const TILE_FADE_MS = 200;
 
@@ -55,5 +55,5 @@ export async function findNearestPureIron(page: Page) {
   await tapControl(page, "Find nearest");
   await tapControl(page, "Iron Ore", "radio");
   await tapControl(page, "Pure", "radio");
-  await tapControl(page, "Find");
+  await tapAndWaitForExit(page, "Find");
 }

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { openPlan } from "./editor";
-import { tapControl } from "./preview";
+import { tapAndWaitForExit } from "./preview";
 
 const NAME_TO_GLYPH_OFFSET = 16;
 
@@ -10,9 +10,9 @@ export function getNetworkText(page: Page, text: string | RegExp) {
 
 /** Starts in the editor. */
 export async function showNetwork(page: Page) {
-  await page.getByRole("button", { name: "More actions" }).waitFor();
   // A tablet shows the network beside the list, without tabs.
   const tab = page.getByRole("tab", { name: "Network" });
+  await tab.or(page.getByTestId("network")).first().waitFor();
   if (await tab.isVisible()) await tab.tap();
   await getNetworkText(page, /./).waitFor();
 }
@@ -37,7 +37,6 @@ export async function tapNetworkText(page: Page, text: string | RegExp) {
 export async function zoomToStep(page: Page, title: string) {
   const { x, y } = await getNetworkTextCentre(page, title);
   await page.touchscreen.tap(x, y - NAME_TO_GLYPH_OFFSET);
-  await tapControl(page, "Close");
-  await page.getByRole("button", { name: "Change recipe" }).waitFor({ state: "detached" });
+  await tapAndWaitForExit(page, "Close");
   await getNetworkText(page, /Mk\.\d/).waitFor({ state: "attached" });
 }

@@ -70,6 +70,13 @@ export async function tapControl(page: Page, name: string | RegExp, role: Parame
   await control.tap();
 }
 
+/** Taps a button that closes its sheet. In a browser the sheet takes touches until the end of its exit animation. */
+export async function tapAndWaitForExit(page: Page, name: string) {
+  const button = await page.getByRole("button", { name, exact: true }).elementHandle();
+  await tapControl(page, name);
+  await page.waitForFunction((element) => !element?.isConnected, button);
+}
+
 export async function openTab(page: Page, tab: TabName) {
   await tapControl(page, TAB_LABELS[tab], "tab");
 }
