@@ -74,7 +74,7 @@ export async function tapControl(page: Page, name: string | RegExp, role: Parame
 export async function tapAndWaitForExit(page: Page, name: string) {
   const button = await page.getByRole("button", { name, exact: true }).elementHandle();
   await tapControl(page, name);
-  await page.waitForFunction((element) => !element?.isConnected, button);
+  await page.waitForFunction((element) => !element.isConnected, button);
 }
 
 export async function openTab(page: Page, tab: TabName) {
