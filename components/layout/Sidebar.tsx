@@ -8,6 +8,8 @@ import { radii, spacing, useIsShort } from "@/ui/theme";
 import { TabItems } from "./TabItems";
 import type { TabNavigationProps } from "./tabs";
 
+export const SIDEBAR_WIDTH = 220;
+
 /** On a phone in landscape it shrinks to a rail, which leaves the width to the content. */
 export function Sidebar(navigationProps: TabNavigationProps): ReactElement {
   const { t } = useTranslation("shell");
@@ -26,7 +28,7 @@ export function Sidebar(navigationProps: TabNavigationProps): ReactElement {
 
 const styles = StyleSheet.create({
   rail: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
-  sidebar: { width: 220, gap: spacing.lg, paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
+  sidebar: { width: SIDEBAR_WIDTH, gap: spacing.lg, paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
   brand: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingHorizontal: spacing.xs },
   appIcon: { width: 40, height: 40, borderRadius: radii.chip },
   tabs: { gap: spacing.xs },

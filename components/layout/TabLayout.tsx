@@ -4,7 +4,7 @@ import { BackHandler, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, radii, spacing, useIsShort, useIsWide } from "@/ui/theme";
 import { FOOTER_CLEARANCE, useToastClearance } from "@/ui/Toast";
-import { Sidebar } from "./Sidebar";
+import { Sidebar, SIDEBAR_WIDTH } from "./Sidebar";
 import { TabBar } from "./TabBar";
 import type { TabNavigationProps } from "./tabs";
 
@@ -39,7 +39,10 @@ export function TabLayout({
   const isFocused = useIsFocused();
   // Of the tabs, only Planner has a floating action button.
   const buttonClearance = navigationProps.selectedTab === "planner" ? FOOTER_CLEARANCE : 0;
-  useToastClearance(isFocused && !isWide ? insets.bottom + TAB_BAR_HEIGHT + buttonClearance : 0);
+  useToastClearance(
+    isFocused && !isWide ? insets.bottom + TAB_BAR_HEIGHT + buttonClearance : 0,
+    isFocused && isWide ? insets.left + SIDEBAR_WIDTH : 0,
+  );
   // The content pads only the insets that this layout has not consumed.
   const contentInsets = useMemo(() => (isWide ? NO_INSETS : { ...insets, bottom: 0 }), [insets, isWide]);
   const widePadding = {

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   largeHeader: { flexWrap: "wrap", paddingTop: spacing.md },
-  shortHeader: { minHeight: sizes.touchTarget + 2 * spacing.xs, paddingVertical: spacing.xs },
+  shortHeader: { minHeight: sizes.shortHeaderHeight, paddingVertical: spacing.xs },
   compactTitles: { flex: 1 },
   largeTitles: { flexGrow: 1, flexShrink: 1 },
   mainAction: { width: "50%" },

@@ -1,16 +1,17 @@
 import errorIcon from "@iconify-icons/material-symbols/error-outline-rounded";
 import successIcon from "@iconify-icons/material-symbols/check-circle-outline-rounded";
 import infoIcon from "@iconify-icons/material-symbols/info-outline-rounded";
-import { memo, useEffect, useSyncExternalStore, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Keyboard, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AccessibilityInfo, View } from "react-native";
 import { toast, Toaster } from "sonner-native";
-import { create } from "zustand";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
-import { createThemedStyles, floatingShadow, radii, sizes, spacing, useIsShort } from "@/ui/theme";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
+import { useToastPlacement } from "./toastPlacement";
+
+export { FOOTER_CLEARANCE, useToastClearance } from "./toastPlacement";
 
 // One id, so that a new toast replaces the visible one.
 const TOAST_ID = "toast";
@@ -18,10 +19,6 @@ const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 6000;
 /** A screen reader steps through the screen before it reaches the button. */
 const SCREEN_READER_DURATION_MS = 30_000;
-/** The height above the safe area that a toast leaves to a footer or a floating action button. */
-export const FOOTER_CLEARANCE = 80;
-
-const MAX_CARD_WIDTH = 400;
 
 const ICON_BY_TONE = { success: successIcon, error: errorIcon, neutral: infoIcon };
 
@@ -77,42 +74,14 @@ function dismissToast(): void {
   toast.dismiss(TOAST_ID);
 }
 
-const useClearanceStore = create<{ panels: readonly { top: number }[] }>(() => ({ panels: [] }));
-
-/** Keeps toasts above a panel whose top edge is `clearance` dp above the bottom of the window. Pass 0 while it is hidden. */
-export function useToastClearance(clearance: number): void {
-  useEffect(() => {
-    if (clearance === 0) return;
-    const panel = { top: clearance };
-    useClearanceStore.setState(({ panels }) => ({ panels: [...panels, panel] }));
-    return () => useClearanceStore.setState(({ panels }) => ({ panels: panels.filter((other) => other !== panel) }));
-  }, [clearance]);
-}
-
-function subscribeToKeyboard(onChange: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener("keyboardDidShow", onChange),
-    Keyboard.addListener("keyboardDidHide", onChange),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
-/** Toasts appear at the top while an overlay or the keyboard covers the bottom, and on a short window. */
 export const ToastHost = memo(function ToastHost({ hasOpenOverlay }: { hasOpenOverlay: boolean }) {
-  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-  const isShort = useIsShort();
-  const position = hasOpenOverlay || isKeyboardVisible || isShort ? "top" : "bottom";
-  const insets = useSafeAreaInsets();
-  const { panels } = useClearanceStore();
-  const bottomOffset = Math.max(insets.bottom + FOOTER_CLEARANCE, ...panels.map(({ top }) => top)) + spacing.sm;
-  // The library's swipe area fills the positioner, and would block the controls beside the card.
-  const windowWidth = useWindowDimensions().width;
-  const width = Math.min(windowWidth, MAX_CARD_WIDTH + 2 * sizes.gutter);
+  const { edge, offset, left, width } = useToastPlacement(hasOpenOverlay);
   return (
     <Toaster
-      positionerStyle={{ width, left: (windowWidth - width) / 2 }}
-      position={`${position}-center`}
-      offset={position === "top" ? insets.top + spacing.sm : bottomOffset}
+      // The library's swipe area fills the positioner, and would block the controls beside the card.
+      positionerStyle={{ left, width }}
+      position={`${edge}-center`}
+      offset={offset}
       swipeToDismissDirection="left"
       // An Undo that was offered before a switch to another app is still there on return.
       pauseWhenPageIsHidden

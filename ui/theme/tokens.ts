@@ -5,8 +5,10 @@ export const radii = { small: 6, chip: 12, field: 15, card: 20, sheet: 25, pill:
 export const sizes = {
   gutter: 20,
   touchTarget: 44,
+  shortHeaderHeight: 54,
   maxContentWidth: 600,
   maxSheetWidth: 500,
+  maxShortSheetWidth: 660,
   wideBreakpoint: 768,
   shortBreakpoint: 500,
 } as const;
