@@ -7,7 +7,7 @@ import { useCommit, useWorldData } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { getClaimOutput, getClaimWrites, getDefaultClaimSettings, type ClaimSettings } from "@/domain/map/claims";
 import { SegmentedControl } from "@/ui/SegmentedControl";
-import { spacing } from "@/ui/theme";
+import { spacing, useIsShort } from "@/ui/theme";
 import { ClaimOutputTiles, ClaimWarning } from "./ClaimOutputSummary";
 
 const MINER_TIERS = [1, 2, 3];
@@ -17,6 +17,7 @@ export function ClaimControls({ point }: { point: MapPoint }): ReactElement {
   const { t } = useTranslation("claims");
   const context = useClaimContext();
   const commit = useCommit();
+  const isShort = useIsShort();
   const claim = useWorldData((data) => data.claims.get(point.id));
   // Holds the value during a drag, and until its transaction commits.
   const [pendingSettings, setPendingSettings] = useState<ClaimSettings | null>(null);
@@ -33,10 +34,15 @@ export function ClaimControls({ point }: { point: MapPoint }): ReactElement {
   }
 
   // The warning comes first: a sheet grows upwards, so the slider stays under the finger when it appears.
+  // On a short window the sheet cannot grow, so the warning shares a row with the tiles.
   return (
     <View style={styles.container}>
-      <ClaimWarning point={point} output={output} />
-      <ClaimOutputTiles point={point} output={output} clockPct={settings.clockPct} />
+      <View style={[styles.container, isShort && styles.row]}>
+        <ClaimWarning point={point} output={output} style={isShort && styles.column} />
+        <View style={isShort && styles.column}>
+          <ClaimOutputTiles point={point} output={output} clockPct={settings.clockPct} />
+        </View>
+      </View>
       {minerTier !== undefined && (
         <SegmentedControl
           label={t("controls.miner")}
@@ -56,4 +62,8 @@ export function ClaimControls({ point }: { point: MapPoint }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+  row: { flexDirection: "row-reverse" },
+  column: { flex: 1 },
+});

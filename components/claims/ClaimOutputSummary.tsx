@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { StyleProp, ViewStyle } from "react-native";
 import { formatQuantity } from "@/components/game/gameWording";
 import { useAvailability, useGame, useMapData } from "@/context/world";
 import { getShardCount } from "@/domain/game/formulas";
@@ -36,7 +37,11 @@ export function ClaimOutputTiles({ point, output, clockPct }: ClaimOutputProps &
   );
 }
 
-export function ClaimWarning({ point: { resourceId }, output }: ClaimOutputProps): ReactElement | null {
+export function ClaimWarning({
+  point: { resourceId },
+  output,
+  style,
+}: ClaimOutputProps & { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation("claims");
   const game = useGame();
   const { isUnlocked } = useAvailability();
@@ -48,5 +53,5 @@ export function ClaimWarning({ point: { resourceId }, output }: ClaimOutputProps
     sentences.push(t("controls.exceedsTransport", { transport: exceededTransport.name, rate }));
   }
   if (sentences.length === 0) return null;
-  return <Notice tone={exceededTransport ? "warning" : "neutral"} message={sentences.join(" ")} />;
+  return <Notice tone={exceededTransport ? "warning" : "neutral"} message={sentences.join(" ")} style={style} />;
 }

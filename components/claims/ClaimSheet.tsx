@@ -8,7 +8,7 @@ import { useGame } from "@/context/world";
 import type { MapPoint } from "@/domain/game/types";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/Sheet";
-import { spacing } from "@/ui/theme";
+import { spacing, useIsShort } from "@/ui/theme";
 import { ClaimControls } from "./ClaimControls";
 import { useClaimActions } from "./useClaimActions";
 
@@ -24,12 +24,22 @@ export const ClaimSheet = memo(function ClaimSheet({ point, isOpen, onClose, onS
   const { t } = useTranslation("claims");
   const game = useGame();
   const { unclaimPoint } = useClaimActions();
+  // In the title row, Yoga would give the title's width to buttons that grow.
+  const actionStyle = !useIsShort() && styles.action;
 
   function handleUnclaim(): void {
     onClose();
     void unclaimPoint(point);
   }
 
+  const actions = (
+    <View style={styles.actions}>
+      {onShowOnMap && (
+        <Button icon={mapIcon} label={t("screen.showOnMap")} onPress={() => onShowOnMap(point)} style={actionStyle} />
+      )}
+      <Button variant="destructive" label={t("screen.unclaim")} onPress={handleUnclaim} style={actionStyle} />
+    </View>
+  );
   return (
     <Sheet
       isOpen={isOpen}
@@ -37,19 +47,9 @@ export const ClaimSheet = memo(function ClaimSheet({ point, isOpen, onClose, onS
       title={getPointName(game, point)}
       eyebrow={getPointKindLabel(point)}
       leading={<PointGlyph point={point} />}
+      actions={actions}
     >
       <ClaimControls key={point.id} point={point} />
-      <View style={styles.actions}>
-        {onShowOnMap && (
-          <Button
-            icon={mapIcon}
-            label={t("screen.showOnMap")}
-            onPress={() => onShowOnMap(point)}
-            style={styles.action}
-          />
-        )}
-        <Button variant="destructive" label={t("screen.unclaim")} onPress={handleUnclaim} style={styles.action} />
-      </View>
     </Sheet>
   );
 });

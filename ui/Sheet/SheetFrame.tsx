@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOverlayLayer } from "@/ui/Overlay";
-import { sizes, spacing } from "@/ui/theme";
+import { sizes, spacing, useIsShort } from "@/ui/theme";
 import { BaseSheet } from "./BaseSheet";
 import {
   SheetBackdrop,
@@ -29,6 +29,8 @@ export function SheetFrame({ hasCloseButton = false, children, ...chrome }: Shee
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const maxHeight = useMaxSheetHeight();
+  const maxWidth = useIsShort() ? sizes.maxShortSheetWidth : sizes.maxSheetWidth;
+  const marginHorizontal = Math.max(insets.left, insets.right, (width - maxWidth) / 2);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(chrome.title), [chrome.title]);
 
@@ -44,7 +46,7 @@ export function SheetFrame({ hasCloseButton = false, children, ...chrome }: Shee
         backgroundComponent={SheetBackground}
         handleComponent={SheetHeader}
         footerComponent={chrome.footer ? SheetFooter : undefined}
-        style={{ marginHorizontal: Math.max(0, (width - sizes.maxSheetWidth) / 2) }}
+        style={{ marginHorizontal }}
         onClose={requestClose}
       >
         {children}

@@ -2,7 +2,7 @@ import { BottomSheetFlatList, BottomSheetScrollView } from "@gorhom/bottom-sheet
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type FlatListProps } from "react-native";
 import { Overlay, type OverlayControlProps } from "@/ui/Overlay";
-import { sizes, spacing } from "@/ui/theme";
+import { sizes, spacing, useIsShort } from "@/ui/theme";
 import { SheetBottomSpacer, type SheetChromeProps } from "./SheetChrome";
 import { SheetFrame, useMaxSheetHeight } from "./SheetFrame";
 
@@ -11,14 +11,20 @@ const CONTENT_PADDING = { paddingHorizontal: sizes.gutter, paddingTop: spacing.x
 interface SheetContentProps extends SheetChromeProps {
   /** For content that fills the window and leaves no backdrop to tap. */
   hasCloseButton?: boolean;
+  /** One or two buttons after the content. On a short window they replace `trailing`, where they need no scrolling. */
+  actions?: ReactNode;
   children: ReactNode;
 }
 
-function SheetContent({ children, ...chrome }: SheetContentProps): ReactElement {
+function SheetContent({ actions, trailing, children, ...chrome }: SheetContentProps): ReactElement {
+  const areActionsInline = useIsShort() && Boolean(actions);
   return (
-    <SheetFrame {...chrome}>
+    <SheetFrame {...chrome} trailing={areActionsInline ? actions : trailing}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT_PADDING}>
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content}>
+          {children}
+          {!areActionsInline && actions}
+        </View>
         <SheetBottomSpacer />
       </BottomSheetScrollView>
     </SheetFrame>

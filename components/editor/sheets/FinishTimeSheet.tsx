@@ -1,6 +1,7 @@
 import rateIcon from "@iconify-icons/material-symbols/autorenew-rounded";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { EditorSheetProps } from "@/components/editor/editorSheet";
 import { formatPower } from "@/components/editor/formatFigures";
 import { NumberField } from "@/components/fields/NumberField";
@@ -14,6 +15,7 @@ import { formatDuration } from "@/locales/formatTime";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/Sheet";
 import { StatTile, StatTileGroup } from "@/ui/StatTile";
+import { spacing } from "@/ui/theme";
 import { showToast } from "@/ui/Toast";
 
 const DEFAULT_HOURS = 1;
@@ -51,25 +53,29 @@ function FinishTimeForm({ editor, plan, onClose }: EditorSheetProps & { plan: So
           label={t("finishTime.machines", { count: wholeMachineCount, power: formatPower(powerMW) })}
         />
       </StatTileGroup>
-      <Button
-        label={t("finishTime.apply")}
-        variant="primary"
-        size="large"
-        disabled={!isValid}
-        onPress={() => applyDefinition(timedDefinition)}
-      />
-      {rateDefinition && (
+      <View style={styles.actions}>
         <Button
-          label={t("finishTime.toRate")}
-          icon={rateIcon}
+          label={t("finishTime.apply")}
+          variant="primary"
           size="large"
           disabled={!isValid}
-          onPress={() => {
-            applyDefinition(rateDefinition);
-            showToast(t("finishTime.converted"));
-          }}
+          onPress={() => applyDefinition(timedDefinition)}
+          style={styles.action}
         />
-      )}
+        {rateDefinition && (
+          <Button
+            label={t("finishTime.toRate")}
+            icon={rateIcon}
+            size="large"
+            disabled={!isValid}
+            onPress={() => {
+              applyDefinition(rateDefinition);
+              showToast(t("finishTime.converted"));
+            }}
+            style={styles.action}
+          />
+        )}
+      </View>
     </>
   );
 }
@@ -89,3 +95,8 @@ export function FinishTimeSheet(props: EditorSheetProps): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row-reverse", flexWrap: "wrap", gap: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

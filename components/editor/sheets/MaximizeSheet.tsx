@@ -111,7 +111,12 @@ export function MaximizeSheet({ editor, onClose }: EditorSheetProps): ReactEleme
   }
 
   return (
-    <Sheet isOpen title={t("maximize.title")} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={t("maximize.title")}
+      actions={maximization && <Button label={t("common:done")} variant="primary" size="large" onPress={onClose} />}
+      onClose={onClose}
+    >
       {maximization ? <Outcome editor={editor} /> : <Text color="muted">{t("maximize.message")}</Text>}
       <SegmentedControl
         label={t("maximize.sourceLabel")}
@@ -121,7 +126,6 @@ export function MaximizeSheet({ editor, onClose }: EditorSheetProps): ReactEleme
       />
       {maximization?.source === "inputs" && <InputLimits editor={editor} limits={maximization.limits} />}
       {maximization?.source === "claims" && <ClaimedSupply editor={editor} />}
-      {maximization && <Button label={t("common:done")} variant="primary" size="large" onPress={onClose} />}
     </Sheet>
   );
 }

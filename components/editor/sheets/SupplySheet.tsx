@@ -29,7 +29,16 @@ export function SupplySheet({ editor, onClose }: EditorSheetProps): ReactElement
   }
 
   return (
-    <Sheet isOpen title={t("supply.title")} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={t("supply.title")}
+      actions={
+        suppliedInputs.length > 0 && (
+          <Button label={t("common:done")} variant="primary" size="large" onPress={onClose} />
+        )
+      }
+      onClose={onClose}
+    >
       <Text color="muted">{t("supply.message")}</Text>
       {suppliedInputs.map(({ itemId, limit }) => {
         const used = plan?.totals.supplied.find((supplied) => supplied.itemId === itemId);
@@ -66,9 +75,6 @@ export function SupplySheet({ editor, onClose }: EditorSheetProps): ReactElement
         listedInputs={suppliedInputs}
         onSelect={(itemId) => setExtent(itemId, "unlimited")}
       />
-      {suppliedInputs.length > 0 && (
-        <Button label={t("common:done")} variant="primary" size="large" onPress={onClose} />
-      )}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import swapIcon from "@iconify-icons/material-symbols/swap-horiz-rounded";
-import { memo } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { SheetControls } from "@/components/editor/editorSheet";
@@ -8,7 +8,7 @@ import { useAvailability, useGame } from "@/context/world";
 import { getItem, listRecipesByOutput } from "@/domain/game/lookups";
 import { setSuppliedInput } from "@/domain/planner/edits/inputEdits";
 import type { PlanStep } from "@/domain/planner/planResult";
-import { Button } from "@/ui/Button";
+import { Button, type ButtonProps } from "@/ui/Button";
 
 interface StepActionsProps {
   stepKind: PlanStep["kind"];
@@ -18,12 +18,36 @@ interface StepActionsProps {
   sheets: SheetControls;
 }
 
-export const StepActions = memo(function StepActions({ stepKind, itemId, applyEdit, sheets }: StepActionsProps) {
+type StepButtonProps = StepActionsProps & Pick<ButtonProps, "style">;
+
+function useHasUsableRecipe(itemId: string): boolean {
+  return listRecipesByOutput(useGame(), itemId).some(useAvailability().isRecipeUsable);
+}
+
+/** Opens the choice of recipe or fuel, if the step has one. */
+export function ChangeButton({ stepKind, itemId, sheets, style }: StepButtonProps): ReactNode {
+  const { t } = useTranslation("editor");
+  const hasUsableRecipe = useHasUsableRecipe(itemId);
+  const isGenerator = stepKind === "generator";
+  if (!isGenerator && (!hasUsableRecipe || stepKind === "supplied")) return null;
+  return (
+    <Button
+      label={t(isGenerator ? "power.changeFuel" : "compare.open")}
+      icon={swapIcon}
+      variant={stepKind === "recipe" ? "primary" : "tonal"}
+      onPress={() => sheets.push(isGenerator ? { kind: "generator" } : { kind: "compare", itemId })}
+      style={style}
+    />
+  );
+}
+
+export function SupplyButton({ stepKind, itemId, applyEdit, sheets, style }: StepButtonProps): ReactNode {
   const { t } = useTranslation("editor");
   const game = useGame();
-  const hasRecipes = listRecipesByOutput(game, itemId).some(useAvailability().isRecipeUsable);
+  const hasUsableRecipe = useHasUsableRecipe(itemId);
+  if (stepKind === "generator") return null;
   // Beside "Change recipe" there is no room for the item's name.
-  const supplyLabel = hasRecipes ? t("supply.title") : t("supply.item", { item: getItem(game, itemId).name });
+  const supplyLabel = hasUsableRecipe ? t("supply.title") : t("supply.item", { item: getItem(game, itemId).name });
 
   function openSupply(): void {
     applyEdit((current) =>
@@ -34,32 +58,14 @@ export const StepActions = memo(function StepActions({ stepKind, itemId, applyEd
     sheets.open({ kind: "supply" });
   }
 
-  if (stepKind === "generator") {
-    return (
-      <Button
-        label={t("power.changeFuel")}
-        icon={swapIcon}
-        size="large"
-        onPress={() => sheets.push({ kind: "generator" })}
-      />
-    );
-  }
+  return <Button label={stepKind === "supplied" ? t("supply.edit") : supplyLabel} onPress={openSupply} style={style} />;
+}
+
+export const StepActions = memo(function StepActions(props: StepActionsProps) {
   return (
     <View style={styles.actions}>
-      <Button
-        label={stepKind === "supplied" ? t("supply.edit") : supplyLabel}
-        onPress={openSupply}
-        style={styles.action}
-      />
-      {hasRecipes && stepKind !== "supplied" && (
-        <Button
-          label={t("compare.open")}
-          icon={swapIcon}
-          variant={stepKind === "recipe" ? "primary" : "tonal"}
-          onPress={() => sheets.push({ kind: "compare", itemId })}
-          style={styles.action}
-        />
-      )}
+      <SupplyButton {...props} style={styles.action} />
+      <ChangeButton {...props} style={styles.action} />
     </View>
   );
 });

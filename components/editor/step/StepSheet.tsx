@@ -14,7 +14,7 @@ import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { useIsShort } from "@/ui/theme";
 import { MachineControls } from "./MachineControls";
-import { StepActions } from "./StepActions";
+import { ChangeButton, StepActions, SupplyButton } from "./StepActions";
 import { StepFigures } from "./StepFigures";
 import { StepFlows } from "./StepFlows";
 
@@ -33,7 +33,7 @@ export function StepSheet({ editor, sheets, stepId, onClose }: EditorSheetProps 
   const itemId = getStepGlyphItemId(step);
   const productId = step.kind === "fuelBurning" ? (step.outputs[0]?.itemId ?? step.itemId) : step.itemId;
   const surplusOutputs = step.outputs.filter(({ surplusAmount }) => surplusAmount > 0);
-  const actions = <StepActions stepKind={step.kind} itemId={productId} applyEdit={editor.applyEdit} sheets={sheets} />;
+  const actionProps = { stepKind: step.kind, itemId: productId, applyEdit: editor.applyEdit, sheets };
 
   return (
     <Sheet
@@ -42,13 +42,17 @@ export function StepSheet({ editor, sheets, stepId, onClose }: EditorSheetProps 
       eyebrow={getStepMachineName(game, step)}
       leading={<ItemGlyph itemId={itemId} size={52} />}
       trailing={
-        <IconButton
-          icon={lookUpIcon}
-          label={t("step.lookUp", { item: getItem(game, itemId).name })}
-          onPress={() => openItemLookup(itemId)}
-        />
+        <>
+          <IconButton
+            icon={lookUpIcon}
+            label={t("step.lookUp", { item: getItem(game, itemId).name })}
+            onPress={() => openItemLookup(itemId)}
+          />
+          {isShort && <ChangeButton {...actionProps} />}
+        </>
       }
-      footer={isShort ? undefined : actions}
+      // In a short window a fixed footer would cover the slider.
+      footer={!isShort && <StepActions {...actionProps} />}
       onClose={onClose}
     >
       {isMachineStep(step) ? (
@@ -67,8 +71,7 @@ export function StepSheet({ editor, sheets, stepId, onClose }: EditorSheetProps 
         isRate={plan.mode !== "batch"}
         sheets={sheets}
       />
-      {/* In a short window a fixed footer would cover the slider. */}
-      {isShort && actions}
+      {isShort && <SupplyButton {...actionProps} />}
     </Sheet>
   );
 }
