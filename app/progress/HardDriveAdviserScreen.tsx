@@ -60,7 +60,7 @@ export function HardDriveAdviserScreen(): ReactElement {
       />
     );
     return (
-      <Screen title={t("title")} onBack={navigation.goBack} scroll footer={nextButton}>
+      <Screen title={t("title")} onBack={navigation.goBack} scroll canInlineFooter footer={nextButton}>
         {isDriveUsed ? <UnlockConfirmation {...outcome} /> : <AllAlternatesUnlocked />}
       </Screen>
     );

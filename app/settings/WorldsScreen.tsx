@@ -26,6 +26,7 @@ export function WorldsScreen(): ReactElement {
       title={t("worlds.title")}
       onBack={navigation.goBack}
       scroll
+      canInlineFooter
       footer={
         <Button
           label={t("worlds.add")}

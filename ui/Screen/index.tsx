@@ -12,7 +12,7 @@ export const FLOATING_ACTION_CLEARANCE = 95;
 interface ScreenProps extends Omit<ScreenHeaderProps, "mainAction"> {
   /** Wraps `children` in a scroll view with gutters and gaps. Otherwise they fill the screen without padding. */
   scroll?: boolean;
-  /** Lifts the limit on the content width, for panes side by side. */
+  /** Lifts the limit on the content width, for panes side by side. A short window has no limit. */
   fullWidth?: boolean;
   /** Leaves the bottom safe area to `children`, for a bar that is drawn under the home indicator. */
   extendsToBottom?: boolean;
@@ -48,7 +48,9 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
-  const isFooterInline = useIsShort() && canInlineFooter;
+  const isShort = useIsShort();
+  const isFooterInline = isShort && canInlineFooter;
+  const isWidthLimited = !fullWidth && !isShort;
   const hasBottomFooter = Boolean(footer) && !isFooterInline;
   // Without a footer, the content scrolls under the home indicator and ends above it.
   const contentInset = scroll && !hasBottomFooter ? insets.bottom : 0;
@@ -62,8 +64,11 @@ export function Screen({
   return (
     <KeyboardAvoidingBackground>
       <View style={[styles.fill, safeAreaPadding]}>
-        <View style={[styles.column, !fullWidth && styles.limitedWidth]}>
+        {/* A back button stays in the corner when a screen changes between one pane and two. */}
+        <View style={isWidthLimited && !headerProps.onBack && styles.limitedWidth}>
           <ScreenHeader {...headerProps} mainAction={isFooterInline && footer} />
+        </View>
+        <View style={[styles.fill, isWidthLimited && styles.limitedWidth]}>
           <View style={styles.fill}>
             {scroll ? (
               <ScrollView
@@ -94,8 +99,7 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  column: { flex: 1, width: "100%", alignSelf: "center" },
-  limitedWidth: { maxWidth: sizes.maxContentWidth + 2 * sizes.gutter },
+  limitedWidth: { alignSelf: "center", width: "100%", maxWidth: sizes.maxContentWidth + 2 * sizes.gutter },
   scrollContent: {
     flexGrow: 1,
     gap: spacing.md,
