@@ -1,7 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 import { createSampleWorlds, createUnlockRows } from "@/dev/sampleWorlds";
 import { createPowerPlan } from "@/test/planFixtures";
-import { enterText, pressControl, renderApp } from "@/test/renderApp";
+import { advanceTime, enterText, pressControl, renderApp } from "@/test/renderApp";
 import {
   PLATE_RATE,
   STANDARD_TIER_5,
@@ -37,6 +37,21 @@ describe("Rate mode", () => {
     expect(screen.getByLabelText("2 (1.20) machines")).toBeOnTheScreen();
     expect(screen.getByLabelText("16.12 MW")).toBeOnTheScreen();
     expect(screen.getByLabelText("3 shards each")).toBeOnTheScreen();
+  });
+
+  test("the note that a Somersloop adds to the Step sheet waits for a pause in the taps", async () => {
+    await openRateDraft(
+      "Desc_AluminumScrap_C",
+      360,
+      createUnlockRows(() => true),
+    );
+    await pressControl(/Aluminum Scrap step$/);
+
+    await pressControl("Increase Somersloops");
+    expect(screen.queryByText(/Water spare/)).toBeNull();
+    await advanceTime();
+
+    expect(screen.getByText(/Water spare/)).toBeOnTheScreen();
   });
 
   test("each slider drag is one undo entry", async () => {

@@ -1,7 +1,7 @@
 import playIcon from "@iconify-icons/material-symbols/play-arrow-rounded";
 import { useCallback, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { FittedMap } from "@/components/map/FittedMap";
 import { MapPanelLayout } from "@/components/map/MapPanelLayout";
 import { usePointMarks } from "@/components/map/usePointMarks";
@@ -17,6 +17,8 @@ import { findRoute } from "@/domain/run/findRoute";
 import type { Task } from "@/domain/scheduling/timeSlices";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
+import { sizes, spacing } from "@/ui/theme";
 import { RouteChips } from "./RouteChips";
 import { RunOptionsForm, type RunOptions } from "./RunOptionsForm";
 import { StopList } from "./StopList";
@@ -51,12 +53,12 @@ export function RunSetup(): ReactElement {
   const route = useMemo(() => (player ? [player, ...points] : NO_POINTS), [player, points]);
   const stops = points.map((point): RunStop => ({ point, status: "pending" }));
 
-  function getBlockingMessage(): string | null {
-    if (!player) return t("setup.noPosition");
+  function getSelectionHint(): string | null {
     if (types.length === 0) return t("setup.noTypes");
     return candidates.length === 0 ? t("setup.allCollected") : null;
   }
-  const blockingMessage = getBlockingMessage();
+  const selectionHint = getSelectionHint();
+  const canStart = Boolean(player) && selectionHint === null;
 
   return (
     <MapPanelLayout
@@ -68,18 +70,29 @@ export function RunSetup(): ReactElement {
           variant="primary"
           icon={playIcon}
           label={t("setup.start")}
-          disabled={blockingMessage !== null}
-          busy={isPending && blockingMessage === null}
+          disabled={!canStart}
+          busy={isPending && canStart}
           onPress={() => void commit(() => getStartRunWrites(types, points, new Date().toISOString()))}
           style={styles.action}
         />
       }
     >
-      {blockingMessage !== null && <Notice tone="accent" title={blockingMessage} />}
+      {!player && <Notice tone="accent" title={t("setup.noPosition")} />}
       <RunOptionsForm options={options} onChange={setOptions} />
-      {blockingMessage === null && <RouteChips stops={stops} />}
+      {canStart && <RouteChips stops={stops} />}
+      {/* As high as the chips that it replaces, so that the options stay under the finger. */}
+      {player && selectionHint !== null && (
+        <View style={styles.hint}>
+          <Text variant="detailStrong" color="accent">
+            {selectionHint}
+          </Text>
+        </View>
+      )}
     </MapPanelLayout>
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({
+  action: { flex: 1 },
+  hint: { justifyContent: "center", minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+});

@@ -1,7 +1,7 @@
 import evenIcon from "@iconify-icons/material-symbols/balance-rounded";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 import { formatClock } from "@/components/editor/formatFigures";
 import type { PlanEditor } from "@/components/editor/usePlanEditor";
@@ -10,15 +10,20 @@ import { formatNumber } from "@/domain/numbers/formatNumber";
 import { setStepClock } from "@/domain/planner/edits/stepEdits";
 import type { MachineStep } from "@/domain/planner/planResult";
 import { Badge } from "@/ui/Badge";
-import { spacing } from "@/ui/theme";
+import { spacing, textRoles } from "@/ui/theme";
 import { ResearchNote } from "./ResearchNote";
 
 const SOLVE_DEBOUNCE_MS = 40;
 const SOLVE_MAX_WAIT_MS = 100;
+/** Above this, the longer hints take two lines on a phone. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.2;
 
 export function StepClock({ editor, step }: { editor: PlanEditor; step: MachineStep }): ReactElement {
   const { t } = useTranslation("editor");
   const [draggedClockPct, setDraggedClockPct] = useState<number | null>(null);
+  const { fontScale } = useWindowDimensions();
+  const hintHeight =
+    fontScale > MAX_SINGLE_LINE_FONT_SCALE ? 2 * textRoles.chip.lineHeight * fontScale + spacing.sm : 0;
   const groupKey = `clock:${step.id}`;
   const scheduleSolve = useDebouncedCallback(
     (clockPct: number) => editor.applyEdit((current) => setStepClock(current, step, clockPct), groupKey),
@@ -50,7 +55,7 @@ export function StepClock({ editor, step }: { editor: PlanEditor; step: MachineS
       />
       {/* The hint is always present, so that the sheet keeps its height during a drag. */}
       {!step.batch && (
-        <View style={styles.hint}>
+        <View style={[styles.hint, { minHeight: hintHeight }]}>
           <Badge
             icon={evenIcon}
             label={
@@ -69,4 +74,7 @@ export function StepClock({ editor, step }: { editor: PlanEditor; step: MachineS
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm }, hint: { flexDirection: "row" } });
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  hint: { flexDirection: "row", alignItems: "center" },
+});

@@ -3,6 +3,7 @@ import { dequal } from "dequal/lite";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useDebounce } from "use-debounce";
 import type { SheetControls } from "@/components/editor/editorSheet";
 import type { StepNote } from "@/components/editor/results/stepFacts";
 import { StepNotes } from "@/components/editor/results/StepNotes";
@@ -14,6 +15,8 @@ import { getItem } from "@/domain/game/lookups";
 import type { ItemAmount } from "@/domain/game/types";
 import { Chip, ChipGroup } from "@/ui/Chip";
 import { spacing } from "@/ui/theme";
+
+const TAP_PAUSE_MS = 700;
 
 interface StepFlowsProps {
   inputs: readonly ItemAmount[];
@@ -29,6 +32,9 @@ function StepFlowsContent({ inputs, outputs, notes, surpluses, isRate, sheets }:
   const { t } = useTranslation("editor");
   const game = useGame();
   const options = { perMinute: isRate, onPressItem: useOpenItemLookup() };
+  // A note that comes or goes resizes the sheet, which would move the Somersloop stepper between two taps.
+  const [shownNotes] = useDebounce(notes, TAP_PAUSE_MS);
+  const [shownSurpluses] = useDebounce(surpluses, TAP_PAUSE_MS);
   return (
     <View style={styles.flows}>
       {inputs.length > 0 ? (
@@ -36,10 +42,10 @@ function StepFlowsContent({ inputs, outputs, notes, surpluses, isRate, sheets }:
       ) : (
         <ItemAmountList amounts={outputs} {...options} />
       )}
-      <StepNotes notes={notes} />
-      {surpluses.length > 0 && (
+      <StepNotes notes={shownNotes} />
+      {shownSurpluses.length > 0 && (
         <ChipGroup>
-          {surpluses.map((surplus) => (
+          {shownSurpluses.map((surplus) => (
             <Chip
               key={surplus.itemId}
               icon={surplusIcon}
