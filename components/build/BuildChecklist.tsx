@@ -14,13 +14,14 @@ import { listBuildEntries, type BuildEntry } from "@/domain/build/buildSheet";
 import { getSetBuiltWrites, isStepBuilt } from "@/domain/build/builtSteps";
 import type { SolvedPlan } from "@/domain/planner/planResult";
 import { Button } from "@/ui/Button";
+import { EDGE_FADE_HEIGHT, EdgeFade } from "@/ui/EdgeFade";
 import { playHaptic } from "@/ui/haptics";
 import { IncrementalFlashList } from "@/ui/IncrementalList/IncrementalFlashList";
 import { Notice } from "@/ui/Notice";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
-import { sizes, spacing, useIsWide } from "@/ui/theme";
+import { sizes, spacing, useIsWide, useTheme } from "@/ui/theme";
 import { BuildCostList } from "./BuildCostList";
 import { BuildNotices } from "./BuildNotices";
 import { BuildStepCard } from "./BuildStepCard";
@@ -34,6 +35,7 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
   const commitWithUndo = useUndoableCommit();
   const isMotionReduced = useReducedMotion();
   const isWide = useIsWide();
+  const { colors } = useTheme();
   const list = useRef<FlashListRef<BuildEntry>>(null);
   const [isCostOpen, setIsCostOpen] = useState(false);
   const builtSteps = useWorldData((data) => data.builtSteps);
@@ -79,6 +81,7 @@ export function BuildChecklist({ planId, plan }: { planId: string; plan: SolvedP
   );
   const nextAction = (
     <View style={styles.footer}>
+      <EdgeFade color={colors.background} />
       {nextEntry ? (
         <Button
           label={t("tickNext", { step: titlesByStepId.get(nextEntry.step.id) })}
@@ -164,7 +167,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: spacing.xs,
   },
-  content: { paddingHorizontal: sizes.gutter },
+  content: { paddingHorizontal: sizes.gutter, paddingBottom: EDGE_FADE_HEIGHT },
   item: { marginBottom: spacing.sm },
   footer: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
 });

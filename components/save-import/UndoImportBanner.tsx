@@ -12,6 +12,8 @@ import { showToast } from "@/ui/Toast";
 import { getSessionTitle } from "./sessionTitle";
 
 const MIN_TEXT_WIDTH = 130;
+/** Fits a name of 60 characters on a small phone. A save file can hold a longer one. */
+const MAX_NAME_LINES = 4;
 
 /** Renders nothing unless the active world's last import can be undone. */
 export function UndoImportBanner(): ReactNode {
@@ -33,7 +35,7 @@ export function UndoImportBanner(): ReactNode {
   return (
     <Card variant="filled" style={styles.banner}>
       <View accessible style={[styles.lines, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-        <Text variant="detailStrong" numberOfLines={1}>
+        <Text variant="detailStrong" numberOfLines={MAX_NAME_LINES}>
           {getSessionTitle(snapshot.sessionName)}
         </Text>
         <Text variant="detail" color="muted">

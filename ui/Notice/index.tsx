@@ -4,11 +4,15 @@ import infoIcon from "@iconify-icons/material-symbols/info-outline-rounded";
 import hintIcon from "@iconify-icons/material-symbols/lightbulb-outline-rounded";
 import warningIcon from "@iconify-icons/material-symbols/warning-outline-rounded";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 import { Button, type ButtonProps } from "@/ui/Button";
 import { Icon, type IconSource } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { radii, spacing, useTheme } from "@/ui/theme";
+
+/** The action moves to its own line when it would leave the icon and the text less than this. */
+const MIN_BODY_WIDTH = 190;
+const ICON_SIZE = 22;
 
 const ICON_BY_TONE = {
   neutral: infoIcon,
@@ -40,13 +44,16 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors, getTone } = useTheme();
   const { surface, border } = getTone(tone);
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       role={tone === "error" ? "alert" : undefined}
       style={[styles.notice, { backgroundColor: surface, borderColor: tone === "neutral" ? surface : border }, style]}
     >
-      <View style={styles.body}>
-        <Icon icon={icon} size={22} color={tone} />
+      <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }]}>
+        <View style={[styles.firstLine, { height: ICON_SIZE * fontScale }]}>
+          <Icon icon={icon} size={ICON_SIZE} color={tone} />
+        </View>
         <View style={styles.lines}>
           {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
           {message !== undefined && <Text variant="detail">{message}</Text>}
@@ -72,8 +79,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
   },
-  // The action moves to its own line when it would leave the text less than this basis.
-  body: { flexDirection: "row", flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: spacing.sm },
+  body: { flexDirection: "row", flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+  firstLine: { justifyContent: "center" },
   lines: { flex: 1, justifyContent: "center", gap: spacing.xxs },
   action: { maxWidth: "100%" },
 });
