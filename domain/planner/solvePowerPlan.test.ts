@@ -68,6 +68,14 @@ describe("power plans", () => {
     expect(power?.netMW).toBeCloseTo(5000);
   });
 
+  test("a net target is met where upstream reactors start beyond a supplied fuel's limit", () => {
+    const suppliedInputs = [{ itemId: getItemId("Ficsonium Fuel Rod"), limit: 1 }];
+    const definition = createPowerPlan("Ficsonium Fuel Rod", { basis: "netMW", amount: 5000 }, { suppliedInputs });
+    const costlyGame = applyWorldSettings(game, { ...DEFAULT_WORLD_SETTINGS, recipeCostMultiplier: 1.5 });
+    const context = createContext(({ kind }) => kind !== "alternate", costlyGame);
+    expect(getSolvedPlan(context, definition).power?.netMW).toBeCloseTo(5000);
+  });
+
   test("upstream reactors are outside the gross figure and inside the net figure", () => {
     const power = getSolvedPlan(standardContext, createPowerPlan("Plutonium Fuel Rod", { amount: 1 })).power!;
     expect(power.grossMW).toBe(2500);

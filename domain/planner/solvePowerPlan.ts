@@ -13,7 +13,7 @@ import { createGeneratorSetup } from "./steps/machineSetup";
 
 type PowerPlan = SolvedPlan & { power: PowerDetails };
 
-const MAX_NET_ITERATION_COUNT = 12;
+const MAX_NET_ITERATION_COUNT = 40;
 const NET_TOLERANCE = 1e-9;
 
 function findGeneratorFuel(game: GameData, power: PowerTarget): GeneratorFuel | undefined {
@@ -52,7 +52,8 @@ function solveGeneratorCount(
 
 /**
  * Finds the generator count for `targetMW` net by the secant method. Net power is proportional to the count, which
- * takes one iteration, except where a supplied input runs out.
+ * takes one iteration, except where a supplied input runs out. A secant that then leaves the interval known to hold
+ * the count is replaced by bisection.
  */
 function solveNetTarget(
   solveCount: (generatorCount: number, previousPlan?: PowerPlan) => PowerPlan | PlanFailure,
@@ -60,16 +61,21 @@ function solveNetTarget(
   targetMW: number,
 ): PlanResult {
   let previous = { generatorCount: 0, netMW: 0 };
+  let [minCount, maxCount] = [0, Infinity];
   let plan = solveCount(initialCount);
   for (let iteration = 0; iteration < MAX_NET_ITERATION_COUNT && plan.status === "solved"; iteration++) {
     const { generatorCount, netMW, drawMW } = plan.power;
     if (Math.abs(netMW - targetMW) <= targetMW * NET_TOLERANCE) break;
+    if (netMW < targetMW) minCount = generatorCount;
+    else maxCount = generatorCount;
     const netMWPerGenerator = (netMW - previous.netMW) / (generatorCount - previous.generatorCount);
-    if (netMWPerGenerator <= 0) {
+    if (netMWPerGenerator <= 0 && maxCount === Infinity) {
       return { status: "negativeNetPower", drawRatio: Math.max(1, drawMW / plan.totals.generatedMW) };
     }
     previous = plan.power;
-    plan = solveCount(generatorCount + (targetMW - netMW) / netMWPerGenerator, plan);
+    const secantCount = generatorCount + (targetMW - netMW) / netMWPerGenerator;
+    const isInInterval = secantCount > minCount && secantCount < maxCount;
+    plan = solveCount(isInInterval ? secantCount : (minCount + maxCount) / 2, plan);
   }
   return plan;
 }
