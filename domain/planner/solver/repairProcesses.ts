@@ -20,7 +20,14 @@ interface Producer {
   netOutput: number;
 }
 
-const LOOP_PRICE_ITERATION_COUNT = 32;
+/** Higher than the cost of making any item. */
+const INITIAL_LOOP_PRICE = 1e9;
+const MAX_LOOP_ITERATION_COUNT = 32;
+const PRICE_TOLERANCE = 1e-3;
+
+function isSamePrice(first: number, second: number): boolean {
+  return Math.abs(first - second) <= first * PRICE_TOLERANCE;
+}
 
 /** The processes that may make more of each item. For a pinned item, that is only the pinned recipe. */
 function indexProducers(request: PlanRequest, processes: readonly Process[]): Map<string, Producer[]> {
@@ -38,8 +45,8 @@ function indexProducers(request: PlanRequest, processes: readonly Process[]): Ma
 }
 
 /**
- * For each item, the process that makes up a deficit: the cheapest one, by-products aside. Prices are iterated round
- * a loop, where that of a loop that consumes more than it yields grows without bound, so repairs do not enter it.
+ * For each item, the process that makes up a deficit: the cheapest one, by-products aside. The prices in a loop are
+ * iterated down from a high value, which only a source or a loop with a net yield lowers, so repairs enter no other.
  */
 export function chooseRepairProcesses(request: PlanRequest, processes: readonly Process[]): RepairProcesses {
   const producersByItemId = indexProducers(request, processes);
@@ -48,7 +55,8 @@ export function chooseRepairProcesses(request: PlanRequest, processes: readonly 
 
   const prices = new Map<string, number>();
   const choices = new Map<string, Process | undefined>();
-  const getInputCost = ({ itemId, amount }: ItemAmount): number => amount * (prices.get(itemId) ?? 0);
+  const getPrice = (itemId: string): number => prices.get(itemId) ?? 0;
+  const getInputCost = ({ itemId, amount }: ItemAmount): number => amount * getPrice(itemId);
   function chooseProcess(itemId: string): void {
     const producers = producersByItemId.get(itemId) ?? [];
     const unitCosts = producers.map(
@@ -58,12 +66,28 @@ export function chooseRepairProcesses(request: PlanRequest, processes: readonly 
     choices.set(itemId, producers[unitCosts.indexOf(price)]?.process);
     if (producers.length > 0) prices.set(itemId, price);
   }
+  /** Returns true if the prices converge. */
+  function iteratePrices(itemIds: readonly string[], initialPrice: number): boolean {
+    for (const itemId of itemIds) prices.set(itemId, initialPrice);
+    for (let iteration = 0; iteration < MAX_LOOP_ITERATION_COUNT; iteration++) {
+      const previousPrices = itemIds.map(getPrice);
+      itemIds.forEach(chooseProcess);
+      if (itemIds.every((itemId, index) => isSamePrice(getPrice(itemId), previousPrices[index] ?? 0))) return true;
+    }
+    return false;
+  }
+  function chooseLoopProcesses(itemIds: readonly string[]): void {
+    const hasConverged = iteratePrices(itemIds, INITIAL_LOOP_PRICE);
+    // An item that only circulates, such as the canisters of Diluted Packaged Fuel, has no source to lower its price.
+    // From 0, the price of a loop that consumes more than it yields grows, though slowly if its other inputs are free.
+    if (!hasConverged || itemIds.some((itemId) => getPrice(itemId) >= INITIAL_LOOP_PRICE)) iteratePrices(itemIds, 0);
+  }
 
   const demandIds = request.demands.map(({ itemId }) => itemId);
   const inputIds = processes.flatMap(({ inputs }) => inputs.map(({ itemId }) => itemId));
   for (const itemIds of findComponents([...demandIds, ...inputIds], listInputIds)) {
-    const iterationCount = itemIds.length > 1 ? LOOP_PRICE_ITERATION_COUNT : 1;
-    for (let iteration = 0; iteration < iterationCount; iteration++) itemIds.forEach(chooseProcess);
+    if (itemIds.length > 1) chooseLoopProcesses(itemIds);
+    else itemIds.forEach(chooseProcess);
   }
   return { processesByItemId: new Map([...choices].reverse()), prices };
 }

@@ -19,10 +19,15 @@ export interface RoundedCrafts {
   leftovers: Leftover[];
 }
 
-export type RoundingResult =
-  | RoundedCrafts
-  /** No selected process can make up the deficit of the item. */
-  | { status: "short"; itemId: string };
+/** No selected process can make up the deficit of `itemId`. */
+export interface Shortage {
+  status: "short";
+  itemId: string;
+  /** The items that are short as a consequence, such as the rest of a loop. */
+  otherItemIds: string[];
+}
+
+export type RoundingResult = RoundedCrafts | Shortage;
 
 /** In crafts and in item units. */
 const ROUNDING_TOLERANCE = 1e-7;
@@ -51,21 +56,24 @@ class CraftLedger {
   }
 }
 
-/** Adds crafts, from the products to the ore, until nothing is short. Returns an item that stays short, if any. */
-function repairDeficits(ledger: CraftLedger, repairProcesses: RepairProcesses): string | undefined {
-  let shortItemId: string | undefined;
+/**
+ * Adds crafts, from the products to the ore, until nothing is short. Returns the items that stay short. If the repairs
+ * diverge, the first of them is part of the loop, as nothing else can have made it short again.
+ */
+function repairDeficits(ledger: CraftLedger, repairProcesses: RepairProcesses): string[] {
+  let shortItemIds: string[] = [];
   for (let sweep = 0; sweep < MAX_SWEEP_COUNT; sweep++) {
-    shortItemId = undefined;
+    shortItemIds = [];
     for (const [itemId, process] of repairProcesses.processesByItemId) {
       const deficit = -ledger.getSpareAmount(itemId) - ROUNDING_TOLERANCE;
       if (deficit <= 0) continue;
-      if (!process) return itemId;
+      if (!process) return [itemId];
       ledger.addCrafts(process, Math.ceil(deficit / getNetOutput(process, itemId)));
-      shortItemId = itemId;
+      shortItemIds.push(itemId);
     }
-    if (shortItemId === undefined) break;
+    if (shortItemIds.length === 0) break;
   }
-  return shortItemId;
+  return shortItemIds;
 }
 
 /** Removes the crafts that by-products and rounding have made unnecessary. */
@@ -113,8 +121,8 @@ function roundRuns(
     ledger.addCrafts(process, Math.floor((fractionalCounts.get(process.id) ?? 0) + ROUNDING_TOLERANCE));
   }
 
-  const shortItemId = repairDeficits(ledger, repairProcesses);
-  if (shortItemId !== undefined) return { status: "short", itemId: shortItemId };
+  const [shortItemId, ...otherItemIds] = repairDeficits(ledger, repairProcesses);
+  if (shortItemId !== undefined) return { status: "short", itemId: shortItemId, otherItemIds };
   removeSpareCrafts(ledger);
 
   // A supplied item precedes its extraction in `processes`, and so is used first.
@@ -138,14 +146,15 @@ export function roundCrafts(
   recipes: readonly Recipe[],
   runs: readonly ProcessRun[],
 ): RoundingResult {
-  const processes = collectKeptCandidates(restrictToRecipes(request, recipes));
+  const keptRequest = restrictToRecipes(request, recipes);
+  const processes = collectKeptCandidates(keptRequest);
   const repairProcesses = chooseRepairProcesses(request, processes);
   const first = roundRuns(request, processes, repairProcesses, runs);
   if (first.status !== "solved" || first.leftovers.length === 0) return first;
 
   const getCost = (process: Process): number => getObjectiveCost(request, process);
   const demands = mergeAmounts([...request.demands, ...first.leftovers]);
-  const adjustedRuns = solveRuns({ request: { ...request, demands }, processes, getCost });
+  const adjustedRuns = solveRuns({ request: { ...keptRequest, demands }, processes, getCost });
   const second = adjustedRuns && roundRuns(request, processes, repairProcesses, adjustedRuns);
   if (second?.status !== "solved") return first;
   return getTotalCost(request, second.runs) < getTotalCost(request, first.runs) ? second : first;

@@ -1,10 +1,13 @@
 import { getUnlockable } from "@/domain/game/lookups";
+import { applyWorldSettings, DEFAULT_WORLD_SETTINGS } from "@/domain/game/worldSettings";
 import { convertBatchToRate, createBatchDefinition, finishInHours } from "@/domain/planner/edits/batchEdits";
+import { pinRecipe } from "@/domain/planner/edits/pinEdits";
 import { keepSelection } from "@/domain/planner/edits/selectionEdits";
 import { setBatchMachineCount, setStepClock, setStepSomersloops } from "@/domain/planner/edits/stepEdits";
 import { solvePlan } from "@/domain/planner/solvePlan";
 import {
   createBatchPlan,
+  createContext,
   createPin,
   createRatePlan,
   createTierContext,
@@ -119,7 +122,7 @@ test("a kept recipe whose input is locked now is not used for rounding", () => {
   expect(listRecipeNames(substituted)).toEqual(["Iron Ingot", "Iron Plate"]);
 });
 
-test("a supply that only rounding exceeds is topped up by a recipe", () => {
+test("a supply that only rounding exceeds is supplemented by a recipe", () => {
   const suppliedInputs = [{ itemId: getItemId("Iron Ingot"), limit: 5 }];
   const { totals } = getSolvedPlan(tier2, createBatchPlan({ "Iron Plate": 3 }, { suppliedInputs }));
   expect(nameAmounts([...totals.supplied, ...totals.raw])).toEqual({ "Iron Ingot": 5, "Iron Ore": 1 });
@@ -129,6 +132,27 @@ test("a loop that only a limited supply sustains gets a source of its own when r
   const suppliedInputs = [{ itemId: getItemId("Turbofuel"), limit: 40 }];
   const definition = createBatchPlan({ "Ionized Fuel": 100, "Rocket Fuel": 13 }, { suppliedInputs });
   expect(listRecipeNames(getSolvedPlan(standardContext, definition))).toContain("Compacted Coal");
+});
+
+test("a loop that a limited supply of its by-product sustains gets a source of that by-product", () => {
+  const suppliedInputs = [{ itemId: getItemId("Compacted Coal"), limit: 2 }];
+  const definition = createBatchPlan({ "Rocket Fuel": 2 }, { suppliedInputs });
+  expect(listRecipeNames(getSolvedPlan(standardContext, definition))).toContain("Compacted Coal");
+});
+
+test("a by-product that whole crafts of the kept recipes exhaust gets a recipe of its own", () => {
+  const definition = createBatchPlan({ "Singularity Cell": 10, "Alien Power Matrix": 10 });
+  const pinned = pinRecipe(standardContext, definition, getItemId("Power Shard"), getRecipeId("Power Shard (5)"));
+  expect(listRecipeNames(getSolvedPlan(standardContext, pinned))).toContain("Dark Matter Residue");
+});
+
+test("rounding does not take canisters from a loop that loses them, although its other inputs are free", () => {
+  const costlyGame = applyWorldSettings(game, { ...DEFAULT_WORLD_SETTINGS, recipeCostMultiplier: 1.5 });
+  const suppliedInputs = [{ itemId: getItemId("Heavy Oil Residue"), limit: null }];
+  const recipeNames = ["Unpackage Fuel", "Diluted Packaged Fuel", "Packaged Water", "Steel Canister", "Steel Ingot"];
+  const definition = createBatchPlan({ Fuel: 10 }, { suppliedInputs, selectedRecipeIds: recipeNames.map(getRecipeId) });
+  const context = createContext(() => true, costlyGame);
+  expect(solvePlan(context, definition).status).toBe("solved");
 });
 
 test("a pinned recipe that only rounding needs gets recipes for its inputs", () => {

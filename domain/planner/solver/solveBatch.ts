@@ -1,7 +1,9 @@
+import type { Recipe } from "@/domain/game/types";
+import { hasItem } from "@/domain/planner/amounts";
 import type { Blocker, PlanFailure } from "@/domain/planner/planResult";
 
 import { restrictToRecipes, type PlanRequest } from "./request";
-import { roundCrafts } from "./roundCrafts";
+import { roundCrafts, type Shortage } from "./roundCrafts";
 import { selectBatchRecipes } from "./selectBatchRecipes";
 import { listRecipes, selectRecipes } from "./selectRecipes";
 import { getSelection, solveRequest, type BalancedFlows } from "./solveRequest";
@@ -11,46 +13,88 @@ export interface BatchFlows extends BalancedFlows {
   blockers: readonly Blocker[];
 }
 
-/** Names the pins that only rounding needs, or else the recipes of the short item. */
-function createLoopFailure({ pinsByItemId }: PlanRequest, { runs }: BalancedFlows, itemId: string): PlanFailure {
-  const processes = runs.map(({ process }) => process);
-  const idlePins = [...pinsByItemId.values()].filter((recipe) => !processes.some(({ id }) => id === recipe.id));
-  const loopMembers = idlePins.length > 0 ? idlePins : processes.filter((process) => process.itemId === itemId);
+/** The items that `recipes` output, but none of them as its main product. */
+function listByproductIds(recipes: readonly Recipe[]): string[] {
+  const productIds = new Set(recipes.map(({ outputs }) => outputs[0].itemId));
+  return recipes
+    .flatMap(({ outputs }) => outputs.map(({ itemId }) => itemId))
+    .filter((itemId) => !productIds.has(itemId));
+}
+
+/** Names the supply that ran out, or the pins that only rounding needs, or else the recipes of the short item. */
+function diagnoseShortage(request: PlanRequest, flows: BalancedFlows, shortage: Shortage): PlanFailure {
+  const { itemId, otherItemIds } = shortage;
+  const byproductIds = listByproductIds(flows.selectedRecipes);
+  const causeIds = [itemId, ...otherItemIds.filter((otherId) => byproductIds.includes(otherId))];
+  const suppliedId = causeIds.find((causeId) => request.suppliedLimits.has(causeId));
+  if (suppliedId !== undefined) return { status: "insufficientSupply", itemId: suppliedId };
+
+  const processes = flows.runs.map(({ process }) => process);
+  const unusedPins = [...request.pinsByItemId.values()].filter((pin) => !processes.some(({ id }) => id === pin.id));
+  const loopMembers = unusedPins.length > 0 ? unusedPins : processes.filter(({ outputs }) => hasItem(outputs, itemId));
   return { status: "unbalancedLoop", recipeIds: loopMembers.map(({ id }) => id), itemIds: [itemId] };
 }
 
 /**
- * Rounds to whole crafts. That can need more of an item than is supplied, or run a pinned recipe that by-products had
- * made unnecessary. Recipes are then selected for the short item.
+ * The items for which a further recipe may end `shortage`, most likely first. A loop that consumes more than it yields
+ * is sustained by a limited supply or by another step's by-product, and any item of that loop may be the short one.
  */
-function roundWithTopUps(
+function listShortageCauseIds(request: PlanRequest, recipes: readonly Recipe[], shortage: Shortage): string[] {
+  const shortIds = [shortage.itemId, ...shortage.otherItemIds];
+  const byproductIds = listByproductIds(recipes);
+  return [
+    ...shortIds.filter((itemId) => request.suppliedLimits.has(itemId)),
+    ...shortIds.filter((itemId) => byproductIds.includes(itemId)),
+    shortage.itemId,
+  ];
+}
+
+/** The recipes to add to `recipes` for more of `itemId`, without the supplies of `unsuppliedIds`. May be empty. */
+function selectAdditionalRecipes(
+  request: PlanRequest,
+  recipes: readonly Recipe[],
+  itemId: string,
+  unsuppliedIds: readonly string[],
+): Recipe[] {
+  function selectNewRecipes(openItemIds: ReadonlySet<string>): Recipe[] {
+    // The item is the only demand, so that its chain does not rely on by-products that the other targets leave.
+    const flows = selectRecipes({
+      ...request,
+      demands: [{ itemId, amount: 1 }],
+      keptRecipes: new Set([...request.keptRecipes, ...recipes]),
+      openItemIds,
+      suppliedLimits: new Map(
+        [...request.suppliedLimits].filter(([suppliedId]) => !unsuppliedIds.includes(suppliedId)),
+      ),
+    });
+    return flows?.status === "solved" ? listRecipes(flows).filter((recipe) => !recipes.includes(recipe)) : [];
+  }
+  const addedRecipes = selectNewRecipes(request.openItemIds);
+  if (addedRecipes.length > 0 || !listByproductIds(recipes).includes(itemId)) return addedRecipes;
+  // Fractional crafts can obtain the by-product from recipes with which whole crafts have just failed.
+  return selectNewRecipes(new Set([...request.openItemIds, itemId]));
+}
+
+/**
+ * Rounds to whole crafts. That can need more of an item than is supplied or left as a by-product, or run a pinned
+ * recipe that by-products had made unnecessary. Recipes are then selected for a short item.
+ */
+function roundAndExtendSelection(
   request: PlanRequest,
   flows: BalancedFlows,
-  toppedUpIds: readonly string[],
+  unsuppliedIds: readonly string[],
 ): BatchFlows | PlanFailure {
-  const rounded = roundCrafts(request, flows.selectedRecipes, flows.runs);
+  const { selectedRecipes } = flows;
+  const rounded = roundCrafts(request, selectedRecipes, flows.runs);
   if (rounded.status === "solved") return { ...flows, runs: rounded.runs, blockers: [] };
 
-  // A supply can also sustain a loop that consumes more than it yields. Any item of that loop may then be the short one.
-  const productIds = flows.selectedRecipes.map(({ outputs }) => outputs[0].itemId);
-  const suppliedIds = [rounded.itemId, ...productIds].filter((candidateId) => request.suppliedLimits.has(candidateId));
-  const itemId = [...suppliedIds, rounded.itemId].find((candidateId) => !toppedUpIds.includes(candidateId));
-  if (itemId === undefined) return createLoopFailure(request, flows, rounded.itemId);
-  const shortIds = [...toppedUpIds, itemId];
-  // The item is the only demand, so that its chain does not rely on by-products that the other targets happen to leave.
-  const topUp = selectRecipes({
-    ...request,
-    demands: [{ itemId, amount: 1 }],
-    keptRecipes: new Set([...request.keptRecipes, ...flows.selectedRecipes]),
-    suppliedLimits: new Map([...request.suppliedLimits].filter(([suppliedId]) => !shortIds.includes(suppliedId))),
-  });
-  if (topUp?.status !== "solved") {
-    return suppliedIds.includes(itemId)
-      ? { status: "insufficientSupply", itemId }
-      : createLoopFailure(request, flows, itemId);
+  for (const itemId of new Set(listShortageCauseIds(request, selectedRecipes, rounded))) {
+    const itemIds = [...unsuppliedIds, itemId];
+    const addedRecipes = selectAdditionalRecipes(request, selectedRecipes, itemId, itemIds);
+    const extendedFlows = { ...flows, selectedRecipes: [...selectedRecipes, ...addedRecipes] };
+    if (addedRecipes.length > 0) return roundAndExtendSelection(request, extendedFlows, itemIds);
   }
-  const selectedRecipes = [...new Set([...flows.selectedRecipes, ...listRecipes(topUp)])];
-  return roundWithTopUps(request, { ...flows, selectedRecipes }, shortIds);
+  return diagnoseShortage(request, flows, rounded);
 }
 
 const getCheaperSelection = cacheStage(getSelectionKey, (request) => {
@@ -62,7 +106,7 @@ function solveUnblockedDemands(request: PlanRequest): BatchFlows | PlanFailure {
   const { recipes } = getCheaperSelection(request);
   const batchRequest = recipes ? restrictToRecipes(request, recipes) : request;
   const flows = solveRequest(batchRequest);
-  if (flows.status === "solved") return roundWithTopUps(batchRequest, flows, []);
+  if (flows.status === "solved") return roundAndExtendSelection(batchRequest, flows, []);
   if (flows.status !== "noUnlockedRecipe" || request.demands.length === 1) return flows;
 
   const { targetItemId, itemId, missingUnlocks } = flows;
