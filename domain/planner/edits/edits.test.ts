@@ -59,6 +59,13 @@ describe("a saved plan", () => {
     expect(listNames(everythingContext, saved)).toEqual(["Rubber", "Petroleum Coke"]);
   });
 
+  test("gets no recipe from the chain of an item whose limited supply suffices", () => {
+    const selectedRecipeIds = [getRecipeId("Plastic"), getRecipeId("Petroleum Coke")];
+    const suppliedInputs = [{ itemId: getItemId("Cable"), limit: 10 }];
+    const saved = createRatePlan({ "Petroleum Coke": 120, Cable: 10 }, { selectedRecipeIds, suppliedInputs });
+    expect(listNames(everythingContext, saved)).toEqual(["Plastic", "Petroleum Coke"]);
+  });
+
   test("selects a recipe for a new target that was only a by-product", () => {
     const saved = savePlan(standardContext, createRatePlan({ "Alumina Solution": 12 }));
     const edited = setTargets(asSaved(standardContext), saved, [
@@ -132,6 +139,14 @@ describe("pinning", () => {
     const saved = savePlan(standardContext, createRatePlan({ "Packaged Fuel": 10, Fuel: 10 }));
     const edited = pinRecipe(oilContext, saved, getItemId("Fuel"), getRecipeId("Unpackage Fuel"));
     expect(listNames(oilContext, edited)).toContain("Diluted Packaged Fuel");
+  });
+
+  test("releases a kept recipe whose loop with the pinned one balances only by overproducing", () => {
+    const saved = savePlan(standardContext, createBatchPlan({ "Dark Matter Crystal": 100 }));
+    const [itemId, recipeId] = [getItemId("Dark Matter Residue"), getRecipeId("Superposition Oscillator")];
+    expect(listNames(everythingContext, pinRecipe(everythingContext, saved, itemId, recipeId))).toContain(
+      "Superposition Oscillator",
+    );
   });
 
   test("adds a second recipe for an item when only that yields an input of the pinned recipe", () => {

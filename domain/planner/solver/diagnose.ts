@@ -73,6 +73,17 @@ function findLockedPin(request: PlanRequest, targetChains: readonly ItemChain[])
   return undefined;
 }
 
+/** The pinned recipes, and the kept ones that are in a loop with one of them. */
+function listPinnedLoopIds(request: PlanRequest): string[] {
+  const pinnedRecipes = new Set(request.pinsByItemId.values());
+  const producersByItemId = indexByOutput([...new Set([...pinnedRecipes, ...request.keptRecipes])]);
+  return findComponents(pinnedRecipes, ({ inputs }) =>
+    inputs.flatMap(({ itemId }) => producersByItemId.get(itemId) ?? []),
+  )
+    .filter((recipes) => recipes.some((recipe) => pinnedRecipes.has(recipe)))
+    .flatMap((recipes) => recipes.map(({ id }) => id));
+}
+
 /** Explains why no crafts meet the demands of `request`. */
 export function diagnoseFailure(request: PlanRequest): PlanFailure {
   const targetChains: ItemChain[] = [];
@@ -82,14 +93,13 @@ export function diagnoseFailure(request: PlanRequest): PlanFailure {
     targetChains.push({ chain, itemId: demand.itemId });
   }
   // Each target can be made, so the fault lies in the amounts: a supply limit, or the rule for pinned by-products.
-  const recipeIds = Array.from(request.pinsByItemId.values(), ({ id }) => id);
   // A maximised plan scales to its limits, so it cannot exceed one.
   const shortSupply = request.inputLimits ? undefined : findShortSupply(createChain(request));
   return (
     shortSupply ??
     findLockedPin(request, targetChains) ?? {
       status: "unbalancedLoop",
-      recipeIds,
+      recipeIds: listPinnedLoopIds(request),
       itemIds: [...request.pinsByItemId.keys()],
     }
   );

@@ -4,6 +4,8 @@ import type { ItemAmount, Recipe } from "@/domain/game/types";
 import type { PlanContext } from "@/domain/planner/planContext";
 import type { ExtractorSetting, Maximization, Objective, PlanDefinition } from "@/domain/planner/planDefinition";
 
+import type { Process } from "./processes";
+
 export interface InputLimits {
   source: Maximization["source"];
   ratesPerMin: ReadonlyMap<string, number>;
@@ -98,4 +100,9 @@ export function isPinnedRecipe(request: PlanRequest, recipe: Recipe): boolean {
 /** True if the plan keeps or pins `recipe`, as opposed to the solver selecting it now. */
 export function isChosenRecipe(request: PlanRequest, recipe: Recipe): boolean {
   return request.keptRecipes.has(recipe) || isPinnedRecipe(request, recipe);
+}
+
+/** True unless `process` is a recipe that the solver may select or leave out. */
+export function isFixedProcess(request: PlanRequest, process: Process): boolean {
+  return process.kind !== "recipe" || isChosenRecipe(request, process.recipe);
 }

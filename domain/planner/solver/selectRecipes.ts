@@ -2,7 +2,7 @@ import type { Recipe } from "@/domain/game/types";
 import { hasItem } from "@/domain/planner/amounts";
 
 import { collectCandidates, type SelectionScope } from "./candidates";
-import { removeSomersloops, type PlanRequest } from "./request";
+import { isFixedProcess, removeSomersloops, type PlanRequest } from "./request";
 import { solveFlows, type FlowResult, type Flows } from "./solveFlows";
 
 export function listRecipes({ runs }: Pick<Flows, "runs">): Recipe[] {
@@ -34,11 +34,29 @@ function createNarrowScope(request: PlanRequest): SelectionScope {
 }
 
 /**
+ * The flows of a saved plan whose limited supplies suffice; null for any other. Recipes for the rest of a supplied item
+ * are then no candidates, as they and their chains could run for their by-products and so change the plan.
+ */
+function solveWithinSupplies(request: PlanRequest): FlowResult {
+  const { suppliedLimits, keptRecipes, openItemIds, inputLimits } = request;
+  if (suppliedLimits.size === 0 || keptRecipes.size === 0 || inputLimits) return null;
+  const scope = createNarrowScope(request);
+  const isOnlySupplied = (itemId: string): boolean =>
+    suppliedLimits.has(itemId) && ![...keptRecipes].some(({ outputs }) => hasItem(outputs, itemId));
+  const isClosed = (itemId: string): boolean =>
+    scope.isClosed(itemId) || (isOnlySupplied(itemId) && !openItemIds.has(itemId));
+  const candidates = collectCandidates(request, { ...scope, isClosed });
+  return candidates.every((process) => isFixedProcess(request, process)) ? solveFlows(request, candidates) : null;
+}
+
+/**
  * Stage 1: minimises the objective over the whole chain, without Somersloops. Items with a kept recipe stay as they
  * are; an item that is only a by-product gets a recipe of its own if the kept recipes cannot supply enough of it.
  */
 export function selectRecipes(fullRequest: PlanRequest): FlowResult {
   const request = removeSomersloops(fullRequest);
+  const suppliedFlows = solveWithinSupplies(request);
+  if (suppliedFlows) return suppliedFlows;
   const candidates = collectCandidates(request, createNarrowScope(request));
   const flows = solveFlows(request, candidates);
   if (flows || request.keptRecipes.size === 0) return flows;

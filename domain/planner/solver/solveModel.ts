@@ -1,4 +1,5 @@
 import type { ItemAmount } from "@/domain/game/types";
+import { sumBy } from "@/domain/planner/amounts";
 
 import type { ProgramColumn } from "./matrix";
 import type { Process, ProcessRun } from "./processes";
@@ -37,4 +38,13 @@ export function solveModel({ request, processes, getCost, limitCost, exactItemId
   if (!values) return null;
   const runs = processes.map((process, index) => ({ process, craftCount: values[index] ?? 0 }));
   return runs.filter(({ craftCount }) => craftCount > 0);
+}
+
+/** The objective value of `runs`, which `solveModel` minimises. */
+export function getModelCost({ getCost, limitCost = 0, processes }: RunModel, runs: readonly ProcessRun[]): number {
+  const largestLimit = Math.max(0, ...processes.map(({ limit }) => limit).filter(Number.isFinite));
+  const largestShare = Math.max(0, ...runs.map(({ process, craftCount }) => craftCount / process.limit));
+  return (
+    sumBy(runs, ({ process, craftCount }) => getCost(process) * craftCount) + limitCost * largestLimit * largestShare
+  );
 }

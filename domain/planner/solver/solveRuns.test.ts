@@ -51,7 +51,22 @@ describe("pinned recipes", () => {
     expect(nameAmounts(plan.totals.surplus)).toEqual({ "Neural-Quantum Processor": 0.4 });
   });
 
-  test("water as a by-product does not excuse a surplus that is made for the pinned item's sake", () => {
+  test("the cheaper of the two ways to remove a surplus is chosen", () => {
+    const overrides = [createPin("Polymer Resin", "Fuel")];
+    const plan = getSolvedPlan(everythingContext, createRatePlan({ "Circuit Board": 60, Fabric: 60 }, { overrides }));
+    expect(plan.totals.rawSum).toBeCloseTo(204.64);
+  });
+
+  test("a recipe that is pinned for one output does not run for another that has its own pin", () => {
+    const overrides = [
+      createPin("Polymer Resin", "Heavy Oil Residue"),
+      createPin("Heavy Oil Residue", "Polymer Resin"),
+    ];
+    const plan = getSolvedPlan(everythingContext, createRatePlan({ Fuel: 40 }, { overrides }));
+    expect(listRecipeNames(plan)).not.toContain("Heavy Oil Residue");
+  });
+
+  test("water as a by-product does not justify a surplus that is made for the pinned item's sake", () => {
     const settings = { objective: "standardRecipes" as const, overrides: [createPin("Silica", "Distilled Silica")] };
     const plan = getSolvedPlan(everythingContext, createRatePlan({ Battery: 60 }, settings));
     expect(nameAmounts(plan.totals.surplus)).not.toHaveProperty("Aluminum Scrap");

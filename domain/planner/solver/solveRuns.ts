@@ -2,35 +2,38 @@
 // linear, so it is checked on the solution of the linear program and imposed only where that solution breaks it.
 import { WATER_ID } from "@/domain/game/constants";
 import { indexByOutput } from "@/domain/game/indexes";
-import { hasItem } from "@/domain/planner/amounts";
+import { hasItem, RELATIVE_TOLERANCE } from "@/domain/planner/amounts";
 
 import { createSourceProcess, type Process, type ProcessRun } from "./processes";
-import { isChosenRecipe, isPinnedRecipe, type PlanRequest } from "./request";
-import { solveModel, type RunModel } from "./solveModel";
+import { isFixedProcess, isPinnedRecipe, type PlanRequest } from "./request";
+import { getModelCost, solveModel, type RunModel } from "./solveModel";
 import { listSurplus } from "./surplus";
 
 /** Higher than the cost of making any item, so that as little as possible of the external supply is used. */
 const EXTERNAL_SUPPLY_COST = 1e4;
+/** The search tree can grow exponentially, and an improvement is nearly always among its first branches. */
+const MAX_BACKTRACK_COUNT = 3;
 
 function isPinned(request: PlanRequest, process: Process): boolean {
   return process.kind === "recipe" && isPinnedRecipe(request, process.recipe);
 }
 
-/** True unless `process` is a recipe that the solver may select or leave out. */
-function isFixed(request: PlanRequest, process: Process): boolean {
-  return process.kind !== "recipe" || isChosenRecipe(request, process.recipe);
+/** The item that `process` is in the plan for: the one that it is pinned for, or else its main product. */
+function getOwnItemId({ pinsByItemId }: PlanRequest, { id, itemId, outputs }: Process): string {
+  return outputs.find((output) => pinsByItemId.get(output.itemId)?.id === id)?.itemId ?? itemId;
 }
 
 /**
- * A recipe that makes a surplus of its main product only to obtain a pinned by-product, its own or that of a recipe
+ * A recipe that makes a surplus of its own item only to obtain a pinned one, its other output or that of a recipe
  * that feeds it. Walking back from the demands does not reach it, as an item with a surplus justifies no producer.
  */
 function findOverrun({ request, exactItemIds = [] }: RunModel, runs: readonly ProcessRun[]): Process | undefined {
   const surplusIds = new Set(listSurplus(runs, request.demands).map(({ itemId }) => itemId));
   if (surplusIds.size === 0) return undefined;
   const isJustified = (process: Process, itemId: string): boolean => {
-    if (request.pinsByItemId.has(itemId)) return isPinned(request, process);
-    // Water is always in demand, and would excuse any recipe that has it as a by-product.
+    const pinnedRecipe = request.pinsByItemId.get(itemId);
+    if (pinnedRecipe) return pinnedRecipe.id === process.id;
+    // Water is always in demand, and would justify any recipe that has it as a by-product.
     return !surplusIds.has(itemId) && (itemId !== WATER_ID || process.itemId === WATER_ID);
   };
   const processes = runs.map(({ process }) => process);
@@ -43,31 +46,49 @@ function findOverrun({ request, exactItemIds = [] }: RunModel, runs: readonly Pr
         process.inputs.forEach((input) => neededIds.add(input.itemId));
     }
   }
-  return [...unjustified].find(
-    (process) =>
-      process.kind === "recipe" &&
-      !isPinned(request, process) &&
-      surplusIds.has(process.itemId) &&
-      !exactItemIds.includes(process.itemId),
-  );
+  return [...unjustified].find((process) => {
+    const itemId = getOwnItemId(request, process);
+    return process.kind === "recipe" && surplusIds.has(itemId) && !exactItemIds.includes(itemId);
+  });
 }
 
-/** For each overrun in turn, either the recipe stops or its main product has no surplus. */
-function removeOverruns(model: RunModel, runs: ProcessRun[]): ProcessRun[] | null {
-  const overrun = findOverrun(model, runs);
-  if (!overrun) return runs;
-
+/** Either the recipe stops or its own item has no surplus. The restriction that is usually cheaper comes first. */
+function listRestrictions(model: RunModel, runs: readonly ProcessRun[], overrun: Process): RunModel[] {
+  const itemId = getOwnItemId(model.request, overrun);
   const stopped = { ...model, processes: model.processes.filter((process) => process !== overrun) };
-  const withoutSurplus = { ...model, exactItemIds: [...(model.exactItemIds ?? []), overrun.itemId] };
+  const withoutSurplus = { ...model, exactItemIds: [...(model.exactItemIds ?? []), itemId] };
   // The surplus may come from another recipe, or from a pinned one once that runs, both of which are allowed.
   const hasOtherProducer =
-    runs.some(({ process }) => process !== overrun && hasItem(process.outputs, overrun.itemId)) ||
-    [...model.request.pinsByItemId.values()].some(({ outputs }) => hasItem(outputs, overrun.itemId));
-  for (const restricted of hasOtherProducer ? [stopped, withoutSurplus] : [withoutSurplus, stopped]) {
-    const restrictedRuns = solveModel(restricted);
-    if (restrictedRuns) return removeOverruns(restricted, restrictedRuns);
+    runs.some(({ process }) => process !== overrun && hasItem(process.outputs, itemId)) ||
+    [...model.request.pinsByItemId.values()].some(({ outputs }) => hasItem(outputs, itemId));
+  return hasOtherProducer ? [stopped, withoutSurplus] : [withoutSurplus, stopped];
+}
+
+/** The cheapest crafts without an overrun that a depth-first branch and bound finds; null if it finds none. */
+function removeOverruns(rootModel: RunModel, rootRuns: ProcessRun[]): ProcessRun[] | null {
+  let bestRuns: ProcessRun[] | null = null;
+  let bestCost = Infinity;
+  let backtrackCount = 0;
+  function searchBranch(model: RunModel, runs: ProcessRun[]): void {
+    const cost = getModelCost(model, runs);
+    if (cost >= bestCost * (1 - RELATIVE_TOLERANCE)) return;
+    const overrun = findOverrun(model, runs);
+    if (!overrun) {
+      // A lower cost is no reason to leave a pinned recipe unused.
+      if (bestRuns && hasDisplacedPin(model.request, runs)) return;
+      bestRuns = runs;
+      bestCost = cost;
+      return;
+    }
+    for (const restricted of listRestrictions(model, runs, overrun)) {
+      const restrictedRuns = solveModel(restricted);
+      if (!restrictedRuns) continue;
+      searchBranch(restricted, restrictedRuns);
+      if (++backtrackCount > MAX_BACKTRACK_COUNT) return;
+    }
   }
-  return null;
+  searchBranch(rootModel, rootRuns);
+  return bestRuns;
 }
 
 function solveWithoutOverruns(model: RunModel): ProcessRun[] | null {
@@ -107,7 +128,9 @@ function solveWithoutCredit(model: RunModel): ProcessRun[] | null {
 /** `model` without the selectable recipes that `runs` leave out. With all of them, overruns would come by the dozen. */
 function createShortlist(model: RunModel, runs: readonly ProcessRun[]): RunModel {
   const listedIds = new Set(runs.map(({ process }) => process.id));
-  const processes = model.processes.filter((process) => listedIds.has(process.id) || isFixed(model.request, process));
+  const processes = model.processes.filter(
+    (process) => listedIds.has(process.id) || isFixedProcess(model.request, process),
+  );
   return { ...model, processes };
 }
 
@@ -116,7 +139,7 @@ export function solveRuns(model: RunModel): ProcessRun[] | null {
   const { request, processes } = model;
   const runs = solveModel(model);
   if (!runs || request.pinsByItemId.size === 0) return runs;
-  if (processes.every((process) => isFixed(request, process))) return removeOverruns(model, runs);
+  if (processes.every((process) => isFixedProcess(request, process))) return removeOverruns(model, runs);
   const hasOverrun = findOverrun(model, runs) !== undefined;
   if (!hasOverrun && !hasDisplacedPin(request, runs)) return runs;
 
