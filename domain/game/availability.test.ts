@@ -6,52 +6,57 @@ const PART_ASSEMBLY = "Schematic_2-1_C";
 const OIL_PROCESSING = "Schematic_5-1_C";
 
 const game = loadBundledGame();
-const unlock = (...unlockableIds: string[]) => createAvailability(game, new Set(unlockableIds));
+const createWithUnlocks = (...unlockableIds: string[]) => createAvailability(game, new Set(unlockableIds));
 
 describe("isRecipeUsable", () => {
   test.each(["Recipe_IronPlate_C", "Recipe_Wire_C"])("%s is usable without any unlock", (recipeId) => {
-    expect(unlock().isRecipeUsable(getRecipe(game, recipeId))).toBe(true);
+    expect(createWithUnlocks().isRecipeUsable(getRecipe(game, recipeId))).toBe(true);
   });
 
   test("needs the recipe's machine", () => {
     const recipe = getRecipe(game, "Recipe_IronPlateReinforced_C");
 
-    expect([unlock().isRecipeUsable(recipe), unlock(PART_ASSEMBLY).isRecipeUsable(recipe)]).toEqual([false, true]);
+    expect([
+      createWithUnlocks().isRecipeUsable(recipe),
+      createWithUnlocks(PART_ASSEMBLY).isRecipeUsable(recipe),
+    ]).toEqual([false, true]);
   });
 
   test.each(["Research_Caterium_4_1_C", "Schematic_7-5_C"])("accepts %s as one of several unlockers", (id) => {
-    expect(unlock(PART_ASSEMBLY, id).isRecipeUsable(getRecipe(game, "Recipe_AILimiter_C"))).toBe(true);
+    expect(createWithUnlocks(PART_ASSEMBLY, id).isRecipeUsable(getRecipe(game, "Recipe_AILimiter_C"))).toBe(true);
   });
 });
 
 describe("missing unlocks", () => {
   test("lists the options for the recipe and for its machine", () => {
-    expect(unlock().getMissingRecipeUnlocks(getRecipe(game, "Recipe_AILimiter_C"))).toEqual([
+    expect(createWithUnlocks().getMissingRecipeUnlocks(getRecipe(game, "Recipe_AILimiter_C"))).toEqual([
       ["Schematic_7-5_C", "Research_Caterium_4_1_C"],
       [PART_ASSEMBLY],
     ]);
   });
 
   test("lists a milestone once when it unlocks both recipe and machine", () => {
-    expect(unlock().getMissingRecipeUnlocks(getRecipe(game, "Recipe_Plastic_C"))).toEqual([[OIL_PROCESSING]]);
+    expect(createWithUnlocks().getMissingRecipeUnlocks(getRecipe(game, "Recipe_Plastic_C"))).toEqual([
+      [OIL_PROCESSING],
+    ]);
   });
 
   test("names the first extractor of a resource", () => {
-    expect(unlock().getMissingResourceUnlocks("Desc_LiquidOil_C")).toEqual([[OIL_PROCESSING]]);
+    expect(createWithUnlocks().getMissingResourceUnlocks("Desc_LiquidOil_C")).toEqual([[OIL_PROCESSING]]);
   });
 
   test("is empty for a resource with any unlocked extractor", () => {
-    expect(unlock("Schematic_8-2_C").getMissingResourceUnlocks("Desc_LiquidOil_C")).toEqual([]);
+    expect(createWithUnlocks("Schematic_8-2_C").getMissingResourceUnlocks("Desc_LiquidOil_C")).toEqual([]);
   });
 });
 
 describe("best equipment", () => {
   test("is Mk.1 without pipes in a new world", () => {
-    expect(unlock()).toMatchObject({ bestMiner: { minerTier: 1 }, bestBelt: { tier: 1 }, bestPipe: null });
+    expect(createWithUnlocks()).toMatchObject({ bestMiner: { minerTier: 1 }, bestBelt: { tier: 1 }, bestPipe: null });
   });
 
   test("is the highest unlocked tier even when a lower one is locked", () => {
-    expect(unlock("Schematic_8-4_C", "Schematic_6-1_C", "Schematic_6-5_C")).toMatchObject({
+    expect(createWithUnlocks("Schematic_8-4_C", "Schematic_6-1_C", "Schematic_6-5_C")).toMatchObject({
       bestMiner: { minerTier: 3 },
       bestBelt: { tier: 4 },
       bestPipe: { tier: 2 },

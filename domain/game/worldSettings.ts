@@ -27,14 +27,14 @@ function scalePowerRange({ min, max, average }: PowerRange, multiplier: number):
 
 function applyRecipeCost(game: GameData, multiplier: number): GameData {
   if (multiplier === 1) return game;
-  const scale = (amounts: readonly ItemAmount[]): ItemAmount[] => scaleAmounts(game, amounts, multiplier);
+  const scaleCosts = (amounts: readonly ItemAmount[]): ItemAmount[] => scaleAmounts(game, amounts, multiplier);
   return {
     ...game,
     recipes: mapValues(game.recipes, (recipe) =>
-      recipe.machineId === PACKAGER_ID ? recipe : { ...recipe, inputs: scale(recipe.inputs) },
+      recipe.machineId === PACKAGER_ID ? recipe : { ...recipe, inputs: scaleCosts(recipe.inputs) },
     ),
-    workshopRecipes: game.workshopRecipes.map((recipe) => ({ ...recipe, inputs: scale(recipe.inputs) })),
-    machines: mapValues(game.machines, (machine) => ({ ...machine, buildCost: scale(machine.buildCost) })),
+    workshopRecipes: game.workshopRecipes.map((recipe) => ({ ...recipe, inputs: scaleCosts(recipe.inputs) })),
+    machines: mapValues(game.machines, (machine) => ({ ...machine, buildCost: scaleCosts(machine.buildCost) })),
   };
 }
 

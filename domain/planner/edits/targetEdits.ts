@@ -37,11 +37,11 @@ function listDemandedItemIds({ mode, targets, power }: PlanDefinition): string[]
 /** A new plan selects afresh. A saved plan keeps its recipes and adds those that its new targets need. */
 function updateSelection(context: EditContext, previous: PlanDefinition, edited: PlanDefinition): PlanDefinition {
   if (!context.isSaved) return clearSelection(edited);
-  const settledIds = new Set([
+  const existingItemIds = new Set([
     ...listDemandedItemIds(previous),
     ...edited.selectedRecipeIds.map((recipeId) => context.game.recipes.get(recipeId)?.outputs[0].itemId),
   ]);
-  const newItemIds = listDemandedItemIds(edited).filter((itemId) => !settledIds.has(itemId));
+  const newItemIds = listDemandedItemIds(edited).filter((itemId) => !existingItemIds.has(itemId));
   const result = newItemIds.length > 0 ? solveSelection(context, edited, newItemIds) : null;
   if (result?.status !== "solved") return edited;
   return { ...edited, selectedRecipeIds: [...new Set([...edited.selectedRecipeIds, ...result.selectedRecipeIds])] };

@@ -47,7 +47,7 @@ function findShortSupply({ request, candidates }: Chain): PlanFailure | undefine
   return short ? { status: "insufficientSupply", itemId: short.itemId } : undefined;
 }
 
-/** Blames a pinned or kept recipe only if the target could be made without it. */
+/** Reports a pinned or kept recipe only if the target could be made without it. */
 function diagnoseTarget(chain: Chain, targetItemId: string): PlanFailure {
   const { request } = chain;
   if (request.pinsByItemId.size === 0 && request.keptRecipes.size === 0) return findBlocker(chain, targetItemId);

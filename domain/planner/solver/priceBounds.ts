@@ -25,20 +25,20 @@ function getMaxUnitCost({ column, amount }: Entry): number {
 }
 
 /**
- * True if `best` makes the item at less cost than `rival` at all input prices. Shared inputs cancel. A tie is not
- * enough, as `best` may be a loop that only returns what `rival` makes.
+ * True if `best` makes the item at less cost than `producer` at all input prices. Shared inputs cancel. A tie is not
+ * enough, as `best` may be a loop that only returns what `producer` makes.
  */
-function isDominated(rival: Entry, best: Entry): boolean {
-  const scale = rival.amount / best.amount;
-  let extraCost = best.column.cost * scale - rival.column.cost;
+function isDominated(producer: Entry, best: Entry): boolean {
+  const scale = producer.amount / best.amount;
+  let extraCost = best.column.cost * scale - producer.column.cost;
   best.column.inputs.forEach(({ row, amount }) => {
-    const extraAmount = amount * scale - (findEntry(rival.column.inputs, row)?.amount ?? 0);
+    const extraAmount = amount * scale - (findEntry(producer.column.inputs, row)?.amount ?? 0);
     extraCost += extraAmount * (extraAmount > 0 ? row.maxPrice : row.minPrice);
   });
-  rival.column.inputs.forEach(({ row, amount }) => {
+  producer.column.inputs.forEach(({ row, amount }) => {
     if (!findEntry(best.column.inputs, row)) extraCost -= amount * row.minPrice;
   });
-  return extraCost < -rival.amount * rival.row.maxPrice * TIE_TOLERANCE;
+  return extraCost < -producer.amount * producer.row.maxPrice * TIE_TOLERANCE;
 }
 
 /** A by-product without a demand is worth no more than a consumer can pay for it. */

@@ -34,7 +34,7 @@ const ROUNDING_TOLERANCE = 1e-7;
 const MAX_SWEEP_COUNT = 500;
 
 /** Whole crafts of the processes that convert items, and what they leave of each item. */
-class CraftLedger {
+class CraftState {
   readonly craftCounts = new Map<Process, number>();
   readonly balances = new Map<string, number>();
   private readonly sourceLimits = new Map<string, number>();
@@ -60,15 +60,15 @@ class CraftLedger {
  * Adds crafts, from the products to the ore, until nothing is short. Returns the items that stay short. If the repairs
  * diverge, the first of them is part of the loop, as nothing else can have made it short again.
  */
-function repairDeficits(ledger: CraftLedger, repairProcesses: RepairProcesses): string[] {
+function repairDeficits(state: CraftState, repairProcesses: RepairProcesses): string[] {
   let shortItemIds: string[] = [];
   for (let sweep = 0; sweep < MAX_SWEEP_COUNT; sweep++) {
     shortItemIds = [];
     for (const [itemId, process] of repairProcesses.processesByItemId) {
-      const deficit = -ledger.getSpareAmount(itemId) - ROUNDING_TOLERANCE;
+      const deficit = -state.getSpareAmount(itemId) - ROUNDING_TOLERANCE;
       if (deficit <= 0) continue;
       if (!process) return [itemId];
-      ledger.addCrafts(process, Math.ceil(deficit / getNetOutput(process, itemId)));
+      state.addCrafts(process, Math.ceil(deficit / getNetOutput(process, itemId)));
       shortItemIds.push(itemId);
     }
     if (shortItemIds.length === 0) break;
@@ -77,28 +77,24 @@ function repairDeficits(ledger: CraftLedger, repairProcesses: RepairProcesses): 
 }
 
 /** Removes the crafts that by-products and rounding have made unnecessary. */
-function removeSpareCrafts(ledger: CraftLedger): void {
+function removeSpareCrafts(state: CraftState): void {
   let hasChanged;
   do {
     hasChanged = false;
-    for (const [process, craftCount] of ledger.craftCounts) {
+    for (const [process, craftCount] of state.craftCounts) {
       const spareCounts = process.outputs.map(({ itemId }) => {
         const netOutput = getNetOutput(process, itemId);
-        return netOutput > 0 ? Math.floor((ledger.getSpareAmount(itemId) + ROUNDING_TOLERANCE) / netOutput) : Infinity;
+        return netOutput > 0 ? Math.floor((state.getSpareAmount(itemId) + ROUNDING_TOLERANCE) / netOutput) : Infinity;
       });
       const removableCount = Math.min(craftCount, ...spareCounts);
       if (removableCount <= 0) continue;
-      ledger.addCrafts(process, -removableCount);
+      state.addCrafts(process, -removableCount);
       hasChanged = true;
     }
   } while (hasChanged);
 }
 
-function listLeftovers(
-  { balances }: CraftLedger,
-  runs: readonly ProcessRun[],
-  { prices }: RepairProcesses,
-): Leftover[] {
+function listLeftovers({ balances }: CraftState, runs: readonly ProcessRun[], { prices }: RepairProcesses): Leftover[] {
   const leftovers = new Map<string, number>();
   for (const { process } of runs) {
     const amount = balances.get(process.itemId) ?? 0;
@@ -115,25 +111,25 @@ function roundRuns(
   runs: readonly ProcessRun[],
 ): RoundingResult {
   const sources = processes.filter(isSource);
-  const ledger = new CraftLedger(request, sources);
+  const state = new CraftState(request, sources);
   const fractionalCounts = new Map(runs.map(({ process, craftCount }) => [process.id, craftCount]));
   for (const process of processes.filter((candidate) => !isSource(candidate))) {
-    ledger.addCrafts(process, Math.floor((fractionalCounts.get(process.id) ?? 0) + ROUNDING_TOLERANCE));
+    state.addCrafts(process, Math.floor((fractionalCounts.get(process.id) ?? 0) + ROUNDING_TOLERANCE));
   }
 
-  const [shortItemId, ...otherItemIds] = repairDeficits(ledger, repairProcesses);
+  const [shortItemId, ...otherItemIds] = repairDeficits(state, repairProcesses);
   if (shortItemId !== undefined) return { status: "short", itemId: shortItemId, otherItemIds };
-  removeSpareCrafts(ledger);
+  removeSpareCrafts(state);
 
   // A supplied item precedes its extraction in `processes`, and so is used first.
   for (const source of sources) {
-    const deficit = -(ledger.balances.get(source.itemId) ?? 0);
-    if (deficit > ROUNDING_TOLERANCE) ledger.addCrafts(source, Math.min(deficit, source.limit));
+    const deficit = -(state.balances.get(source.itemId) ?? 0);
+    if (deficit > ROUNDING_TOLERANCE) state.addCrafts(source, Math.min(deficit, source.limit));
   }
-  const wholeRuns = Array.from(ledger.craftCounts, ([process, craftCount]) => ({ process, craftCount })).filter(
+  const wholeRuns = Array.from(state.craftCounts, ([process, craftCount]) => ({ process, craftCount })).filter(
     ({ craftCount }) => craftCount > 0,
   );
-  return { status: "solved", runs: wholeRuns, leftovers: listLeftovers(ledger, wholeRuns, repairProcesses) };
+  return { status: "solved", runs: wholeRuns, leftovers: listLeftovers(state, wholeRuns, repairProcesses) };
 }
 
 /**

@@ -36,7 +36,7 @@ describe("pinned recipes", () => {
     expect(getRecipeStep(plan, "Rubber").machineCount).toBeCloseTo(1);
   });
 
-  test("a by-product does not take the place of the pinned recipe", () => {
+  test("a by-product does not displace the pinned recipe", () => {
     const overrides = [createPin("Heavy Oil Residue", "Plastic")];
     const definition = createRatePlan({ "Heavy Oil Residue": 2.5, "Empty Canister": 60 }, { overrides });
     const context = createTierContext(5, "Diluted Packaged Fuel", "Recycled Plastic", "Recycled Rubber");

@@ -126,7 +126,7 @@ function solveWithoutCredit(model: RunModel): ProcessRun[] | null {
 }
 
 /** `model` without the selectable recipes that `runs` leave out. With all of them, overruns would come by the dozen. */
-function createShortlist(model: RunModel, runs: readonly ProcessRun[]): RunModel {
+function createReducedModel(model: RunModel, runs: readonly ProcessRun[]): RunModel {
   const listedIds = new Set(runs.map(({ process }) => process.id));
   const processes = model.processes.filter(
     (process) => listedIds.has(process.id) || isFixedProcess(model.request, process),
@@ -145,10 +145,10 @@ export function solveRuns(model: RunModel): ProcessRun[] | null {
 
   const uncreditedRuns = solveWithoutCredit(model);
   if (!uncreditedRuns) return removeOverruns(model, runs);
-  const creditedModel = createShortlist(model, [...runs, ...uncreditedRuns]);
+  const creditedModel = createReducedModel(model, [...runs, ...uncreditedRuns]);
   const creditedRuns = hasOverrun ? solveWithoutOverruns(creditedModel) : runs;
   if (creditedRuns && !hasDisplacedPin(request, creditedRuns)) return creditedRuns;
-  const pinnedModel = createShortlist(model, uncreditedRuns);
+  const pinnedModel = createReducedModel(model, uncreditedRuns);
   if (hasOverrun && pinnedModel.processes.length === creditedModel.processes.length) return creditedRuns;
   const pinnedRuns = solveWithoutOverruns(pinnedModel);
   return pinnedRuns && !hasDisplacedPin(request, pinnedRuns) ? pinnedRuns : (creditedRuns ?? pinnedRuns);

@@ -27,36 +27,36 @@ interface Supply {
   output: StepOutput;
 }
 
-interface Need {
+interface Demand {
   node: StepNode | null;
   input: StepInput;
-  openAmount: number;
+  remainingAmount: number;
 }
 
 const MIN_SURPLUS = 1e-6;
 
 /** Lower is served first: a by-product returns to its own step, then to the steps that feed that step. */
-function rankNeed(supplier: StepNode, { node }: Need): number {
+function rankDemand(supplier: StepNode, { node }: Demand): number {
   if (node === supplier) return 0;
   return node && hasItem(supplier.inputs, node.process.itemId) ? 1 : 2;
 }
 
 const isByproduct = ({ node, output }: Supply): boolean => node.process.itemId !== output.itemId;
 
-function distributeSupply(supply: Supply, needs: readonly Need[], tolerance: number, targetLinks: Link[]): void {
+function distributeSupply(supply: Supply, demands: readonly Demand[], tolerance: number, targetLinks: Link[]): void {
   const { node: from, output } = supply;
   const isRecycled = isByproduct(supply);
-  const orderedNeeds = isRecycled
-    ? [...needs].sort((first, second) => rankNeed(from, first) - rankNeed(from, second))
-    : needs;
-  for (const need of orderedNeeds) {
-    const amount = Math.min(output.surplusAmount, need.openAmount);
-    if (amount <= tolerance * Math.min(output.amount, need.input.amount)) continue;
+  const orderedDemands = isRecycled
+    ? [...demands].sort((first, second) => rankDemand(from, first) - rankDemand(from, second))
+    : demands;
+  for (const demand of orderedDemands) {
+    const amount = Math.min(output.surplusAmount, demand.remainingAmount);
+    if (amount <= tolerance * Math.min(output.amount, demand.input.amount)) continue;
     output.surplusAmount -= amount;
-    need.openAmount -= amount;
-    if (isRecycled) need.input.recycledAmount += amount;
-    const link = { itemId: output.itemId, amount, from, to: need.node, isByproduct: isRecycled };
-    (need.node?.incomingLinks ?? targetLinks).push(link);
+    demand.remainingAmount -= amount;
+    if (isRecycled) demand.input.recycledAmount += amount;
+    const link = { itemId: output.itemId, amount, from, to: demand.node, isByproduct: isRecycled };
+    (demand.node?.incomingLinks ?? targetLinks).push(link);
   }
   if (output.surplusAmount <= Math.max(MIN_SURPLUS, tolerance * output.amount)) output.surplusAmount = 0;
 }
@@ -67,16 +67,16 @@ function distributeSupply(supply: Supply, needs: readonly Need[], tolerance: num
  */
 export function linkRuns(runs: readonly ProcessRun[], targets: readonly ItemAmount[], tolerance: number): StepGraph {
   const supplies: Supply[] = [];
-  const needsByItemId = new Map<string, Need[]>();
-  const addNeed = (node: StepNode | null, itemId: string, amount: number): StepInput => {
+  const demandsByItemId = new Map<string, Demand[]>();
+  const addDemand = (node: StepNode | null, itemId: string, amount: number): StepInput => {
     const input = { itemId, amount, recycledAmount: 0 };
-    appendValue(needsByItemId, itemId, { node, input, openAmount: amount });
+    appendValue(demandsByItemId, itemId, { node, input, remainingAmount: amount });
     return input;
   };
 
   const nodes = runs.map(({ process, craftCount }) => {
     const node: StepNode = { process, craftCount, inputs: [], outputs: [], incomingLinks: [] };
-    for (const { itemId, amount } of process.inputs) node.inputs.push(addNeed(node, itemId, amount * craftCount));
+    for (const { itemId, amount } of process.inputs) node.inputs.push(addDemand(node, itemId, amount * craftCount));
     for (const { itemId, amount } of process.outputs) {
       const output = { itemId, amount: amount * craftCount, surplusAmount: amount * craftCount };
       node.outputs.push(output);
@@ -84,11 +84,11 @@ export function linkRuns(runs: readonly ProcessRun[], targets: readonly ItemAmou
     }
     return node;
   });
-  for (const { itemId, amount } of targets) addNeed(null, itemId, amount);
+  for (const { itemId, amount } of targets) addDemand(null, itemId, amount);
 
   const targetLinks: Link[] = [];
   for (const supply of [...supplies.filter(isByproduct), ...supplies.filter((entry) => !isByproduct(entry))]) {
-    distributeSupply(supply, needsByItemId.get(supply.output.itemId) ?? [], tolerance, targetLinks);
+    distributeSupply(supply, demandsByItemId.get(supply.output.itemId) ?? [], tolerance, targetLinks);
   }
   return { nodes, targetLinks };
 }

@@ -11,32 +11,32 @@ export interface OrderedNode {
   primingItemIds: string[];
 }
 
-/** The links of the inputs that only `waitingNodes` provide. */
-function listBlockedLinks({ incomingLinks }: StepNode, waitingNodes: ReadonlySet<StepNode>): Link[] {
+/** The links of the inputs that only `pendingNodes` provide. */
+function listBlockedLinks({ incomingLinks }: StepNode, pendingNodes: ReadonlySet<StepNode>): Link[] {
   return incomingLinks.filter(({ itemId }) =>
-    incomingLinks.every((link) => link.itemId !== itemId || waitingNodes.has(link.from)),
+    incomingLinks.every((link) => link.itemId !== itemId || pendingNodes.has(link.from)),
   );
 }
 
 /** A solid is easier to load by hand than a fluid, and a returning by-product is where a loop naturally starts. */
-function getPrimingEffort(game: GameData, link: Link): number {
+function getPrimingCost(game: GameData, link: Link): number {
   return (isFluid(getItem(game, link.itemId)) ? 4 : 1) + (link.isByproduct ? 0 : 1);
 }
 
 /** Orders the steps of a loop as they can be started, priming a step whenever none can start by itself. */
 function orderLoop(game: GameData, loopNodes: readonly StepNode[]): OrderedNode[] {
-  const waitingNodes = new Set(loopNodes);
+  const pendingNodes = new Set(loopNodes);
   const ordered: OrderedNode[] = [];
-  while (waitingNodes.size > 0) {
-    const { node, links } = Array.from(waitingNodes, (candidate) => {
-      const blockedLinks = listBlockedLinks(candidate, waitingNodes);
+  while (pendingNodes.size > 0) {
+    const { node, links } = Array.from(pendingNodes, (candidate) => {
+      const blockedLinks = listBlockedLinks(candidate, pendingNodes);
       return {
         node: candidate,
         links: blockedLinks,
-        effort: sumBy(blockedLinks, (link) => getPrimingEffort(game, link)),
+        cost: sumBy(blockedLinks, (link) => getPrimingCost(game, link)),
       };
-    }).reduce((easiest, candidate) => (candidate.effort < easiest.effort ? candidate : easiest));
-    waitingNodes.delete(node);
+    }).reduce((cheapest, candidate) => (candidate.cost < cheapest.cost ? candidate : cheapest));
+    pendingNodes.delete(node);
     ordered.push({ node, primingItemIds: [...new Set(links.map(({ itemId }) => itemId))] });
   }
   return ordered;
