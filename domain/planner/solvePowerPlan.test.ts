@@ -76,6 +76,15 @@ describe("power plans", () => {
     expect(getSolvedPlan(context, definition).power?.netMW).toBeCloseTo(5000);
   });
 
+  test("a net target gets further recipes if a supply suffices only for the gross figure", () => {
+    const context = createContext(
+      ({ kind, name }) => name === "Turbo Blend Fuel" || (kind !== "alternate" && name !== "Compacted Coal"),
+    );
+    const suppliedInputs = [{ itemId: getItemId("Compacted Coal"), limit: 25 }];
+    const definition = createPowerPlan("Turbofuel", { basis: "netMW", amount: 1000 }, { suppliedInputs });
+    expect(getSolvedPlan(context, definition).power?.netMW).toBeCloseTo(1000);
+  });
+
   test("upstream reactors are outside the gross figure and inside the net figure", () => {
     const power = getSolvedPlan(standardContext, createPowerPlan("Plutonium Fuel Rod", { amount: 1 })).power!;
     expect(power.grossMW).toBe(2500);

@@ -94,11 +94,13 @@ export function solvePowerPlan(
 
   const request = createRequest(context, definition, [], openItemIds);
   const solveCount = (generatorCount: number, previousPlan?: PowerPlan): PowerPlan | PlanFailure => {
-    const keptRecipes = previousPlan?.selectedRecipeIds.map((recipeId) => getRecipe(game, recipeId));
-    const countRequest = keptRecipes
-      ? { ...request, keptRecipes: new Set([...request.keptRecipes, ...keptRecipes]) }
-      : request;
-    return solveGeneratorCount(countRequest, definition, { fuel, clockPct: power.clockPct }, generatorCount);
+    const generator = { fuel, clockPct: power.clockPct };
+    if (!previousPlan) return solveGeneratorCount(request, definition, generator, generatorCount);
+    const previousRecipes = previousPlan.selectedRecipeIds.map((recipeId) => getRecipe(game, recipeId));
+    const keptRecipes = new Set([...request.keptRecipes, ...previousRecipes]);
+    const plan = solveGeneratorCount({ ...request, keptRecipes }, definition, generator, generatorCount);
+    // The previous count's recipes may depend on a supply that this count exceeds.
+    return plan.status === "insufficientSupply" ? solveCount(generatorCount) : plan;
   };
   if (power.basis === "generatorCount") return solveCount(power.amount);
   const grossCount = power.amount / createGeneratorSetup(game, fuel, power.clockPct).generatedMW;
