@@ -1,7 +1,7 @@
 import { createAvailability } from "@/domain/game/availability";
 import { loadBundledGame } from "@/domain/game/bundledData";
 import { applyWorldSettings, DEFAULT_WORLD_SETTINGS } from "@/domain/game/worldSettings";
-import { keepSelection, selectAfresh } from "@/domain/planner/edits/selectionEdits";
+import { keepSelection, reselectRecipes } from "@/domain/planner/edits/selectionEdits";
 import { EMPTY_PLAN_DEFINITION, type PlanDefinition } from "@/domain/planner/planDefinition";
 import type { SolvedPlan } from "@/domain/planner/planResult";
 import { solvePlan } from "@/domain/planner/solvePlan";
@@ -57,7 +57,7 @@ describe("a trial", () => {
     const world = createWorld(5, [], game);
     const before = solvePlan(world.context, PLATES) as SolvedPlan;
     const { context } = createWorld(5, ["Pure Iron Ingot"], game);
-    const after = solvePlan(context, selectAfresh(context, keepSelection(PLATES, before))) as SolvedPlan;
+    const after = solvePlan(context, reselectRecipes(context, keepSelection(PLATES, before))) as SolvedPlan;
 
     expect(getEffects(world, "Pure Iron Ingot", PLATES)).toMatchObject([
       {

@@ -13,7 +13,7 @@ import { useAppNavigation } from "@/context/useAppNavigation";
 import { getMachine } from "@/domain/game/lookups";
 import { setSuppliedInput } from "@/domain/planner/edits/inputEdits";
 import { unpinRecipe } from "@/domain/planner/edits/pinEdits";
-import { selectAfresh } from "@/domain/planner/edits/selectionEdits";
+import { reselectRecipes } from "@/domain/planner/edits/selectionEdits";
 import type { PlanDefinition } from "@/domain/planner/planDefinition";
 import type { PlanFailure } from "@/domain/planner/planResult";
 import { Button, type ButtonProps } from "@/ui/Button";
@@ -64,7 +64,7 @@ function useFailureActions({ editor, sheets }: EditorProps, failure: PlanFailure
 
   function unpinRecipes(current: PlanDefinition, recipeIds: readonly string[]): PlanDefinition {
     const pins = current.overrides.filter(({ isPinned, recipeId }) => isPinned && recipeIds.includes(recipeId));
-    return selectAfresh(
+    return reselectRecipes(
       context,
       pins.reduce((edited, { itemId }) => unpinRecipe(context, edited, itemId), current),
     );

@@ -5,7 +5,7 @@ import type { PlanEditor } from "@/components/editor/usePlanEditor";
 import { getRecipe } from "@/domain/game/lookups";
 import { formatNumber } from "@/domain/numbers/formatNumber";
 import type { Improvement } from "@/domain/planner/improvement";
-import { selectAfresh } from "@/domain/planner/edits/selectionEdits";
+import { reselectRecipes } from "@/domain/planner/edits/selectionEdits";
 import { Notice } from "@/ui/Notice";
 import { showToast } from "@/ui/Toast";
 
@@ -28,7 +28,7 @@ export function ImprovementOffer({
   if (hiddenCount > 0) shownNames.push(t("moreCount", { count: hiddenCount }));
 
   function applyImprovement(): void {
-    editor.applyEdit((definition) => selectAfresh(editor.context, definition));
+    editor.applyEdit((definition) => reselectRecipes(editor.context, definition));
     showToast(t("improvement.applied"));
   }
 

@@ -22,7 +22,7 @@ export function clearSelection(definition: PlanDefinition): PlanDefinition {
 }
 
 /** Selects every unpinned recipe again and keeps the outcome. */
-export function selectAfresh(context: PlanContext, definition: PlanDefinition): PlanDefinition {
+export function reselectRecipes(context: PlanContext, definition: PlanDefinition): PlanDefinition {
   const cleared = clearSelection(definition);
   return keepRecipes(cleared, solveSelection(context, cleared));
 }
@@ -30,5 +30,5 @@ export function selectAfresh(context: PlanContext, definition: PlanDefinition): 
 export function setObjective(context: EditContext, definition: PlanDefinition, objective: Objective): PlanDefinition {
   if (objective === definition.objective) return definition;
   const edited = { ...definition, objective };
-  return context.isSaved ? selectAfresh(context, edited) : clearSelection(edited);
+  return context.isSaved ? reselectRecipes(context, edited) : clearSelection(edited);
 }
