@@ -3,14 +3,13 @@ import { useCallback, type ReactElement } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import type { MapPoint } from "@/domain/game/types";
 import type { ClaimedPoint } from "@/domain/map/claimTotals";
-import { ListCell, useIncrementalItems } from "@/ui/IncrementalList";
+import { FLASH_LIST_DEFAULTS, useIncrementalItems } from "@/ui/IncrementalList";
 import { ClaimCard } from "./ClaimCard";
 import { NoClaims } from "./NoClaims";
 
 const BATCH_SIZE = 3;
 /** A change of the filter renders every card within this distance of the viewport at once. */
 const DRAW_DISTANCE = 130;
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface ClaimListProps {
   claims: readonly ClaimedPoint[];
@@ -27,11 +26,10 @@ export function ClaimList({ claims, header, contentStyle, onPointPress }: ClaimL
   return (
     <FlashList
       data={useIncrementalItems(claims, BATCH_SIZE)}
-      CellRendererComponent={ListCell}
+      {...FLASH_LIST_DEFAULTS}
       keyExtractor={({ point }) => point.id}
       renderItem={renderClaim}
       drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={contentStyle}
       ListEmptyComponent={NoClaims}
       ListHeaderComponent={header}

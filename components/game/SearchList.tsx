@@ -1,15 +1,13 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { ListCell, useIncrementalItems } from "@/ui/IncrementalList";
+import { FLASH_LIST_DEFAULTS, useIncrementalItems } from "@/ui/IncrementalList";
 import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
 
 const ROWS_PER_BATCH = 4;
 // Each keystroke re-renders every mounted row, so few are kept beyond the viewport.
 const DRAW_DISTANCE = 200;
-// The default keeps the first visible row in position, which would scroll the list when the results change.
-const MAINTAIN_POSITION = { disabled: true };
 
 interface SearchListProps<Item> {
   label: string;
@@ -42,13 +40,12 @@ export function SearchList<Item>(props: SearchListProps<Item>): ReactElement {
       <FlashList
         ref={listRef}
         data={shownItems}
-        CellRendererComponent={ListCell}
+        {...FLASH_LIST_DEFAULTS}
         drawDistance={DRAW_DISTANCE}
         keyExtractor={keyExtractor}
         renderItem={({ item }) => renderItem(item)}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={MAINTAIN_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.list, { paddingBottom: bottomInset + spacing.md }]}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useOpenItemLookup } from "@/components/game/useOpenItemLookup";
 import type { ItemLink } from "@/domain/lookup/itemLinks";
-import { ListCell, useIncrementalItems } from "@/ui/IncrementalList";
+import { FLASH_LIST_DEFAULTS, useIncrementalItems } from "@/ui/IncrementalList";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { sizes, spacing } from "@/ui/theme";
 import { BuildCostRow, UnlockCostRow } from "./CostRows";
@@ -59,12 +59,11 @@ export function ItemLinkList({ itemId, links, header, emptyState, bottomInset }:
   return (
     <FlashList
       data={shownLinks}
-      CellRendererComponent={ListCell}
+      {...FLASH_LIST_DEFAULTS}
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.sm }]}
       renderItem={({ item: link, index }) => (
         <>

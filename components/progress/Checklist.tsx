@@ -11,14 +11,12 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
-import { ListCell, useIncrementalItems } from "@/ui/IncrementalList";
+import { FLASH_LIST_DEFAULTS, useIncrementalItems } from "@/ui/IncrementalList";
 import { Notice } from "@/ui/Notice";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { SearchField } from "@/ui/TextField";
 import { sizes, spacing } from "@/ui/theme";
 
-// The default keeps the first visible row in position, which would scroll the list when a filter changes.
-const MAINTAIN_POSITION = { disabled: true };
 const ROWS_PER_BATCH = 2;
 // A filter or keystroke re-renders every mounted row, so few are kept beyond the viewport.
 const DRAW_DISTANCE = 200;
@@ -134,7 +132,7 @@ export function Checklist<Item>({
       )}
       <FlashList
         data={shownItems}
-        CellRendererComponent={ListCell}
+        {...FLASH_LIST_DEFAULTS}
         renderItem={({ item, index }) => (
           <>
             {renderHeading(item, orderedItems[index - 1])}
@@ -144,7 +142,6 @@ export function Checklist<Item>({
         drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={MAINTAIN_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}

@@ -1,12 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
-import { ListCell } from "./ListCell";
+import { FLASH_LIST_DEFAULTS } from "./flashListDefaults";
 import { useIncrementalItems } from "./useIncrementalItems";
 
 /** About one card on each side of the viewport. */
 const DRAW_DISTANCE = 200;
-// Anchoring would scroll cards that are added at the top out of view.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface IncrementalFlashListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -24,9 +22,8 @@ export function IncrementalFlashList<Item>({
   return (
     <FlashList
       data={useIncrementalItems(data, 1, restartKey)}
-      CellRendererComponent={ListCell}
+      {...FLASH_LIST_DEFAULTS}
       drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       {...listProps}
     />
   );

@@ -1,6 +1,6 @@
 import { Children, startTransition, useEffect, useState, type ReactNode } from "react";
 
-export { ListCell } from "./ListCell";
+export { FLASH_LIST_DEFAULTS } from "./flashListDefaults";
 export { useIncrementalItems } from "./useIncrementalItems";
 
 interface IncrementalListProps {
