@@ -109,20 +109,29 @@ interface SearchSheetProps {
 export function SearchSheet({ isOpen, onClose, onSubmit }: SearchSheetProps): ReactElement {
   const { t } = useTranslation("map");
   const storedQuery = useStoredPreference(MAP_SEARCH_PREFERENCE);
+  const isShort = useIsShort();
 
   function handleSubmit(): void {
     onClose();
     onSubmit(createPointFilter(storedQuery.read()));
   }
 
+  const findButton = (
+    <Button
+      size={isShort ? undefined : "large"}
+      variant="primary"
+      icon={nearIcon}
+      label={t("search.submit")}
+      onPress={handleSubmit}
+    />
+  );
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       title={t("search.title")}
-      footer={
-        <Button size="large" variant="primary" icon={nearIcon} label={t("search.submit")} onPress={handleSubmit} />
-      }
+      trailing={isShort && findButton}
+      footer={!isShort && findButton}
     >
       <SearchForm />
     </Sheet>
