@@ -6,7 +6,7 @@ import { useToastClearance } from "@/ui/Toast";
 
 interface MapFocusEffectsProps {
   isTab: boolean;
-  toastClearance: number;
+  toastClearance: { bottom: number; left: number };
   /** Replaces the action of Android Back. */
   onBack?: () => void;
 }
@@ -15,7 +15,7 @@ interface MapFocusEffectsProps {
 export function MapFocusEffects({ isTab, toastClearance, onBack }: MapFocusEffectsProps): null {
   const [selectedTab] = usePreference(TAB_PREFERENCE);
   const isVisible = useIsFocused() && (!isTab || selectedTab === "map");
-  useToastClearance(isVisible ? toastClearance : 0);
+  useToastClearance(isVisible ? toastClearance.bottom : 0, isVisible ? toastClearance.left : 0);
 
   useEffect(() => {
     if (!isVisible || !onBack) return;

@@ -50,6 +50,7 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
     </SidePanel>
   );
   const controlsBottom = safeArea.bottom + (hasBottomPanel ? panelHeight + PANEL_MARGIN : 0);
+  const sidebarWidth = Math.max(0, windowSize.width - width);
   const tabBarHeight = Math.max(0, windowSize.height - height);
   // Over a card, a toast covers the zoom buttons; any higher, it would cover the selected marker.
   const toastBottom = controlsBottom + (isPanelOpen ? 0 : MAP_BUTTONS_HEIGHT + spacing.sm);
@@ -107,7 +108,7 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
       )}
       <MapFocusEffects
         isTab={isTab}
-        toastClearance={tabBarHeight + toastBottom}
+        toastClearance={{ bottom: tabBarHeight + toastBottom, left: hasSidePanel ? sidebarWidth + insets.left : 0 }}
         // A pushed map goes straight back to the screen that linked to it.
         onBack={isTab && isPanelOpen ? onClosePanel : undefined}
       />

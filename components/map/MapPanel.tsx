@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
 import { IconButton } from "@/ui/IconButton";
 import { BaseSheet } from "@/ui/Sheet/BaseSheet";
-import { createThemedStyles, floatingShadow, radii, sizes, spacing, useIsShort } from "@/ui/theme";
+import { createThemedStyles, floatingShadow, radii, sizes, spacing } from "@/ui/theme";
 
 export const SIDE_PANEL_WIDTH = 370;
 export const PANEL_MARGIN = spacing.sm;
@@ -71,13 +71,12 @@ export function BottomPanel(props: BottomPanelProps): ReactElement {
   );
 }
 
+/** Anchored at the bottom, so that its buttons keep their position from one result to the next. */
 export function SidePanel({ actions, onClose, children }: PanelProps): ReactElement {
   const { t } = useTranslation("map");
   const styles = useStyles();
-  // The card keeps clear of toasts, which are at the top of a short window and at the bottom of any other.
-  const flexDirection = useIsShort() ? "column-reverse" : "row";
   return (
-    <View style={[styles.sidePanel, { flexDirection }]} onAccessibilityEscape={onClose}>
+    <View style={styles.sidePanel} onAccessibilityEscape={onClose}>
       <View style={[styles.card, styles.sideCard]}>
         <ScrollView contentContainerStyle={[styles.content, styles.sideContent]}>{children}</ScrollView>
         <View style={styles.footer}>{actions}</View>
@@ -89,7 +88,7 @@ export function SidePanel({ actions, onClose, children }: PanelProps): ReactElem
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { borderRadius: CARD_RADIUS, backgroundColor: colors.surface, ...floatingShadow },
-  sidePanel: { alignItems: "flex-start", gap: spacing.sm, pointerEvents: "box-none" },
+  sidePanel: { flexDirection: "column-reverse", alignItems: "flex-start", gap: spacing.sm, pointerEvents: "box-none" },
   sideCard: { flexShrink: 1, width: SIDE_PANEL_WIDTH, maxHeight: "100%" },
   handle: { alignSelf: "center", justifyContent: "center", height: HANDLE_HEIGHT, paddingHorizontal: spacing.lg },
   grabber: { width: 50, height: 5, borderRadius: radii.pill, backgroundColor: colors.track },

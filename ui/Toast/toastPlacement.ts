@@ -18,7 +18,7 @@ interface Clearance {
 
 const useClearanceStore = create<{ clearances: readonly Clearance[] }>(() => ({ clearances: [] }));
 
-/** Keeps toasts `bottom` dp above the bottom of the window, and centres them beside a sidebar that ends at `left`. Pass 0 while hidden. */
+/** Keeps toasts `bottom` dp above the bottom of the window, and centres them beside a sidebar or panel that ends at `left`. Pass 0 while hidden. */
 export function useToastClearance(bottom: number, left = 0): void {
   useEffect(() => {
     if (bottom === 0 && left === 0) return;
@@ -54,9 +54,10 @@ export function useToastPlacement(hasOpenOverlay: boolean): ToastPlacement {
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
   const { clearances } = useClearanceStore();
-  const width = Math.min(windowWidth, (isShort ? MAX_SHORT_CARD_WIDTH : MAX_CARD_WIDTH) + 2 * sizes.gutter);
   // Overlays are centred on the window.
   const contentLeft = hasOpenOverlay ? 0 : Math.max(0, ...clearances.map(({ left }) => left));
+  const maxWidth = (isShort ? MAX_SHORT_CARD_WIDTH : MAX_CARD_WIDTH) + 2 * sizes.gutter;
+  const width = Math.min(windowWidth - contentLeft, maxWidth);
   const left = isShort ? windowWidth - insets.right - width : (contentLeft + windowWidth - width) / 2;
 
   if (isKeyboardVisible || (hasOpenOverlay && !isShort))
