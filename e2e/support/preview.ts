@@ -40,33 +40,36 @@ const TAB_LABELS: Record<TabName, string> = {
   settings: "Settings",
 };
 
-/** Runs in the page. A control inside a scroll view counts as on screen when the outermost scroll view is. */
-function isOnScreen(control: Element) {
-  let container = control;
+/** Runs in the page. True if an ancestor that a finger cannot scroll cuts off the control, or the scroll view around it. */
+function isClipped(control: Element) {
+  let bottom = control.getBoundingClientRect().bottom;
   for (let ancestor = control.parentElement; ancestor; ancestor = ancestor.parentElement) {
-    if (getComputedStyle(ancestor).overflowY === "auto") container = ancestor;
+    const { overflowX, overflowY } = getComputedStyle(ancestor);
+    const ancestorBottom = ancestor.getBoundingClientRect().bottom;
+    if (overflowX === "auto" || overflowY === "auto") bottom = ancestorBottom;
+    else if (overflowY === "hidden" && bottom > ancestorBottom + 1) return true;
   }
-  return container.getBoundingClientRect().top < innerHeight;
+  return false;
 }
 
 /**
- * A new sheet rests below the window for a few frames. Playwright would take it for stable, scroll its
- * clipped parent to reach it, and tap while it slides in.
+ * A control is clipped, and can be still, while its sheet waits to slide in or its section expands. Playwright would
+ * scroll the clipping ancestor to reach it, and tap just as the animation moves it.
  */
-async function waitUntilOnScreen(control: Locator) {
-  await expect.poll(() => control.evaluate(isOnScreen), { intervals: [POLL_INTERVAL_MS] }).toBe(true);
+async function waitUntilUnclipped(control: Locator) {
+  await expect.poll(() => control.evaluate(isClipped), { intervals: [POLL_INTERVAL_MS] }).toBe(false);
 }
 
 /** Returns the bounding box of `control` once it has stopped moving. */
 export async function waitUntilStable(control: Locator) {
-  await waitUntilOnScreen(control);
+  await waitUntilUnclipped(control);
   await control.tap({ trial: true });
   return (await control.boundingBox())!;
 }
 
 export async function tapControl(page: Page, name: string | RegExp, role: Parameters<Page["getByRole"]>[0] = "button") {
   const control = page.getByRole(role, { name, exact: true });
-  await waitUntilOnScreen(control);
+  await waitUntilUnclipped(control);
   await control.tap();
 }
 
