@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { pickItem } from "./editor";
 import { tapControl } from "./preview";
 
 export async function openItemSearch(page: Page) {
@@ -7,6 +8,5 @@ export async function openItemSearch(page: Page) {
 
 export async function lookUpItem(page: Page, itemName: string) {
   await openItemSearch(page);
-  await page.getByRole("searchbox").fill(itemName);
-  await tapControl(page, itemName);
+  await pickItem(page, itemName);
 }
